@@ -1,0 +1,97 @@
+package demo
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+	"golang.org/x/crypto/bcrypt"
+)
+
+// Password is the password of every demo user.
+const Password = "matspot-demo"
+
+const emailDomain = "matspot.test"
+
+const (
+	visitorName        = "Robin Fischer"
+	studentName        = "Alex Kim"
+	trainerName        = "Nina Berg"
+	adminName          = "Rafael Costa"
+	boxingTrainerName  = "Omar Said"
+	morningTrainerName = "Yuki Tanaka"
+)
+
+// Login is a demo account that the dev entry point prints.
+type Login struct {
+	Role        string
+	Email       string
+	DisplayName string
+}
+
+// Logins has one account for each role.
+var Logins = []Login{
+	{Role: "visitor", Email: "visitor@" + emailDomain, DisplayName: visitorName},
+	{Role: "student", Email: "student@" + emailDomain, DisplayName: studentName},
+	{Role: "trainer", Email: "trainer@" + emailDomain, DisplayName: trainerName},
+	{Role: "admin", Email: "admin@" + emailDomain, DisplayName: adminName},
+}
+
+var homeTrainerNames = []string{trainerName, boxingTrainerName, morningTrainerName}
+
+var homeStudentNames = []string{
+	"Jonas Weber", "Mia Rossi", "Felix Braun", "Dana Silva", "Noah Lindqvist", "Lea Martin",
+	"Priya Nair", "Rui Barros", "Sara Haddad", "Tom Okafor", "Emre Kaya", "Hannah Vogel",
+	"Mateo Alvarez", "Zoe Dubois", "Lukas Novak", "Amira Mansour", "Ben Carter", "Chiara Conti",
+	"David Levi", "Elif Demir", "Finn O'Brien", "Greta Holm", "Hugo Moreau", "Ines Ferreira",
+	"Jakub Kowalski", "Kira Petrova", "Leon Schulz", "Maya Cohen", "Nikos Pappas", "Olivia Grant",
+	"Pavel Horak", "Quinn Taylor", "Rosa Jimenez", "Samir Aziz", "Tessa de Vries", "Umar Farouk",
+	"Vera Lang", "Wei Chen", "Ximena Ortiz", "Yusuf Arslan", "Zara Malik", "Anton Richter",
+	"Bianca Popescu", "Caio Mendes", "Daria Shevchenko", "Erik Nilsson", "Fatima Zahra", "Gabriel Rocha",
+	"Hana Sato", "Ivan Markovic", "Jürgen Müller", "Kofi Mensah", "Lena Hoffmann", "Minh Nguyen",
+	"Nora Keller", "João Araújo",
+}
+
+var applicantNames = []string{"Paula Winter", "Karim Benali", "Sofia Marino"}
+
+var otherGymOwnerNames = []string{
+	"Sam Duarte", "Mali Srisuk", "Viktor Hahn", "Keiko Mori", "Carla Nunes",
+	"Dmitri Volkov", "Aisha Bello", "Liam Walsh", "Marta Zielinska", "Tiago Lopes",
+}
+
+func (s *seeder) seedUsers(context.Context) error {
+	passwordHash, err := bcrypt.GenerateFromPassword([]byte(Password), bcrypt.MinCost)
+	if err != nil {
+		return fmt.Errorf("hash demo password: %w", err)
+	}
+	displayNames := slices.Concat(
+		[]string{visitorName, studentName, adminName},
+		homeTrainerNames, homeStudentNames, applicantNames, otherGymOwnerNames,
+	)
+	s.userIDs = make(map[string]uuid.UUID, len(displayNames))
+	for _, displayName := range displayNames {
+		s.userIDs[displayName] = uuid.New()
+		s.addRow("users", row{
+			"id":                s.userIDs[displayName],
+			"email":             getEmail(displayName),
+			"email_verified_at": s.getTimeDaysAgo(historyDayCount),
+			"password_hash":     string(passwordHash),
+			"display_name":      displayName,
+			"created_at":        s.getTimeDaysAgo(historyDayCount),
+		})
+	}
+	return nil
+}
+
+var emailNameReplacer = strings.NewReplacer(" ", ".", "'", "", "ü", "ue", "ã", "a", "ú", "u")
+
+func getEmail(displayName string) string {
+	for _, login := range Logins {
+		if login.DisplayName == displayName {
+			return login.Email
+		}
+	}
+	return emailNameReplacer.Replace(strings.ToLower(displayName)) + "@" + emailDomain
+}
