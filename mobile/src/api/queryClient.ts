@@ -1,0 +1,37 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { hasErrorCode } from './apiError';
+import type { RealtimeMessage } from './generated';
+
+type AppQueryMeta = {
+  /** Stores the query on the device, so that it is available after an offline cold start. */
+  isPersisted?: boolean;
+  /** Realtime messages that invalidate the query. An omitted id matches every id. */
+  invalidatedBy?: readonly RealtimeMessage[];
+};
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: AppQueryMeta;
+  }
+}
+
+export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+const STALE_TIME_MS = 30_000;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    // networkMode 'always' makes an offline request fail with a visible error instead of pausing.
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: 'always',
+        staleTime: STALE_TIME_MS,
+        gcTime: CACHE_MAX_AGE_MS,
+        retry: (failureCount, error) =>
+          failureCount === 0 && hasErrorCode(error, 'service_unavailable'),
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}

@@ -1,0 +1,45 @@
+import type { RealtimeAuthentication, RealtimeMessage } from '../generated';
+
+const INITIAL_RECONNECT_DELAY_MS = 1_000;
+const MAX_RECONNECT_DELAY_MS = 30_000;
+
+interface RealtimeOptions {
+  apiBaseUrl: string;
+  token: string;
+  onMessage: (message: RealtimeMessage) => void;
+}
+
+/** Returns an exponential delay with jitter, so that clients spread out after a server restart. */
+function getReconnectDelayMs(failureCount: number): number {
+  const delayMs = Math.min(INITIAL_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+  return delayMs * (0.5 + Math.random() / 2);
+}
+
+/** Keeps an authenticated WebSocket open until the returned function is called. */
+export function connectRealtime({ apiBaseUrl, token, onMessage }: RealtimeOptions): () => void {
+  let socket: WebSocket;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+
+  function openSocket(): void {
+    socket = new WebSocket(`${apiBaseUrl.replace(/^http/, 'ws')}/ws`);
+    socket.onopen = () => socket.send(JSON.stringify({ token } satisfies RealtimeAuthentication));
+    socket.onmessage = (event) => {
+      failureCount = 0;
+      onMessage(JSON.parse(String(event.data)) as RealtimeMessage);
+    };
+    socket.onclose = () => {
+      reconnectTimer = setTimeout(openSocket, getReconnectDelayMs(failureCount));
+      failureCount += 1;
+    };
+  }
+
+  openSocket();
+
+  return () => {
+    clearTimeout(reconnectTimer);
+    socket.onmessage = null;
+    socket.onclose = null;
+    socket.close();
+  };
+}

@@ -1,0 +1,29 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { connectRealtime } from '../api/realtime/connection';
+import { createMessageBatcher, invalidateAffectedQueries } from '../api/realtime/invalidation';
+import { useDeviceServices } from '../services/deviceServices';
+import { useAuthStore } from '../store/authStore';
+import { useIsInForeground, useIsOnline } from './useConnectivity';
+
+/** Refetches the queries that realtime messages affect, while online and in the foreground. */
+export function useRealtimeUpdates(): void {
+  const { apiBaseUrl } = useDeviceServices();
+  const queryClient = useQueryClient();
+  const token = useAuthStore((state) => state.token);
+  const isOnline = useIsOnline();
+  const isInForeground = useIsInForeground();
+
+  useEffect(() => {
+    if (!token || !isOnline || !isInForeground) return;
+    const batcher = createMessageBatcher(
+      (messages) => void invalidateAffectedQueries(queryClient, messages),
+    );
+    const disconnect = connectRealtime({ apiBaseUrl, token, onMessage: batcher.add });
+    return () => {
+      disconnect();
+      batcher.cancel();
+    };
+  }, [apiBaseUrl, isInForeground, isOnline, queryClient, token]);
+}

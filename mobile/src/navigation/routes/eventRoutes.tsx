@@ -1,0 +1,8 @@
+import { Stack } from '../stack';
+
+export type EventParamList = {
+  EventDetail: { eventId: string };
+  ManageEvents: { gymId: string };
+};
+
+export const eventRoutes = <Stack.Group>{null}</Stack.Group>;

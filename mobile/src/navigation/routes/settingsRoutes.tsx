@@ -1,0 +1,8 @@
+import { Stack } from '../stack';
+
+export type SettingsParamList = {
+  Settings: undefined;
+  ConfirmEmail: undefined;
+};
+
+export const settingsRoutes = <Stack.Group>{null}</Stack.Group>;

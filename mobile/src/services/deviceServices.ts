@@ -1,0 +1,20 @@
+import { createContext, useContext } from 'react';
+
+import type { SharingService } from './sharing';
+import type { TokenStorage } from './tokenStorage';
+
+/** The device features that the app uses. The entry point passes implementations to App. */
+export interface DeviceServices {
+  /** The API address, without a trailing slash. */
+  apiBaseUrl: string;
+  sharing: SharingService;
+  tokenStorage: TokenStorage;
+}
+
+export const DeviceServicesContext = createContext<DeviceServices | null>(null);
+
+export function useDeviceServices(): DeviceServices {
+  const services = useContext(DeviceServicesContext);
+  if (!services) throw new Error('useDeviceServices requires a DeviceServicesContext provider');
+  return services;
+}

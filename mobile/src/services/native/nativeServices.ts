@@ -1,0 +1,17 @@
+import Constants from 'expo-constants';
+
+import type { DeviceServices } from '../deviceServices';
+import { nativeSharing } from './sharing';
+import { nativeTokenStorage } from './tokenStorage';
+
+function getApiBaseUrl(): string {
+  const apiBaseUrl: unknown = Constants.expoConfig?.extra?.apiBaseUrl;
+  if (typeof apiBaseUrl !== 'string') throw new Error('app config has no extra.apiBaseUrl');
+  return apiBaseUrl;
+}
+
+export const nativeServices: DeviceServices = {
+  apiBaseUrl: getApiBaseUrl(),
+  sharing: nativeSharing,
+  tokenStorage: nativeTokenStorage,
+};

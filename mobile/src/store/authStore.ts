@@ -1,0 +1,77 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import type { AuthResult, User } from '../api/generated';
+import { getPersistOptions } from './persistOptions';
+
+/** Why a new password is offered after a sign-in by login code. */
+export type PasswordPromptReason = 'forgotten' | 'cleared';
+
+interface PersistedAuthState {
+  user: User | null;
+  /** The acting child profile, or null when the account holder acts. */
+  childProfileId: string | null;
+  tokenIssuedAtMs: number;
+}
+
+interface AuthState extends PersistedAuthState {
+  /** Persisted through TokenStorage, never in AsyncStorage. */
+  token: string | null;
+  hasTokenExpired: boolean;
+  passwordPromptReason: PasswordPromptReason | null;
+}
+
+const SIGNED_OUT_STATE: AuthState = {
+  user: null,
+  childProfileId: null,
+  tokenIssuedAtMs: 0,
+  token: null,
+  hasTokenExpired: false,
+  passwordPromptReason: null,
+};
+
+export const useAuthStore = create<AuthState>()(
+  persist(() => SIGNED_OUT_STATE, {
+    ...getPersistOptions<AuthState, PersistedAuthState>('auth'),
+    partialize: ({ user, childProfileId, tokenIssuedAtMs }) => ({
+      user,
+      childProfileId,
+      tokenIssuedAtMs,
+    }),
+  }),
+);
+
+export function setCredentials({ token, user }: AuthResult): void {
+  useAuthStore.setState({ token, user, tokenIssuedAtMs: Date.now(), hasTokenExpired: false });
+}
+
+export function clearCredentials(): void {
+  useAuthStore.setState(SIGNED_OUT_STATE);
+}
+
+/** Signs out because the server rejected the token. */
+export function expireAuthToken(): void {
+  useAuthStore.setState({ ...SIGNED_OUT_STATE, hasTokenExpired: true });
+}
+
+/** Replaces the signed-in user. A response that arrives after that user signed out is ignored. */
+export function setCurrentUser(user: User): void {
+  if (useAuthStore.getState().user?.id === user.id) useAuthStore.setState({ user });
+}
+
+export function setPasswordPromptReason(passwordPromptReason: PasswordPromptReason | null): void {
+  useAuthStore.setState({ passwordPromptReason });
+}
+
+/** Returns the account holder. Throws when no user is signed in. */
+export function useCurrentUser(): User {
+  const user = useAuthStore((state) => state.user);
+  if (!user) throw new Error('useCurrentUser requires a signed-in user');
+  return user;
+}
+
+/** Returns the id of the acting profile: the selected child profile, or the account holder. */
+export function useProfileId(): string {
+  const { id: userId } = useCurrentUser();
+  return useAuthStore((state) => state.childProfileId) ?? userId;
+}

@@ -1,0 +1,29 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import type { Language } from '../api/generated';
+import { getPersistOptions } from './persistOptions';
+
+export type AppearanceSetting = 'dark' | 'light' | 'system';
+export type LanguageSetting = Language | 'system';
+
+interface Settings {
+  appearance: AppearanceSetting;
+  language: LanguageSetting;
+  /** The user who dismissed Home's request to confirm the email. */
+  emailPromptDismissedByUserId: string | null;
+}
+
+const DEFAULT_SETTINGS: Settings = {
+  appearance: 'dark',
+  language: 'system',
+  emailPromptDismissedByUserId: null,
+};
+
+export const useSettingsStore = create<Settings>()(
+  persist(() => DEFAULT_SETTINGS, getPersistOptions('settings')),
+);
+
+export function updateSettings(changes: Partial<Settings>): void {
+  useSettingsStore.setState(changes);
+}
