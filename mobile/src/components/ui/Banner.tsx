@@ -1,0 +1,107 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, sizes, spacing, useTheme } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+
+const ICON_SIZE = 20;
+
+const defaultIcons = {
+  primary: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+  neutral: 'information-circle',
+} as const satisfies Record<string, IconName>;
+
+export type BannerTone = keyof typeof defaultIcons;
+
+interface BannerProps {
+  message: string;
+  /** A `danger` banner is announced by screen readers. */
+  tone?: BannerTone;
+  icon?: IconName;
+  /** Makes the message a button that opens the banner's subject. */
+  onPress?: () => void;
+  action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
+}
+
+export function Banner({
+  message,
+  tone = 'primary',
+  icon = defaultIcons[tone],
+  onPress,
+  action,
+  onDismiss,
+}: BannerProps) {
+  const { t } = useTranslation('ui');
+  const { getTint } = useTheme();
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? message : undefined);
+
+  const bodyStyle = [styles.body, action && styles.bodyAboveAction, onDismiss && styles.bodyBeside];
+  const content = (
+    <>
+      <Icon name={icon} size={ICON_SIZE} color={tone} />
+      <Text variant="label" color={tone} style={styles.flexible}>
+        {message}
+      </Text>
+    </>
+  );
+
+  return (
+    <View style={[styles.banner, { backgroundColor: getTint(tone) }]}>
+      <View style={styles.flexible}>
+        {onPress ? (
+          <Touchable onPress={onPress} style={bodyStyle}>
+            {content}
+          </Touchable>
+        ) : (
+          <View accessible role={isAlert ? 'alert' : 'status'} style={bodyStyle}>
+            {content}
+          </View>
+        )}
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="bodyStrong">{action.label}</Text>
+          </Touchable>
+        )}
+      </View>
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          size={20}
+          color="textSecondary"
+          label={t('dismiss')}
+          onPress={onDismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
+  flexible: { flex: 1 },
+  body: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  bodyAboveAction: { paddingBottom: 0 },
+  bodyBeside: { paddingRight: 0 },
+  action: {
+    minHeight: sizes.touchTarget,
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    marginLeft: spacing.md + ICON_SIZE,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.control,
+  },
+});

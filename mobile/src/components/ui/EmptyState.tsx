@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing, type Tone } from '../../theme';
+import { Button, type ButtonProps } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  /** The next step, shown as a centred tonal button. */
+  action?: ButtonProps;
+  /** Full-width content under the message, such as several buttons. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, tone, action, children }: EmptyStateProps) {
+  return (
+    <Column gap="xl" style={styles.container}>
+      <Column gap="sm" align="center" style={styles.summary}>
+        <IconTile icon={icon} tone={tone} size={88} />
+        <Text role="heading" variant="heading" align="center" style={styles.title}>
+          {title}
+        </Text>
+        {Boolean(message) && (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        )}
+      </Column>
+      {action && <Button variant="tonal" {...action} style={styles.action} />}
+      {Boolean(children) && <Column gap="md">{children}</Column>}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingTop: 48, paddingBottom: spacing.lg },
+  summary: { paddingHorizontal: spacing.lg },
+  title: { marginTop: spacing.sm },
+  action: { minWidth: 200, maxWidth: '100%', alignSelf: 'center' },
+});

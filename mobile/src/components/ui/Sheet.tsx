@@ -1,0 +1,146 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import { Modal, Portal } from 'react-native-paper';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { createThemedStyles, radius, sizes, spacing } from '../../theme';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+const SLIDE_DISTANCE = 280;
+const SLIDE_TIMING = { duration: 220 };
+const DISMISS_DISTANCE = 80;
+const DISMISS_VELOCITY = 800;
+
+export interface SheetProps {
+  visible: boolean;
+  /** Called for a downward drag, a press on the backdrop and Android's back button. */
+  onClose: () => void;
+  title: string;
+  message?: string;
+  /** `list` takes the full height and leaves scrolling to a list in `children`. */
+  layout?: 'scroll' | 'list';
+  /** Buttons that stay visible under the content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/**
+ * A bottom sheet above the tab bar. Its content mounts when it opens and renders in Paper's portal
+ * host, so it cannot read a context that a screen provides.
+ */
+export function Sheet(props: SheetProps) {
+  const { t } = useTranslation('ui');
+  const styles = useStyles();
+  const { visible, onClose, layout } = props;
+
+  // The keyboard of a field under the sheet would otherwise stay open.
+  useEffect(() => {
+    if (visible) {
+      Keyboard.dismiss();
+    }
+  }, [visible]);
+
+  return (
+    <Portal>
+      <Modal
+        visible={visible}
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('close')}
+        style={styles.modal}
+        contentContainerStyle={[styles.surface, layout === 'list' && styles.fullHeight]}
+      >
+        <SheetPanel {...props} />
+      </Modal>
+    </Portal>
+  );
+}
+
+function SheetPanel({ visible, onClose, title, message, layout, footer, children }: SheetProps) {
+  const styles = useStyles();
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  // `height` is negative while the keyboard is open.
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  useAnnouncement(title);
+
+  useEffect(() => {
+    offset.set(withTiming(visible ? 0 : offset.get() + SLIDE_DISTANCE, SLIDE_TIMING));
+  }, [offset, visible]);
+
+  const dragGesture = Gesture.Pan()
+    .onUpdate(({ translationY }) => {
+      offset.set(Math.max(translationY, 0));
+    })
+    .onEnd(({ translationY, velocityY }) => {
+      offset.set(withTiming(0, SLIDE_TIMING));
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) {
+        scheduleOnRN(onClose);
+      }
+    });
+
+  const position = useAnimatedStyle(() => ({
+    paddingBottom: Math.max(bottomInset, -keyboardOffset.value) + spacing.md,
+    transform: [{ translateY: offset.get() }],
+  }));
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-label={title}
+      style={[styles.panel, layout === 'list' && styles.fullHeight, position]}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false} style={styles.header}>
+          <View style={styles.handle} />
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+        </View>
+      </GestureDetector>
+      {layout === 'list' ? (
+        <View style={[styles.content, styles.fullHeight]}>
+          {Boolean(message) && <Text color="textSecondary">{message}</Text>}
+          {children}
+        </View>
+      ) : (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {Boolean(message) && <Text color="textSecondary">{message}</Text>}
+          {children}
+        </ScrollView>
+      )}
+      {Boolean(footer) && <View style={[styles.content, styles.footer]}>{footer}</View>}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  modal: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.xl },
+  surface: { flexShrink: 1, justifyContent: 'flex-end', shadowOpacity: 0 },
+  fullHeight: { flex: 1 },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  header: { gap: spacing.lg, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.md },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.switchTrack,
+  },
+  content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin },
+  footer: { paddingTop: spacing.xl },
+}));

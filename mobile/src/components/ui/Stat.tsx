@@ -1,0 +1,25 @@
+import type { Tone } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface StatProps {
+  value: string | number;
+  label: string;
+  icon?: IconName;
+  iconTone?: Tone;
+  /** Shares the width of a `Row` equally with its siblings. */
+  flex?: boolean;
+}
+
+export function Stat({ value, label, icon, iconTone = 'warning', flex }: StatProps) {
+  return (
+    <Column accessible role="group" aria-label={`${label}: ${value}`} flex={flex}>
+      <Row gap="xs">
+        {icon && <Icon name={icon} size={24} color={iconTone} />}
+        <Text variant="title">{value}</Text>
+      </Row>
+      <Text variant="caption">{label}</Text>
+    </Column>
+  );
+}
