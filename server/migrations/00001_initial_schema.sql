@@ -77,6 +77,22 @@ CREATE TABLE gyms (
 CREATE INDEX gyms_directory_idx ON gyms (country_code) WHERE is_listed;
 CREATE INDEX gyms_creator_idx ON gyms (created_by);
 
+-- One row. Replicas compare it with the revision of the gym directory that they have cached.
+CREATE TABLE gym_directory_revision (revision uuid PRIMARY KEY);
+INSERT INTO gym_directory_revision VALUES (gen_random_uuid());
+
+-- +goose StatementBegin
+CREATE FUNCTION update_gym_directory_revision() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE gym_directory_revision SET revision = gen_random_uuid();
+    RETURN NULL;
+END;
+$$;
+-- +goose StatementEnd
+CREATE TRIGGER gyms_update_directory_revision
+    AFTER INSERT OR UPDATE OF name, city, country_code, lat, lng, disciplines, is_listed OR DELETE ON gyms
+    FOR EACH STATEMENT EXECUTE FUNCTION update_gym_directory_revision();
+
 CREATE TABLE memberships (
     id                  uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     gym_id              uuid NOT NULL REFERENCES gyms,
