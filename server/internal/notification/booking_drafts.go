@@ -1,0 +1,45 @@
+package notification
+
+import (
+	"matspot/server/api"
+	"matspot/server/internal/translation"
+)
+
+// WaitlistPromotion reports that the recipient's waitlisted booking became booked.
+type WaitlistPromotion struct {
+	Session SessionInfo `json:"session"`
+}
+
+func (d WaitlistPromotion) getHeader() header {
+	return d.Session.buildHeader(api.NotificationTypeWaitlistPromotion)
+}
+
+func (d WaitlistPromotion) renderContent(localizer *translation.Localizer) content {
+	return d.Session.buildContent(localizer, "notification.waitlist_promotion")
+}
+
+// BookingCreatedByAdmin reports that an admin booked the recipient.
+type BookingCreatedByAdmin struct {
+	Session SessionInfo `json:"session"`
+}
+
+func (d BookingCreatedByAdmin) getHeader() header {
+	return d.Session.buildHeader(api.NotificationTypeBookingCreatedByAdmin)
+}
+
+func (d BookingCreatedByAdmin) renderContent(localizer *translation.Localizer) content {
+	return d.Session.buildContent(localizer, "notification.booking_created_by_admin")
+}
+
+// BookingCancelledByAdmin reports that an admin cancelled the recipient's booking.
+type BookingCancelledByAdmin struct {
+	Session SessionInfo `json:"session"`
+}
+
+func (d BookingCancelledByAdmin) getHeader() header {
+	return d.Session.buildHeader(api.NotificationTypeBookingCancelledByAdmin)
+}
+
+func (d BookingCancelledByAdmin) renderContent(localizer *translation.Localizer) content {
+	return d.Session.buildContent(localizer, "notification.booking_cancelled_by_admin")
+}

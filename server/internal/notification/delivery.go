@@ -1,0 +1,88 @@
+package notification
+
+import (
+	"context"
+	"errors"
+	"slices"
+	"time"
+
+	"matspot/server/internal/mail"
+	"matspot/server/internal/push"
+	"matspot/server/internal/translation"
+)
+
+const (
+	initialRetryDelay = 2 * time.Second
+	maxRetryDelay     = 15 * time.Minute
+	saveTimeout       = 5 * time.Second
+)
+
+// errEmailRequired moves a notification from the push channel to the email channel.
+var errEmailRequired = errors.New("recipient is reachable by email only")
+
+// attemptDelivery sends one claimed notification and saves the outcome. It holds no database
+// connection while it waits for the relay or the SMTP server.
+func (s *Service) attemptDelivery(ctx context.Context, channel *deliveryChannel, claimed claimedNotification) error {
+	sendErr := s.sendNotification(ctx, channel, claimed)
+
+	// The outcome is saved during shutdown too, so that a restart does not repeat the delivery.
+	saveCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), saveTimeout)
+	defer cancel()
+	switch {
+	case sendErr == nil:
+		return finishDelivery(saveCtx, s.pool, claimed.ID)
+	case errors.Is(sendErr, errEmailRequired):
+		defer s.emailChannel.wakeWorker()
+		return moveToEmailChannel(saveCtx, s.pool, claimed.ID, s.clock.Now())
+	default:
+		s.logger.WarnContext(ctx, "notification delivery failed",
+			"notification_id", claimed.ID, "channel", channel.name, "attempt_count", claimed.AttemptCount, "error", sendErr)
+		return scheduleRetry(saveCtx, s.pool, claimed.ID, claimed.ClaimedAt.Add(calculateRetryDelay(claimed.AttemptCount)))
+	}
+}
+
+// calculateRetryDelay doubles initialRetryDelay for each further attempt, up to maxRetryDelay.
+func calculateRetryDelay(attemptCount int) time.Duration {
+	delay := initialRetryDelay
+	for range attemptCount - 1 {
+		delay = min(2*delay, maxRetryDelay)
+	}
+	return delay
+}
+
+// sendNotification skips a notification whose category is muted or whose retries have expired.
+func (s *Service) sendNotification(ctx context.Context, channel *deliveryChannel, claimed claimedNotification) error {
+	isExpiredRetry := claimed.AttemptCount > 1 && !claimed.ClaimedAt.Before(claimed.RetryUntil)
+	if isExpiredRetry {
+		return nil
+	}
+	rendered, err := claimed.renderDraft()
+	if err != nil {
+		return err
+	}
+	if slices.Contains(claimed.MutedCategories, rendered.category) {
+		return nil
+	}
+	ctx, cancel := context.WithTimeout(ctx, channel.timeout)
+	defer cancel()
+	return channel.deliverNotification(ctx, claimed, rendered)
+}
+
+func (s *Service) deliverPush(ctx context.Context, claimed claimedNotification, rendered renderedDraft) error {
+	err := s.pushGateway.Send(ctx, claimed.UserID, push.Message{Title: rendered.Title, Body: rendered.Body, Link: claimed.Link})
+	if !errors.Is(err, push.ErrUnreachable) {
+		return err
+	}
+	if rendered.hasEmailFallback && claimed.VerifiedEmail != nil {
+		return errEmailRequired
+	}
+	return nil
+}
+
+func (s *Service) deliverEmail(ctx context.Context, claimed claimedNotification, rendered renderedDraft) error {
+	if claimed.VerifiedEmail == nil {
+		return nil
+	}
+	footer := translation.NewLocalizer(claimed.Language).Translate("notification.email_footer", nil)
+	return s.mailer.Send(ctx, mail.Message{To: *claimed.VerifiedEmail, Subject: rendered.Title, Text: rendered.Body + "\n\n" + footer})
+}

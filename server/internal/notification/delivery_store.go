@@ -1,0 +1,78 @@
+package notification
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"matspot/server/api"
+	"matspot/server/internal/postgres"
+)
+
+// claimedNotification is a notification that one worker has leased for one delivery attempt.
+type claimedNotification struct {
+	storedDraft
+	ID              uuid.UUID
+	UserID          uuid.UUID
+	Link            string
+	AttemptCount    int
+	ClaimedAt       time.Time
+	RetryUntil      time.Time
+	MutedCategories []api.NotificationCategory
+	VerifiedEmail   *string
+}
+
+type claimQuery struct {
+	channelName string
+	currentTime time.Time
+	// leaseExpiresAt is when the notifications become due again if the process stops.
+	leaseExpiresAt time.Time
+	excludedIDs    []uuid.UUID
+	limit          int
+}
+
+func claimDueNotifications(ctx context.Context, db postgres.Querier, query claimQuery) ([]claimedNotification, error) {
+	return postgres.QueryRows(ctx, db, pgx.RowToStructByName[claimedNotification], `
+		UPDATE notifications n
+		SET attempt_count = n.attempt_count + 1, next_attempt_at = $3
+		FROM users u
+		WHERE u.id = n.user_id AND n.id = ANY (ARRAY(
+			SELECT id FROM notifications
+			WHERE delivery_channel = $1 AND next_attempt_at <= $2 AND id <> ALL (coalesce($4::uuid[], '{}'))
+			ORDER BY next_attempt_at
+			LIMIT $5
+			FOR UPDATE SKIP LOCKED))
+		RETURNING n.id, n.user_id, n.type, n.params, n.link, n.attempt_count, $2::timestamptz AS claimed_at, n.retry_until,
+			u.language, u.muted_notification_categories AS muted_categories,
+			CASE WHEN u.email_verified_at IS NOT NULL THEN u.email END AS verified_email`,
+		query.channelName, query.currentTime, query.leaseExpiresAt, query.excludedIDs, query.limit)
+}
+
+func finishDelivery(ctx context.Context, db postgres.Querier, notificationID uuid.UUID) error {
+	_, err := db.Exec(ctx, `UPDATE notifications SET next_attempt_at = NULL WHERE id = $1`, notificationID)
+	return err
+}
+
+func scheduleRetry(ctx context.Context, db postgres.Querier, notificationID uuid.UUID, nextAttemptAt time.Time) error {
+	_, err := db.Exec(ctx, `UPDATE notifications SET next_attempt_at = $2 WHERE id = $1`, notificationID, nextAttemptAt)
+	return err
+}
+
+func moveToEmailChannel(ctx context.Context, db postgres.Querier, notificationID uuid.UUID, currentTime time.Time) error {
+	_, err := db.Exec(ctx, `
+		UPDATE notifications SET delivery_channel = $2, attempt_count = 0, next_attempt_at = $3 WHERE id = $1`,
+		notificationID, channelEmail, currentTime)
+	return err
+}
+
+func countUndelivered(ctx context.Context, db postgres.Querier) (int, error) {
+	var undeliveredCount int
+	err := db.QueryRow(ctx, `SELECT count(*) FROM notifications WHERE next_attempt_at IS NOT NULL`).Scan(&undeliveredCount)
+	if err != nil {
+		return 0, fmt.Errorf("count undelivered notifications: %w", err)
+	}
+	return undeliveredCount, nil
+}

@@ -1,0 +1,111 @@
+package notification
+
+import (
+	"context"
+	"maps"
+	"slices"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+)
+
+const (
+	channelPush  = "push"
+	channelEmail = "email"
+
+	pushConcurrency  = 16
+	pushTimeout      = 10 * time.Second
+	emailConcurrency = 8
+	emailTimeout     = time.Minute
+
+	// pollInterval finds due retries and the notifications of a replica that has stopped.
+	pollInterval = time.Second
+)
+
+type deliverFunc func(ctx context.Context, claimed claimedNotification, rendered renderedDraft) error
+
+// deliveryChannel is push or email. Each has its own worker, so an unresponsive SMTP server does
+// not delay pushes.
+type deliveryChannel struct {
+	name                string
+	concurrency         int
+	timeout             time.Duration
+	deliverNotification deliverFunc
+	wakeSignal          chan struct{}
+}
+
+func newDeliveryChannel(name string, concurrency int, timeout time.Duration, deliverNotification deliverFunc) *deliveryChannel {
+	return &deliveryChannel{
+		name:                name,
+		concurrency:         concurrency,
+		timeout:             timeout,
+		deliverNotification: deliverNotification,
+		wakeSignal:          make(chan struct{}, 1),
+	}
+}
+
+func (c *deliveryChannel) wakeWorker() {
+	select {
+	case c.wakeSignal <- struct{}{}:
+	default:
+	}
+}
+
+// RunDelivery delivers due notifications until ctx is cancelled. Every replica can run it.
+func (s *Service) RunDelivery(ctx context.Context) {
+	var workers sync.WaitGroup
+	workers.Go(func() { s.runWorker(ctx, s.pushChannel) })
+	workers.Go(func() { s.runWorker(ctx, s.emailChannel) })
+	workers.Wait()
+}
+
+func (s *Service) runWorker(ctx context.Context, channel *deliveryChannel) {
+	var attempts sync.WaitGroup
+	defer attempts.Wait()
+	pollTicker := time.NewTicker(pollInterval)
+	defer pollTicker.Stop()
+	inFlightIDs := map[uuid.UUID]struct{}{}
+	finishedIDs := make(chan uuid.UUID, channel.concurrency)
+
+	for ctx.Err() == nil {
+		for range len(finishedIDs) {
+			delete(inFlightIDs, <-finishedIDs)
+		}
+		for _, claimed := range s.claimNotifications(ctx, channel, slices.Collect(maps.Keys(inFlightIDs))) {
+			inFlightIDs[claimed.ID] = struct{}{}
+			attempts.Go(func() {
+				if err := s.attemptDelivery(ctx, channel, claimed); err != nil {
+					s.logger.ErrorContext(ctx, "save delivery outcome", "notification_id", claimed.ID, "error", err)
+				}
+				finishedIDs <- claimed.ID
+			})
+		}
+		select {
+		case id := <-finishedIDs:
+			delete(inFlightIDs, id)
+		case <-channel.wakeSignal:
+		case <-pollTicker.C:
+		case <-ctx.Done():
+		}
+	}
+}
+
+// claimNotifications claims as many due notifications as channel has spare concurrency for.
+func (s *Service) claimNotifications(ctx context.Context, channel *deliveryChannel, inFlightIDs []uuid.UUID) []claimedNotification {
+	if len(inFlightIDs) == channel.concurrency {
+		return nil
+	}
+	currentTime := s.clock.Now()
+	claimed, err := claimDueNotifications(ctx, s.pool, claimQuery{
+		channelName:    channel.name,
+		currentTime:    currentTime,
+		leaseExpiresAt: currentTime.Add(channel.timeout + saveTimeout),
+		excludedIDs:    inFlightIDs,
+		limit:          channel.concurrency - len(inFlightIDs),
+	})
+	if err != nil && ctx.Err() == nil {
+		s.logger.ErrorContext(ctx, "claim notifications", "channel", channel.name, "error", err)
+	}
+	return claimed
+}

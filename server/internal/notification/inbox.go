@@ -1,0 +1,35 @@
+package notification
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"matspot/server/api"
+	"matspot/server/internal/pagination"
+)
+
+// newestKey sorts after every notification.
+var newestKey = pagination.TimeKey{Time: time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC)}
+
+// ListNotifications returns one page of the inbox of userID, newest first.
+func (s *Service) ListNotifications(ctx context.Context, userID uuid.UUID, page pagination.Request) (api.NotificationPage, error) {
+	beforeKey, err := pagination.DecodeCursor(page, newestKey)
+	if err != nil {
+		return api.NotificationPage{}, err
+	}
+	rows, unreadCount, err := queryInbox(ctx, s.pool, userID, beforeKey, page.QueryLimit())
+	if err != nil {
+		return api.NotificationPage{}, err
+	}
+	items, nextCursor, err := pagination.BuildPage(page, rows, func(item api.Notification) pagination.TimeKey {
+		return pagination.TimeKey{Time: item.CreatedAt, ID: item.ID}
+	})
+	return api.NotificationPage{Items: items, NextCursor: nextCursor, UnreadCount: unreadCount}, err
+}
+
+// MarkNotificationsRead marks request.Ids in the inbox of userID, or the whole inbox when Ids is nil.
+func (s *Service) MarkNotificationsRead(ctx context.Context, userID uuid.UUID, request api.MarkNotificationsReadRequest) error {
+	return updateReadAt(ctx, s.pool, userID, request.Ids, s.clock.Now())
+}

@@ -1,0 +1,90 @@
+package notification
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"matspot/server/api"
+	"matspot/server/internal/pagination"
+	"matspot/server/internal/postgres"
+)
+
+type newNotification struct {
+	// ID is a version 7 UUID, so that rows with the same created_at sort in order of creation.
+	ID            uuid.UUID            `json:"id"`
+	UserID        uuid.UUID            `json:"user_id"`
+	SubjectUserID *uuid.UUID           `json:"subject_user_id"`
+	Type          api.NotificationType `json:"type"`
+	Params        Draft                `json:"params"`
+	Link          string               `json:"link"`
+	RetryUntil    time.Time            `json:"retry_until"`
+}
+
+// insertNotifications skips deleted accounts, and returns the user ids of the inserted rows.
+func insertNotifications(ctx context.Context, tx *postgres.Tx, rows []newNotification, currentTime time.Time) ([]uuid.UUID, error) {
+	userIDs, err := postgres.QueryRows(ctx, tx, pgx.RowTo[uuid.UUID], `
+		INSERT INTO notifications (id, user_id, subject_user_id, type, params, link, created_at, next_attempt_at, retry_until)
+		SELECT n.id, u.id, n.subject_user_id, n.type, n.params, n.link, $2, $2, n.retry_until
+		FROM jsonb_populate_recordset(NULL::notifications, $1) n
+		JOIN users u ON u.id = n.user_id AND u.deletion_requested_at IS NULL
+		RETURNING user_id`, rows, currentTime)
+	if err != nil {
+		return nil, fmt.Errorf("insert %d notifications: %w", len(rows), err)
+	}
+	return userIDs, nil
+}
+
+func queryInbox(
+	ctx context.Context, db postgres.Querier, userID uuid.UUID, beforeKey pagination.TimeKey, limit int,
+) (items []api.Notification, unreadCount int, err error) {
+	batch := &pgx.Batch{}
+	batch.Queue(`
+		SELECT n.id, n.type, n.params, u.language, n.link, n.read_at IS NOT NULL, n.created_at
+		FROM notifications n
+		JOIN users u ON u.id = n.user_id
+		WHERE n.user_id = $1 AND (n.created_at, n.id) < ($2, $3)
+		ORDER BY n.created_at DESC, n.id DESC
+		LIMIT $4`, userID, beforeKey.Time, beforeKey.ID, limit,
+	).Query(func(rows pgx.Rows) (err error) {
+		items, err = pgx.CollectRows(rows, scanNotification)
+		return err
+	})
+	batch.Queue(`SELECT count(*) FROM notifications WHERE user_id = $1 AND read_at IS NULL`, userID).
+		QueryRow(func(row pgx.Row) error { return row.Scan(&unreadCount) })
+	if err := db.SendBatch(ctx, batch).Close(); err != nil {
+		return nil, 0, fmt.Errorf("list notifications of user %s: %w", userID, err)
+	}
+	return items, unreadCount, nil
+}
+
+func scanNotification(row pgx.CollectableRow) (api.Notification, error) {
+	var item api.Notification
+	var stored storedDraft
+	if err := row.Scan(&item.ID, &stored.Type, &stored.Params, &stored.Language, &item.Link, &item.IsRead, &item.CreatedAt); err != nil {
+		return item, err
+	}
+	rendered, err := stored.renderDraft()
+	item.Type, item.Title, item.Body = stored.Type, rendered.Title, rendered.Body
+	return item, err
+}
+
+func updateReadAt(ctx context.Context, db postgres.Querier, userID uuid.UUID, ids *[]uuid.UUID, readAt time.Time) error {
+	_, err := db.Exec(ctx, `
+		UPDATE notifications SET read_at = $3
+		WHERE user_id = $1 AND read_at IS NULL AND ($2::uuid[] IS NULL OR id = ANY($2))`, userID, ids, readAt)
+	if err != nil {
+		return fmt.Errorf("mark notifications of user %s as read: %w", userID, err)
+	}
+	return nil
+}
+
+func deleteUserNotifications(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
+	if _, err := tx.Exec(ctx, `DELETE FROM notifications WHERE user_id = $1 OR subject_user_id = $1`, userID); err != nil {
+		return fmt.Errorf("delete notifications of user %s: %w", userID, err)
+	}
+	return nil
+}
