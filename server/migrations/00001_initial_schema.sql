@@ -255,20 +255,22 @@ CREATE INDEX event_signups_user_idx ON event_signups (user_id);
 -- Notifications
 
 CREATE TABLE notifications (
-    id              uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-    user_id         uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    id               uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    user_id          uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     -- The user whose name appears in params, so that account deletion erases the row.
-    subject_user_id uuid REFERENCES users ON DELETE CASCADE,
-    type            text NOT NULL,
-    params          jsonb NOT NULL,
-    link            text NOT NULL,
-    created_at      timestamptz NOT NULL,
-    read_at         timestamptz,
-    attempt_count   integer NOT NULL DEFAULT 0,
+    subject_user_id  uuid REFERENCES users ON DELETE CASCADE,
+    type             text NOT NULL,
+    params           jsonb NOT NULL,
+    link             text NOT NULL,
+    created_at       timestamptz NOT NULL,
+    read_at          timestamptz,
+    -- Changes to email when the user is unreachable by push.
+    delivery_channel text NOT NULL DEFAULT 'push' CHECK (delivery_channel IN ('push', 'email')),
+    attempt_count    integer NOT NULL DEFAULT 0,
     -- Null once delivery has succeeded or retry_until has passed.
-    next_attempt_at timestamptz,
-    retry_until     timestamptz NOT NULL
+    next_attempt_at  timestamptz,
+    retry_until      timestamptz NOT NULL
 );
 CREATE INDEX notifications_inbox_idx ON notifications (user_id, created_at, id);
-CREATE INDEX notifications_due_idx ON notifications (next_attempt_at) WHERE next_attempt_at IS NOT NULL;
+CREATE INDEX notifications_due_idx ON notifications (delivery_channel, next_attempt_at) WHERE next_attempt_at IS NOT NULL;
 CREATE INDEX notifications_subject_idx ON notifications (subject_user_id) WHERE subject_user_id IS NOT NULL;
