@@ -1,0 +1,69 @@
+package sessionview
+
+import (
+	"context"
+	"fmt"
+	"maps"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"matspot/server/api"
+	"matspot/server/internal/pagination"
+	"matspot/server/internal/postgres"
+)
+
+const selectSessionsSQL = `SELECT ` + sessionColumns + ` FROM ` + sessionTables
+
+// PageQuery selects one page of sessions, ordered by starts_at.
+type PageQuery struct {
+	// Condition is a constant SQL expression over the session s, its gym g and
+	// the viewer's booking b. It can use @viewer_id and the names in Args.
+	Condition    string
+	Args         pgx.NamedArgs
+	Cursor       *string
+	Limit        *int
+	IsDescending bool
+}
+
+// ListSessionPage returns the page of query as viewerID sees it.
+func ListSessionPage(ctx context.Context, db postgres.Querier, viewerID uuid.UUID, query PageQuery) (api.SessionPage, error) {
+	page := pagination.NewRequest(query.Cursor, query.Limit)
+	cursor, err := pagination.DecodeCursor[*pagination.TimeKey](page, nil)
+	if err != nil {
+		return api.SessionPage{}, err
+	}
+	comparison, order := `>`, `s.starts_at, s.id`
+	if query.IsDescending {
+		comparison, order = `<`, `s.starts_at DESC, s.id DESC`
+	}
+
+	sql := selectSessionsSQL + ` WHERE (` + query.Condition + `)`
+	args := pgx.NamedArgs{"viewer_id": viewerID, "limit": page.QueryLimit()}
+	maps.Copy(args, query.Args)
+	if cursor != nil {
+		sql += ` AND (s.starts_at, s.id) ` + comparison + ` (@cursor_time, @cursor_id)`
+		args["cursor_time"], args["cursor_id"] = cursor.Time, cursor.ID
+	}
+	rows, err := postgres.QueryRows(ctx, db, scanSession, sql+` ORDER BY `+order+` LIMIT @limit`, args)
+	if err != nil {
+		return api.SessionPage{}, fmt.Errorf("list sessions for user %s: %w", viewerID, err)
+	}
+
+	items, nextCursor, err := pagination.BuildPage(page, rows, func(session api.Session) pagination.TimeKey {
+		return pagination.TimeKey{Time: session.StartsAt, ID: session.ID}
+	})
+	return api.SessionPage{Items: items, NextCursor: nextCursor}, err
+}
+
+// QueueListSessions adds a query for all sessions that match condition (see
+// PageQuery) to batch. Closing the batch's results sets sessions, ordered by starts_at.
+func QueueListSessions(batch *pgx.Batch, viewerID uuid.UUID, condition string, conditionArgs pgx.NamedArgs, sessions *[]api.Session) {
+	args := pgx.NamedArgs{"viewer_id": viewerID}
+	maps.Copy(args, conditionArgs)
+	query := batch.Queue(selectSessionsSQL+` WHERE `+condition+` ORDER BY s.starts_at, s.id`, args)
+	query.Query(func(rows pgx.Rows) (err error) {
+		*sessions, err = pgx.CollectRows(rows, scanSession)
+		return err
+	})
+}
