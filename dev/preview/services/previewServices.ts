@@ -1,0 +1,11 @@
+import type { DeviceServices } from '@matspot/mobile/src/services/deviceServices';
+
+import { previewSharing } from './sharing';
+import { previewTokenStorage } from './tokenStorage';
+
+export const previewServices: DeviceServices = {
+  // `npm run dev` sets the address. Playwright serves the preview at its API server's origin.
+  apiBaseUrl: process.env.EXPO_PUBLIC_API_BASE_URL ?? window.location.origin,
+  sharing: previewSharing,
+  tokenStorage: previewTokenStorage,
+};
