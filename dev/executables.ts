@@ -5,7 +5,7 @@ export const EXECUTABLE_SUFFIX = process.platform === 'win32' ? '.exe' : '';
 
 /** Returns the path of the first of `names` that is on PATH. */
 export function findExecutable(...names: string[]): string | undefined {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   return names
     .flatMap((name) =>
       directories.map((directory) => path.join(directory, name + EXECUTABLE_SUFFIX)),

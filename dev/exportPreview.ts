@@ -1,0 +1,3 @@
+import { exportPreview } from './testing/browser/previewExport';
+
+exportPreview();

@@ -1,0 +1,7 @@
+import { buildDevServer } from '../devServer';
+import { exportPreview } from './previewExport';
+
+export default function buildServerAndPreview(): void {
+  buildDevServer();
+  exportPreview();
+}
