@@ -1,0 +1,75 @@
+package progress
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"matspot/server/api"
+	"matspot/server/internal/localtime"
+	"matspot/server/internal/pagination"
+	"matspot/server/internal/postgres"
+)
+
+func selectAttendanceGroups(ctx context.Context, db postgres.Querier, userID uuid.UUID) ([]attendanceGroup, error) {
+	groups, err := postgres.QueryRows(ctx, db, scanAttendanceGroup, `
+		SELECT s.discipline, (SELECT timezone FROM gyms WHERE id = a.gym_id), array_agg(a.session_date),
+		       extract(epoch FROM sum(s.ends_at - s.starts_at))::bigint / 60, max(s.starts_at)
+		FROM attendance a
+		JOIN sessions s ON s.id = a.session_id
+		WHERE a.user_id = $1 AND a.status = 'present'
+		GROUP BY a.gym_id, s.discipline`, userID)
+	if err != nil {
+		return nil, fmt.Errorf("read attendance of user %s: %w", userID, err)
+	}
+	return groups, nil
+}
+
+func scanAttendanceGroup(row pgx.CollectableRow) (attendanceGroup, error) {
+	var group attendanceGroup
+	var timezone string
+	err := row.Scan(&group.discipline, &timezone, &group.sessionDates, &group.durationMin, &group.latestStartsAt)
+	if err != nil {
+		return group, err
+	}
+	group.location, err = localtime.LoadLocation(timezone)
+	return group, err
+}
+
+// selectAttendedSessions requires afterKey.Time in its gym's offset, which determines its session_date.
+func selectAttendedSessions(
+	ctx context.Context, db postgres.Querier, userID uuid.UUID, afterKey pagination.TimeKey, limit int,
+) ([]api.AttendedSession, error) {
+	afterDate := localtime.GetDate(afterKey.Time, afterKey.Time.Location())
+	sessions, err := postgres.QueryRows(ctx, db, scanAttendedSession, `
+		SELECT s.id, g.id, g.name, g.timezone, s.discipline, s.title, s.starts_at, s.ends_at
+		FROM attendance a
+		JOIN sessions s ON s.id = a.session_id
+		JOIN gyms g ON g.id = a.gym_id
+		WHERE a.user_id = $1 AND a.status = 'present' AND a.session_date <= $2
+		  AND (a.session_date, s.starts_at, s.id) < ($2, $3, $4)
+		ORDER BY a.session_date DESC, s.starts_at DESC, s.id DESC
+		LIMIT $5`, userID, afterDate, afterKey.Time, afterKey.ID, limit)
+	if err != nil {
+		return nil, fmt.Errorf("list attended sessions of user %s: %w", userID, err)
+	}
+	return sessions, nil
+}
+
+func scanAttendedSession(row pgx.CollectableRow) (api.AttendedSession, error) {
+	var session api.AttendedSession
+	var timezone string
+	err := row.Scan(&session.SessionID, &session.GymID, &session.GymName, &timezone,
+		&session.Discipline, &session.Title, &session.StartsAt, &session.EndsAt)
+	if err != nil {
+		return session, err
+	}
+	location, err := localtime.LoadLocation(timezone)
+	if err != nil {
+		return session, err
+	}
+	session.StartsAt, session.EndsAt = session.StartsAt.In(location), session.EndsAt.In(location)
+	return session, nil
+}
