@@ -1,11 +1,13 @@
 import type { DeviceServices } from '@matspot/mobile/src/services/deviceServices';
 
+import { previewDateTimePicker } from './dateTimePicker';
 import { previewSharing } from './sharing';
 import { previewTokenStorage } from './tokenStorage';
 
 export const previewServices: DeviceServices = {
   // `npm run dev` sets the address. Playwright serves the preview at its API server's origin.
   apiBaseUrl: process.env.EXPO_PUBLIC_API_BASE_URL ?? window.location.origin,
+  dateTimePicker: previewDateTimePicker,
   sharing: previewSharing,
   tokenStorage: previewTokenStorage,
 };

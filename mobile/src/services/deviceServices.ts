@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 
+import type { DateTimePickerService } from './dateTimePicker';
 import type { SharingService } from './sharing';
 import type { TokenStorage } from './tokenStorage';
 
@@ -7,6 +8,7 @@ import type { TokenStorage } from './tokenStorage';
 export interface DeviceServices {
   /** The API address, without a trailing slash. */
   apiBaseUrl: string;
+  dateTimePicker: DateTimePickerService;
   sharing: SharingService;
   tokenStorage: TokenStorage;
 }

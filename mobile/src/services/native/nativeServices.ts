@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 
 import type { DeviceServices } from '../deviceServices';
+import { nativeDateTimePicker } from './dateTimePicker';
 import { nativeSharing } from './sharing';
 import { nativeTokenStorage } from './tokenStorage';
 
@@ -12,6 +13,7 @@ function getApiBaseUrl(): string {
 
 export const nativeServices: DeviceServices = {
   apiBaseUrl: getApiBaseUrl(),
+  dateTimePicker: nativeDateTimePicker,
   sharing: nativeSharing,
   tokenStorage: nativeTokenStorage,
 };
