@@ -1,6 +1,7 @@
 import type { DeviceServices } from '@matspot/mobile/src/services/deviceServices';
 
 import { previewDateTimePicker } from './dateTimePicker';
+import { previewImagePicker } from './imagePicker';
 import { previewSharing } from './sharing';
 import { previewTokenStorage } from './tokenStorage';
 
@@ -8,6 +9,7 @@ export const previewServices: DeviceServices = {
   // `npm run dev` sets the address. Playwright serves the preview at its API server's origin.
   apiBaseUrl: process.env.EXPO_PUBLIC_API_BASE_URL ?? window.location.origin,
   dateTimePicker: previewDateTimePicker,
+  imagePicker: previewImagePicker,
   sharing: previewSharing,
   tokenStorage: previewTokenStorage,
 };

@@ -1,9 +1,25 @@
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useProfileId } from '../store/authStore';
 import { useSelectedGymId } from '../store/selectedGymStore';
-import { listMyMemberships, type Gym, type Membership } from './generated';
+import {
+  createJoinRequest,
+  endMembership,
+  listMyMemberships,
+  redeemInviteCode,
+  type Gym,
+  type Membership,
+} from './generated';
 import { getProfileHeaders } from './httpClient';
+import { invalidateAffectedQueries } from './realtime/invalidation';
 
 export const membershipKeys = {
   all: ['memberships'] as const,
@@ -51,4 +67,51 @@ export function useSelectedGym(): SelectedGym {
     isAdmin: membership?.role === 'admin',
     isStaff: membership !== undefined && membership.role !== 'student',
   };
+}
+
+/** Returns the acting profile's active or pending membership at gymId. */
+export function useGymMembership(gymId: string): Membership | undefined {
+  return useMyMemberships().data?.find(({ gym_id }) => gym_id === gymId);
+}
+
+/** Refetches the queries that depend on the memberships of gymId. */
+export function invalidateGymMemberships(queryClient: QueryClient, gymId: string): Promise<void> {
+  return invalidateAffectedQueries(queryClient, [{ type: 'membership_changed', gym_id: gymId }]);
+}
+
+/** Refetches every query about gymId, for a change that also affects its sessions and events. */
+export function invalidateGym(queryClient: QueryClient, gymId: string): Promise<void> {
+  return invalidateAffectedQueries(queryClient, [
+    { type: 'membership_changed', gym_id: gymId },
+    { type: 'gym_changed', gym_id: gymId },
+    { type: 'schedule_changed', gym_id: gymId },
+    { type: 'event_changed', gym_id: gymId },
+  ]);
+}
+
+export function useRedeemInviteCode(): UseMutationResult<Membership, Error, string> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (code) => (await redeemInviteCode({ body: { code } })).data,
+    onSuccess: ({ gym_id }) => invalidateGymMemberships(queryClient, gym_id),
+  });
+}
+
+export function useCreateJoinRequest(gymId: string): UseMutationResult<Membership, Error, void> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async () => (await createJoinRequest({ path: { id: gymId } })).data,
+    onSettled: () => invalidateGymMemberships(queryClient, gymId),
+  });
+}
+
+type MembershipReference = Pick<Membership, 'id' | 'gym_id'>;
+
+/** Leaves a gym or withdraws a join request, or removes a member as an admin. */
+export function useEndMembership(): UseMutationResult<unknown, Error, MembershipReference> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: ({ id }) => endMembership({ path: { id } }),
+    onSettled: (_data, _error, { gym_id }) => invalidateGym(queryClient, gym_id),
+  });
 }

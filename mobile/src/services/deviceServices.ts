@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 
 import type { DateTimePickerService } from './dateTimePicker';
+import type { ImagePickerService } from './imagePicker';
 import type { SharingService } from './sharing';
 import type { TokenStorage } from './tokenStorage';
 
@@ -9,6 +10,7 @@ export interface DeviceServices {
   /** The API address, without a trailing slash. */
   apiBaseUrl: string;
   dateTimePicker: DateTimePickerService;
+  imagePicker: ImagePickerService;
   sharing: SharingService;
   tokenStorage: TokenStorage;
 }

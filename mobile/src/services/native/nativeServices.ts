@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 
 import type { DeviceServices } from '../deviceServices';
 import { nativeDateTimePicker } from './dateTimePicker';
+import { nativeImagePicker } from './imagePicker';
 import { nativeSharing } from './sharing';
 import { nativeTokenStorage } from './tokenStorage';
 
@@ -14,6 +15,7 @@ function getApiBaseUrl(): string {
 export const nativeServices: DeviceServices = {
   apiBaseUrl: getApiBaseUrl(),
   dateTimePicker: nativeDateTimePicker,
+  imagePicker: nativeImagePicker,
   sharing: nativeSharing,
   tokenStorage: nativeTokenStorage,
 };
