@@ -18,6 +18,11 @@ type EventInfo struct {
 	EndsAt   time.Time `json:"ends_at"`
 }
 
+// NewEventInfo returns the EventInfo of event.
+func NewEventInfo(event api.Event) EventInfo {
+	return EventInfo{ID: event.ID, GymName: event.GymName, Title: event.Title, StartsAt: event.StartsAt, EndsAt: event.EndsAt}
+}
+
 func (e EventInfo) buildHeader(notificationType api.NotificationType) header {
 	return header{Type: notificationType, Link: buildLink("events", e.ID.String()), StartsAt: e.StartsAt}
 }

@@ -1,0 +1,71 @@
+package event
+
+import (
+	"time"
+
+	"github.com/oapi-codegen/runtime/types"
+
+	"matspot/server/api"
+	"matspot/server/internal/localtime"
+)
+
+const (
+	maxYearsAhead   = 2
+	maxDurationDays = 31
+)
+
+// replaceLocalTime returns instant with date and timeOfDay replaced in its own location. A nil
+// value keeps that part of instant.
+func replaceLocalTime(instant time.Time, date *types.Date, timeOfDay *api.LocalTime) (time.Time, error) {
+	if date == nil && timeOfDay == nil {
+		return instant, nil
+	}
+	location := instant.Location()
+	newDate, newTimeOfDay := localtime.GetDate(instant, location), localtime.GetTimeOfDay(instant, location)
+	if date != nil {
+		newDate = date.Time
+	}
+	if timeOfDay != nil {
+		var err error
+		if newTimeOfDay, err = localtime.ParseTimeOfDay(*timeOfDay); err != nil {
+			return time.Time{}, err
+		}
+	}
+	return localtime.ResolveInstant(newDate, newTimeOfDay, location), nil
+}
+
+func validateStart(event api.Event, currentTime time.Time) error {
+	switch {
+	case !event.StartsAt.After(currentTime):
+		return ErrStartInPast
+	case event.StartsAt.After(currentTime.AddDate(maxYearsAhead, 0, 0)):
+		return ErrStartOutOfRange
+	default:
+		return nil
+	}
+}
+
+func validateEnd(event api.Event, currentTime time.Time) error {
+	switch {
+	case !event.EndsAt.After(event.StartsAt):
+		return ErrEndBeforeStart
+	case !event.EndsAt.After(currentTime):
+		return ErrEndInPast
+	case event.EndsAt.After(event.StartsAt.AddDate(0, 0, maxDurationDays)):
+		return ErrEndOutOfRange
+	default:
+		return nil
+	}
+}
+
+// changeLocation keeps the wall-clock times of period. When a DST gap in target would put the end
+// at or before the start, it keeps the duration instead.
+func changeLocation(period eventPeriod, source, target *time.Location) eventPeriod {
+	changed := period
+	changed.StartsAt = localtime.ChangeLocation(period.StartsAt, source, target)
+	changed.EndsAt = localtime.ChangeLocation(period.EndsAt, source, target)
+	if !changed.EndsAt.After(changed.StartsAt) {
+		changed.EndsAt = changed.StartsAt.Add(period.EndsAt.Sub(period.StartsAt))
+	}
+	return changed
+}
