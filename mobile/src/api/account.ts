@@ -1,0 +1,47 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import { setCredentials, setCurrentUser, useAuthStore } from '../store/authStore';
+import {
+  confirmEmailChange,
+  getAccount,
+  renewAuthToken,
+  updateAccount,
+  type EmailCodeRequest,
+  type UpdateAccountRequest,
+  type User,
+} from './generated';
+
+export const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
+/** Reloads the signed-in user into the auth store, which is where screens read it. */
+export async function refreshAccount(): Promise<User> {
+  const { data } = await getAccount();
+  setCurrentUser(data);
+  return data;
+}
+
+async function renewTokenIfDue(): Promise<void> {
+  const { token, tokenIssuedAtMs } = useAuthStore.getState();
+  if (Date.now() - tokenIssuedAtMs < TOKEN_RENEWAL_INTERVAL_MS) return;
+  const { data } = await renewAuthToken();
+  // A response that arrives after sign-out must not sign the user in again.
+  if (useAuthStore.getState().token === token) setCredentials(data);
+}
+
+export const accountQueryOptions = queryOptions({
+  queryKey: ['account'],
+  queryFn: async () => {
+    await renewTokenIfDue();
+    return refreshAccount();
+  },
+});
+
+export async function saveAccountChanges(body: UpdateAccountRequest): Promise<void> {
+  const { data } = await updateAccount({ body });
+  setCurrentUser(data);
+}
+
+export async function saveNewEmail(body: EmailCodeRequest): Promise<void> {
+  const { data } = await confirmEmailChange({ body });
+  setCurrentUser(data);
+}

@@ -1,0 +1,31 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
+import { addEventListener, getInitialURL } from 'expo-linking';
+import { useEffect } from 'react';
+
+import { clearPendingLink, openDeepLink, useLinkStore } from '../store/linkStore';
+import { getLinkAction } from './deepLinks';
+import type { RootStackParamList } from './types';
+
+/** Stores the URL that launched the app and each later one, also while nobody is signed in. */
+export function useIncomingLinks(): void {
+  useEffect(() => {
+    void getInitialURL().then((url) => url && openDeepLink(url));
+    const subscription = addEventListener('url', ({ url }) => openDeepLink(url));
+    return () => subscription.remove();
+  }, []);
+}
+
+/** Navigates to the stored URL once isEnabled is true. */
+export function usePendingLinkNavigation(
+  navigation: NavigationContainerRef<RootStackParamList>,
+  isEnabled: boolean,
+): void {
+  const pendingUrl = useLinkStore((state) => state.pendingUrl);
+
+  useEffect(() => {
+    if (!isEnabled || pendingUrl === null) return;
+    clearPendingLink();
+    const action = getLinkAction(pendingUrl);
+    if (action) navigation.dispatch(action);
+  }, [isEnabled, navigation, pendingUrl]);
+}

@@ -1,0 +1,44 @@
+import { getAccount } from '../api/generated';
+import { configureApiClient } from '../api/httpClient';
+import { clearCredentials, setCredentials, useAuthStore } from '../store/authStore';
+import { useClockStore } from '../store/clockStore';
+import { useSelectedGymStore } from '../store/selectedGymStore';
+import { useSettingsStore } from '../store/settingsStore';
+import type { DeviceServices } from './deviceServices';
+import type { TokenStorage } from './tokenStorage';
+
+const PERSISTED_STORES = [useAuthStore, useClockStore, useSelectedGymStore, useSettingsStore];
+
+/** Loads the stores and the auth token from the device. It needs no connection. */
+export async function restoreAppState({ apiBaseUrl, tokenStorage }: DeviceServices): Promise<void> {
+  configureApiClient(apiBaseUrl);
+  await Promise.all(PERSISTED_STORES.map((store) => store.persist.rehydrate()));
+  try {
+    await restoreCredentials(await tokenStorage.getToken());
+  } catch (error) {
+    console.warn('Failed to restore the auth token', error);
+    clearCredentials();
+  }
+}
+
+async function restoreCredentials(token: string | null): Promise<void> {
+  if (!token) {
+    clearCredentials();
+    return;
+  }
+  useAuthStore.setState({ token });
+  // The iOS keychain outlives a reinstall, which leaves a token without its stored user.
+  if (!useAuthStore.getState().user) {
+    const { data: user } = await getAccount();
+    setCredentials({ token, user });
+  }
+}
+
+/** Writes each change of the auth token to tokenStorage until the returned function is called. */
+export function persistTokenChanges(tokenStorage: TokenStorage): () => void {
+  return useAuthStore.subscribe(({ token }, previousState) => {
+    if (token === previousState.token) return;
+    const write = token ? tokenStorage.setToken(token) : tokenStorage.deleteToken();
+    write.catch((error: unknown) => console.error('Failed to store the auth token', error));
+  });
+}
