@@ -2,10 +2,12 @@ import { queryOptions } from '@tanstack/react-query';
 
 import { setCredentials, setCurrentUser, useAuthStore } from '../store/authStore';
 import {
+  changePassword,
   confirmEmailChange,
   getAccount,
   renewAuthToken,
   updateAccount,
+  type ChangePasswordRequest,
   type EmailCodeRequest,
   type UpdateAccountRequest,
   type User,
@@ -44,4 +46,9 @@ export async function saveAccountChanges(body: UpdateAccountRequest): Promise<vo
 export async function saveNewEmail(body: EmailCodeRequest): Promise<void> {
   const { data } = await confirmEmailChange({ body });
   setCurrentUser(data);
+}
+
+export async function saveNewPassword(user: User, body: ChangePasswordRequest): Promise<void> {
+  await changePassword({ body });
+  setCurrentUser({ ...user, has_password: true });
 }

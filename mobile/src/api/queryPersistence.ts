@@ -62,3 +62,7 @@ export function createPersistOptions(
     },
   };
 }
+
+export function deletePersistedQueries(): Promise<void> {
+  return AsyncStorage.removeItem(QUERY_CACHE_STORAGE_KEY);
+}

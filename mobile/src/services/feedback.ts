@@ -1,7 +1,7 @@
 import * as Haptics from 'expo-haptics';
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { hasErrorCode } from '../api/apiError';
 import { getErrorMessage } from '../i18n/errorMessages';
 
 export function playSuccessHaptic(): void {
@@ -12,18 +12,17 @@ export function playSelectionHaptic(): void {
   void Haptics.selectionAsync();
 }
 
-/** Shows message in a toast and announces it to the screen reader. */
-export function showToast(type: 'success' | 'info' | 'error', message: string): void {
-  Toast.show({ type, text1: message });
-  AccessibilityInfo.announceForAccessibility(message);
+export function showInfoToast(message: string): void {
+  Toast.show({ type: 'info', text1: message });
 }
 
 export function showSuccessToast(message: string): void {
   playSuccessHaptic();
-  showToast('success', message);
+  Toast.show({ type: 'success', text1: message });
 }
 
 /** Shows the translated message of a thrown value. */
 export function showErrorToast(error: unknown): void {
-  showToast('error', getErrorMessage(error));
+  const type = hasErrorCode(error, 'offline') ? 'offline' : 'error';
+  Toast.show({ type, text1: getErrorMessage(error) });
 }

@@ -1,5 +1,6 @@
 import { getAccount } from '../api/generated';
 import { configureApiClient } from '../api/httpClient';
+import { deletePersistedQueries } from '../api/queryPersistence';
 import { clearCredentials, setCredentials, useAuthStore } from '../store/authStore';
 import { useClockStore } from '../store/clockStore';
 import { useSelectedGymStore } from '../store/selectedGymStore';
@@ -34,11 +35,16 @@ async function restoreCredentials(token: string | null): Promise<void> {
   }
 }
 
-/** Writes each change of the auth token to tokenStorage until the returned function is called. */
-export function persistTokenChanges(tokenStorage: TokenStorage): () => void {
+/**
+ * Stores each new auth token, and deletes the token and the query cache at sign-out, until the
+ * returned function is called.
+ */
+export function persistAuthChanges(tokenStorage: TokenStorage): () => void {
   return useAuthStore.subscribe(({ token }, previousState) => {
     if (token === previousState.token) return;
-    const write = token ? tokenStorage.setToken(token) : tokenStorage.deleteToken();
-    write.catch((error: unknown) => console.error('Failed to store the auth token', error));
+    const write = token
+      ? tokenStorage.setToken(token)
+      : Promise.all([tokenStorage.deleteToken(), deletePersistedQueries()]);
+    write.catch((error: unknown) => console.error('Failed to persist the auth state', error));
   });
 }

@@ -63,6 +63,15 @@ export function setPasswordPromptReason(passwordPromptReason: PasswordPromptReas
   useAuthStore.setState({ passwordPromptReason });
 }
 
+/** Returns how far the user is through signing in, which selects the available screens. */
+export function useAuthStatus(): 'signedOut' | 'needsName' | 'needsPassword' | 'signedIn' {
+  return useAuthStore(({ user, passwordPromptReason }) => {
+    if (!user) return 'signedOut';
+    if (user.display_name === '') return 'needsName';
+    return passwordPromptReason ? 'needsPassword' : 'signedIn';
+  });
+}
+
 /** Returns the account holder. Throws when no user is signed in. */
 export function useCurrentUser(): User {
   const user = useAuthStore((state) => state.user);

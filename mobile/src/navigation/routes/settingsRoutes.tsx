@@ -1,3 +1,4 @@
+import { ConfirmEmailScreen } from '../../screens/auth/ConfirmEmailScreen';
 import { Stack } from '../stack';
 
 export type SettingsParamList = {
@@ -5,4 +6,8 @@ export type SettingsParamList = {
   ConfirmEmail: undefined;
 };
 
-export const settingsRoutes = <Stack.Group>{null}</Stack.Group>;
+export const settingsRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+  </Stack.Group>
+);

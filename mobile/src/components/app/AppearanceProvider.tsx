@@ -1,0 +1,24 @@
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
+
+import { useSettingsStore } from '../../store/settingsStore';
+import { themes } from '../../theme';
+import { ThemeProvider } from '../ui';
+
+/** Applies the appearance setting to the theme and to native views such as the keyboard. */
+export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
+  const appearance = useSettingsStore((settings) => settings.appearance);
+  const systemColorScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
+
+  useEffect(() => {
+    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+
+  useEffect(() => {
+    void setBackgroundColorAsync(themes[colorScheme].colors.background);
+  }, [colorScheme]);
+
+  return <ThemeProvider colorScheme={colorScheme}>{children}</ThemeProvider>;
+}

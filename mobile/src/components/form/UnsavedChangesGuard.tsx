@@ -1,0 +1,40 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { SchemaForm } from '../../hooks/useSchemaForm';
+import { ConfirmSheet } from '../ui';
+
+interface UnsavedChangesGuardProps<Input extends FieldValues, Output extends FieldValues> {
+  form: SchemaForm<Input, Output>;
+  /** For a form that saves after a further step. By default a successful submit counts as saved. */
+  isSaved?: boolean;
+}
+
+/** Asks before a back gesture or button leaves a form with unsaved changes. */
+export function UnsavedChangesGuard<Input extends FieldValues, Output extends FieldValues>({
+  form,
+  isSaved,
+}: UnsavedChangesGuardProps<Input, Output>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const { isDirty, isSubmitSuccessful } = useFormState({ control: form.control });
+  const hasUnsavedChanges = isDirty && !form.isSubmitting && !(isSaved ?? isSubmitSuccessful);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+
+  return (
+    <ConfirmSheet
+      destructive
+      visible={blockedAction !== undefined}
+      title={t('unsavedChanges.title')}
+      message={t('unsavedChanges.message')}
+      confirmLabel={t('unsavedChanges.discard')}
+      cancelLabel={t('unsavedChanges.keepEditing')}
+      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(undefined)}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { useSelectedGym } from '../api/memberships';
+import { TabBar } from './TabBar';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+/** For an admin of the selected gym, Manage replaces Discover. */
+export function TabNavigator(): ReactNode {
+  const { isAdmin } = useSelectedGym();
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {!isAdmin && null}
+      {isAdmin && null}
+    </Tab.Navigator>
+  );
+}
