@@ -1,0 +1,52 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+
+import {
+  listNotifications,
+  markNotificationsRead,
+  type MarkNotificationsReadRequest,
+  type Notification,
+  type NotificationPage,
+} from './generated';
+import { cursorPagination, flattenPages } from './pagination';
+
+// The inbox belongs to the account, so its key has no profile id.
+const INBOX_KEY = ['notifications'] as const;
+
+export interface Inbox {
+  notifications: Notification[];
+  unreadCount: number;
+}
+
+function selectInbox(data: InfiniteData<NotificationPage>): Inbox {
+  return { notifications: flattenPages(data), unreadCount: data.pages[0]?.unread_count ?? 0 };
+}
+
+export function useInbox(): UseInfiniteQueryResult<Inbox> {
+  return useInfiniteQuery({
+    ...cursorPagination,
+    queryKey: INBOX_KEY,
+    queryFn: async ({ pageParam: cursor }) => (await listNotifications({ query: { cursor } })).data,
+    select: selectInbox,
+    meta: { isPersisted: true, invalidatedBy: [{ type: 'notification_created' }] },
+  });
+}
+
+/** Marks the notifications in ids as read, or all of them when ids is omitted. */
+export function useMarkNotificationsRead(): UseMutationResult<
+  unknown,
+  Error,
+  MarkNotificationsReadRequest
+> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => markNotificationsRead({ body }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: INBOX_KEY }),
+  });
+}
