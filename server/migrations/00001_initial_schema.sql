@@ -153,6 +153,8 @@ CREATE TABLE sessions (
     capacity        integer NOT NULL CHECK (capacity > 0),
     instructor_id   uuid REFERENCES users ON DELETE SET NULL,
     state           text NOT NULL DEFAULT 'scheduled' CHECK (state IN ('scheduled', 'cancelled', 'done')),
+    -- A session cancelled by 'date_range' or 'closure' is restored when that cause ends.
+    cancel_cause    text NOT NULL DEFAULT '' CHECK (cancel_cause IN ('', 'admin', 'date_range', 'closure')),
     cancel_reason   text NOT NULL DEFAULT '',
     booked_count    integer NOT NULL DEFAULT 0 CHECK (booked_count BETWEEN 0 AND capacity),
     waitlist_count  integer NOT NULL DEFAULT 0 CHECK (waitlist_count >= 0),

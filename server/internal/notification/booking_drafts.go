@@ -8,6 +8,8 @@ import (
 // WaitlistPromotion reports that the recipient's waitlisted booking became booked.
 type WaitlistPromotion struct {
 	Session SessionInfo `json:"session"`
+	// ChangedSessionCount counts the recipient's other sessions that the same admin action affected.
+	ChangedSessionCount int `json:"changed_session_count,omitempty"`
 }
 
 func (d WaitlistPromotion) getHeader() header {
@@ -15,7 +17,11 @@ func (d WaitlistPromotion) getHeader() header {
 }
 
 func (d WaitlistPromotion) renderContent(localizer *translation.Localizer) content {
-	return d.Session.buildContent(localizer, "notification.waitlist_promotion")
+	result := d.Session.buildContent(localizer, "notification.waitlist_promotion")
+	if d.ChangedSessionCount > 0 {
+		result.Body += ". " + describeOtherSessions(localizer, "notification.session_changed_others", d.ChangedSessionCount)
+	}
+	return result
 }
 
 // BookingCreatedByAdmin reports that an admin booked the recipient.

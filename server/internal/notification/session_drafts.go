@@ -58,6 +58,8 @@ type SessionCancelled struct {
 	Session           SessionInfo `json:"session"`
 	Reason            string      `json:"reason"`
 	OtherSessionCount int         `json:"other_session_count"`
+	// ChangedSessionCount counts the recipient's sessions that the same admin action changed without cancelling them.
+	ChangedSessionCount int `json:"changed_session_count,omitempty"`
 }
 
 func (d SessionCancelled) getHeader() header {
@@ -67,6 +69,7 @@ func (d SessionCancelled) getHeader() header {
 func (d SessionCancelled) renderContent(localizer *translation.Localizer) content {
 	return d.Session.buildContent(localizer, "notification.session_cancelled",
 		describeOtherSessions(localizer, "notification.session_cancelled_others", d.OtherSessionCount),
+		describeOtherSessions(localizer, "notification.session_changed_others", d.ChangedSessionCount),
 		describeReason(localizer, d.Reason))
 }
 
@@ -79,12 +82,13 @@ type InstructorInfo struct {
 // SessionChanged reports edited sessions. Session is the recipient's earliest one, after the
 // edit. A nil field is unchanged.
 type SessionChanged struct {
-	Session           SessionInfo     `json:"session"`
-	OtherSessionCount int             `json:"other_session_count"`
-	PreviousStartsAt  *time.Time      `json:"previous_starts_at,omitempty"`
-	NewEndsAt         *time.Time      `json:"new_ends_at,omitempty"`
-	NewRoom           *string         `json:"new_room,omitempty"`
-	NewInstructor     *InstructorInfo `json:"new_instructor,omitempty"`
+	Session            SessionInfo     `json:"session"`
+	OtherSessionCount  int             `json:"other_session_count"`
+	PreviousDiscipline *string         `json:"previous_discipline,omitempty"`
+	PreviousStartsAt   *time.Time      `json:"previous_starts_at,omitempty"`
+	NewEndsAt          *time.Time      `json:"new_ends_at,omitempty"`
+	NewRoom            *string         `json:"new_room,omitempty"`
+	NewInstructor      *InstructorInfo `json:"new_instructor,omitempty"`
 }
 
 func (d SessionChanged) getHeader() header {
@@ -101,8 +105,18 @@ func (d SessionChanged) hasTimeChange() bool {
 
 func (d SessionChanged) renderContent(localizer *translation.Localizer) content {
 	return d.Session.buildContent(localizer, "notification.session_changed",
-		d.describeStart(localizer), d.describeEnd(localizer), d.describeRoom(localizer), d.describeInstructor(localizer),
+		d.describeDiscipline(localizer), d.describeStart(localizer), d.describeEnd(localizer),
+		d.describeRoom(localizer), d.describeInstructor(localizer),
 		describeOtherSessions(localizer, "notification.session_changed_others", d.OtherSessionCount))
+}
+
+func (d SessionChanged) describeDiscipline(localizer *translation.Localizer) string {
+	if d.PreviousDiscipline == nil {
+		return ""
+	}
+	return localizer.Translate("notification.session_changed_discipline", translation.Params{
+		"Discipline": localizer.TranslateDiscipline(*d.PreviousDiscipline),
+	})
 }
 
 func (d SessionChanged) describeStart(localizer *translation.Localizer) string {

@@ -1,0 +1,93 @@
+package booking
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"matspot/server/api"
+	"matspot/server/internal/postgres"
+	"matspot/server/internal/sessionview"
+)
+
+// bookingKeys holds the references of a booking. They never change, so they can be read without a lock.
+type bookingKeys struct {
+	UserID    uuid.UUID
+	SessionID uuid.UUID
+	GymID     uuid.UUID
+}
+
+func getBookingKeys(ctx context.Context, db postgres.Querier, bookingID uuid.UUID) (bookingKeys, error) {
+	var keys bookingKeys
+	err := db.QueryRow(ctx, `
+		SELECT b.user_id, b.session_id, s.gym_id
+		FROM bookings b JOIN sessions s ON s.id = b.session_id
+		WHERE b.id = $1`, bookingID,
+	).Scan(&keys.UserID, &keys.SessionID, &keys.GymID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return bookingKeys{}, ErrNotFound
+	}
+	if err != nil {
+		return bookingKeys{}, fmt.Errorf("read booking %s: %w", bookingID, err)
+	}
+	return keys, nil
+}
+
+// insertBooking inserts a booking and returns the resulting session as userID sees it.
+func insertBooking(ctx context.Context, tx *postgres.Tx, userID, sessionID uuid.UUID, state api.BookingState, now time.Time) (api.Session, error) {
+	var view sessionview.View
+	batch := &pgx.Batch{}
+	batch.Queue(`
+		INSERT INTO bookings (session_id, user_id, state, wait_position, created_at, updated_at)
+		VALUES ($1, $2, $3, CASE WHEN $3 = 'waitlisted' THEN (
+			SELECT coalesce(max(wait_position), 0) + 1 FROM bookings WHERE session_id = $1 AND state = 'waitlisted'
+		) END, $4, $4)`, sessionID, userID, state, now)
+	sessionview.QueueGetView(batch, userID, sessionID, &view)
+	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
+		return api.Session{}, fmt.Errorf("insert booking of user %s in session %s: %w", userID, sessionID, err)
+	}
+	return view.Session, nil
+}
+
+func markBookingCancelled(ctx context.Context, tx *postgres.Tx, bookingID uuid.UUID, now time.Time) error {
+	_, err := tx.Exec(ctx, `UPDATE bookings SET state = 'cancelled', updated_at = $2 WHERE id = $1`, bookingID, now)
+	if err != nil {
+		return fmt.Errorf("cancel booking %s: %w", bookingID, err)
+	}
+	return nil
+}
+
+// PromoteWaitlistedBookings fills the available capacity of sessionID from its
+// waitlist, lowest wait_position first, unless the session has started. It must
+// run under the session's lock after every change that frees capacity. It
+// returns the ids of the promoted users, whom the caller notifies in tx.
+func PromoteWaitlistedBookings(ctx context.Context, tx *postgres.Tx, sessionID uuid.UUID, now time.Time) ([]uuid.UUID, error) {
+	userIDs, err := postgres.QueryRows(ctx, tx, pgx.RowTo[uuid.UUID], `
+		UPDATE bookings SET state = 'booked', wait_position = NULL, updated_at = $2
+		WHERE id = ANY (ARRAY(
+			SELECT id FROM bookings
+			WHERE session_id = $1 AND state = 'waitlisted'
+			ORDER BY wait_position
+			LIMIT (SELECT CASE WHEN starts_at > $2 THEN capacity - booked_count ELSE 0 END FROM sessions WHERE id = $1)
+		))
+		RETURNING user_id`, sessionID, now)
+	if err != nil {
+		return nil, fmt.Errorf("promote waitlisted bookings of session %s: %w", sessionID, err)
+	}
+	return userIDs, nil
+}
+
+// CancelSessionBookings cancels the booked and waitlisted bookings of sessionIDs, which tx has locked.
+func CancelSessionBookings(ctx context.Context, tx *postgres.Tx, sessionIDs []uuid.UUID, now time.Time) error {
+	_, err := tx.Exec(ctx, `
+		UPDATE bookings SET state = 'cancelled', updated_at = $2
+		WHERE session_id = ANY($1) AND state IN ('booked', 'waitlisted')`, sessionIDs, now)
+	if err != nil {
+		return fmt.Errorf("cancel bookings of %d sessions: %w", len(sessionIDs), err)
+	}
+	return nil
+}

@@ -1,0 +1,103 @@
+package schedule
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"matspot/server/internal/booking"
+	"matspot/server/internal/postgres"
+	"matspot/server/internal/realtime"
+)
+
+// sessionChange is one session before and after a write. Before is the zero value for a new session.
+type sessionChange struct {
+	Before sessionRow
+	After  sessionRow
+}
+
+// buildChanges returns a change for each of sessions that edit alters.
+func buildChanges(sessions []sessionRow, edit func(sessionRow) sessionRow) []sessionChange {
+	var changes []sessionChange
+	for _, before := range sessions {
+		after := edit(before)
+		if after.classDetails != before.classDetails || !after.StartsAt.Equal(before.StartsAt) || after.CancelCause != before.CancelCause {
+			changes = append(changes, sessionChange{Before: before, After: after})
+		}
+	}
+	return changes
+}
+
+func (c sessionChange) isCancellation() bool {
+	return c.Before.isScheduled() && !c.After.isScheduled()
+}
+
+func (c sessionChange) isEdit() bool {
+	return c.Before.isScheduled() && c.After.isScheduled()
+}
+
+func (c sessionChange) wasScheduled() bool {
+	return c.Before.isScheduled()
+}
+
+// selectSessionIDs returns the session ids of the changes that satisfy predicate.
+func selectSessionIDs(changes []sessionChange, predicate func(sessionChange) bool) []uuid.UUID {
+	var sessionIDs []uuid.UUID
+	for _, change := range changes {
+		if predicate(change) {
+			sessionIDs = append(sessionIDs, change.After.ID)
+		}
+	}
+	return sessionIDs
+}
+
+// affectedUsers holds the users whose bookings saved changes have affected.
+type affectedUsers struct {
+	// Participants were booked or waitlisted before the changes.
+	Participants booking.UserIDsBySession
+	Promoted     booking.UserIDsBySession
+}
+
+// applyChanges saves the changes that actorID made, and sends each affected user one notification.
+func (s *Service) applyChanges(ctx context.Context, tx *postgres.Tx, actorID uuid.UUID, gym lockedGym, changes []sessionChange, now time.Time) error {
+	users, err := s.saveChanges(ctx, tx, gym.ID, changes, now)
+	if err != nil {
+		return err
+	}
+	return s.notifyChanges(ctx, tx, actorID, gym, changes, users)
+}
+
+// saveChanges stores changes, cancels the bookings of cancelled sessions and promotes into added capacity.
+func (s *Service) saveChanges(ctx context.Context, tx *postgres.Tx, gymID uuid.UUID, changes []sessionChange, now time.Time) (affectedUsers, error) {
+	if len(changes) == 0 {
+		return affectedUsers{}, nil
+	}
+	participants, err := booking.ListParticipants(ctx, tx, selectSessionIDs(changes, sessionChange.wasScheduled))
+	if err != nil {
+		return affectedUsers{}, err
+	}
+	if err := upsertSessions(ctx, tx, gymID, changes); err != nil {
+		return affectedUsers{}, err
+	}
+	if err := booking.CancelSessionBookings(ctx, tx, selectSessionIDs(changes, sessionChange.isCancellation), now); err != nil {
+		return affectedUsers{}, err
+	}
+
+	users := affectedUsers{Participants: participants, Promoted: booking.UserIDsBySession{}}
+	for _, change := range changes {
+		if change.isEdit() && change.After.Capacity > change.Before.Capacity {
+			users.Promoted[change.After.ID], err = booking.PromoteWaitlistedBookings(ctx, tx, change.After.ID, now)
+			if err != nil {
+				return affectedUsers{}, err
+			}
+		}
+	}
+
+	s.publishScheduleChange(tx, gymID)
+	return users, nil
+}
+
+func (s *Service) publishScheduleChange(tx *postgres.Tx, gymID uuid.UUID) {
+	s.publisher.PublishAfterCommit(tx, realtime.GymTopic(gymID), realtime.NewScheduleChangedMessage(gymID))
+}

@@ -1,0 +1,72 @@
+package schedule
+
+import (
+	"context"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/nullable"
+
+	"matspot/server/internal/authz"
+	"matspot/server/internal/postgres"
+)
+
+// classDetails holds the values that a session copies from its template.
+type classDetails struct {
+	Discipline   string
+	Title        string
+	Room         string
+	DurationMin  int
+	Capacity     int
+	InstructorID uuid.NullUUID
+}
+
+// detailsPatch holds the classDetails fields of a request. An absent field keeps its value.
+type detailsPatch struct {
+	Discipline   *string
+	Title        *string
+	Room         *string
+	DurationMin  *int
+	Capacity     *int
+	InstructorID nullable.Nullable[uuid.UUID]
+}
+
+// applyDetailsPatch returns current with patch applied. It validates changed values
+// only, so a class stays editable after the gym has removed its discipline.
+func applyDetailsPatch(ctx context.Context, tx *postgres.Tx, gym lockedGym, current classDetails, patch detailsPatch) (classDetails, error) {
+	details := current
+	setIfPresent(&details.Discipline, patch.Discipline)
+	setIfPresent(&details.Title, patch.Title)
+	setIfPresent(&details.Room, patch.Room)
+	setIfPresent(&details.DurationMin, patch.DurationMin)
+	setIfPresent(&details.Capacity, patch.Capacity)
+	if patch.InstructorID.IsSpecified() {
+		instructorID, err := patch.InstructorID.Get()
+		details.InstructorID = uuid.NullUUID{UUID: instructorID, Valid: err == nil}
+	}
+
+	if details.Discipline != current.Discipline {
+		index := slices.IndexFunc(gym.Disciplines, func(name string) bool { return strings.EqualFold(name, details.Discipline) })
+		if index < 0 {
+			return classDetails{}, ErrUnknownDiscipline
+		}
+		details.Discipline = gym.Disciplines[index]
+	}
+	if details.InstructorID.Valid && details.InstructorID != current.InstructorID {
+		role, err := authz.GetRole(ctx, tx, details.InstructorID.UUID, gym.ID)
+		if err != nil {
+			return classDetails{}, err
+		}
+		if !authz.IsStaff(role) {
+			return classDetails{}, ErrInstructorNotStaff
+		}
+	}
+	return details, nil
+}
+
+func setIfPresent[T any](target, value *T) {
+	if value != nil {
+		*target = *value
+	}
+}

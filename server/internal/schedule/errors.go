@@ -1,0 +1,26 @@
+package schedule
+
+import (
+	"fmt"
+
+	"matspot/server/api"
+	"matspot/server/internal/apperror"
+)
+
+// Refusals of this package.
+var (
+	ErrGymNotFound      = apperror.NewNotFound("gym")
+	ErrTemplateNotFound = apperror.NewNotFound("class template")
+
+	ErrTemplateLimitReached = apperror.New(apperror.KindInvalid, api.ErrorCodeTemplateLimitReached,
+		fmt.Sprintf("a gym can have at most %d class templates", maxTemplatesPerGym))
+	ErrCapacityBelowBooked = apperror.New(apperror.KindConflict, api.ErrorCodeCapacityBelowBooked,
+		"capacity must be at least the session's booked_count")
+
+	ErrUnknownDiscipline = apperror.NewFieldError("discipline", api.FieldErrorCodeInvalid,
+		"must be one of the gym's disciplines")
+	ErrInstructorNotStaff = apperror.NewFieldError("instructor_id", api.FieldErrorCodeInvalid,
+		"must be a trainer or admin of the gym")
+	ErrInstructorRequired = apperror.NewFieldError("instructor_id", api.FieldErrorCodeRequired,
+		"only an admin can leave a session without an instructor")
+)

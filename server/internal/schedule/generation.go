@@ -1,0 +1,87 @@
+package schedule
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"matspot/server/internal/localtime"
+	"matspot/server/internal/postgres"
+)
+
+const generatedWeekCount = 4
+
+// generateAllSessions keeps generatedWeekCount weeks of sessions for every
+// template. A failure at one gym does not stop the others.
+func (s *Service) generateAllSessions(ctx context.Context) error {
+	gymIDs, err := listGymIDsWithTemplates(ctx, s.pool)
+	if err != nil {
+		return err
+	}
+	var failures []error
+	for _, gymID := range gymIDs {
+		if err := s.generateGymSessions(ctx, gymID); err != nil {
+			failures = append(failures, fmt.Errorf("generate sessions of gym %s: %w", gymID, err))
+		}
+	}
+	return errors.Join(failures...)
+}
+
+func (s *Service) generateGymSessions(ctx context.Context, gymID uuid.UUID) error {
+	return postgres.RunInTx(ctx, s.pool, func(tx *postgres.Tx) error {
+		gym, err := lockGym(ctx, tx, gymID)
+		if err != nil {
+			return err
+		}
+		templates, err := listTemplates(ctx, tx, gymID)
+		if err != nil {
+			return err
+		}
+		now := s.clock.Now()
+		changes, err := planMissingSessions(ctx, tx, gym, templates, now)
+		if err != nil {
+			return err
+		}
+		_, err = s.saveChanges(ctx, tx, gymID, changes, now)
+		return err
+	})
+}
+
+// planMissingSessions returns a new session for each upcoming occurrence of templates that
+// has none. A cancelled or moved session still counts as the occurrence of its week.
+func planMissingSessions(ctx context.Context, tx *postgres.Tx, gym lockedGym, templates []templateRow, now time.Time) ([]sessionChange, error) {
+	var occurrences []sessionRow
+	for _, template := range templates {
+		occurrences = append(occurrences, listUpcomingOccurrences(template, gym.Location, now)...)
+	}
+	missingSessions, err := filterMissingOccurrences(ctx, tx, occurrences)
+	if err != nil {
+		return nil, err
+	}
+	changes := make([]sessionChange, len(missingSessions))
+	for index, session := range missingSessions {
+		changes[index] = sessionChange{After: session}
+	}
+	return changes, nil
+}
+
+// listUpcomingOccurrences returns unsaved sessions for template that start within generatedWeekCount weeks after now.
+func listUpcomingOccurrences(template templateRow, location *time.Location, now time.Time) []sessionRow {
+	today := localtime.GetDate(now, location)
+	latestStart := localtime.ResolveInstant(today.AddDate(0, 0, 7*generatedWeekCount), localtime.GetTimeOfDay(now, location), location)
+
+	var sessions []sessionRow
+	for weekIndex := range generatedWeekCount + 1 {
+		week := localtime.GetWeekStart(today).AddDate(0, 0, 7*weekIndex)
+		startsAt := localtime.ResolveInstant(template.getDate(week), template.StartTime, location)
+		if template.includesWeek(week) && startsAt.After(now) && !startsAt.After(latestStart) {
+			session := newSessionRow(template.classDetails, startsAt)
+			session.TemplateID, session.OccurrenceWeek = uuid.NullUUID{UUID: template.ID, Valid: true}, &week
+			sessions = append(sessions, session)
+		}
+	}
+	return sessions
+}

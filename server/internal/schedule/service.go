@@ -1,0 +1,41 @@
+// Package schedule manages a gym's class templates and sessions.
+//
+// Every write locks the gym row first, so one gym's schedule changes in one
+// transaction at a time. A write then locks the sessions that it may affect,
+// computes a sessionChange for each with a pure function, and passes the changes
+// to applyChanges, which saves them, updates the bookings and notifies.
+package schedule
+
+import (
+	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"matspot/server/internal/booking"
+	"matspot/server/internal/clock"
+	"matspot/server/internal/jobs"
+	"matspot/server/internal/notification"
+	"matspot/server/internal/realtime"
+)
+
+// Service implements the schedule use cases.
+type Service struct {
+	pool          *pgxpool.Pool
+	clock         clock.Clock
+	publisher     *realtime.Publisher
+	notifications *notification.Service
+	bookings      *booking.Service
+}
+
+// NewService returns a Service.
+func NewService(
+	pool *pgxpool.Pool, clock clock.Clock, publisher *realtime.Publisher,
+	notifications *notification.Service, bookings *booking.Service,
+) *Service {
+	return &Service{pool: pool, clock: clock, publisher: publisher, notifications: notifications, bookings: bookings}
+}
+
+// Jobs returns the periodic work of this package.
+func (s *Service) Jobs() []jobs.Job {
+	return []jobs.Job{{Name: "generate_sessions", Interval: time.Hour, Run: s.generateAllSessions}}
+}
