@@ -1,3 +1,5 @@
+import { InboxScreen } from '../../screens/notifications/InboxScreen';
+import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
 import { Stack } from '../stack';
 
 export type NotificationParamList = {
@@ -5,4 +7,9 @@ export type NotificationParamList = {
   NotificationSettings: undefined;
 };
 
-export const notificationRoutes = <Stack.Group>{null}</Stack.Group>;
+export const notificationRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="Inbox" component={InboxScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+  </Stack.Group>
+);

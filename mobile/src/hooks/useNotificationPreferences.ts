@@ -1,0 +1,25 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { saveAccountChanges } from '../api/account';
+import type { User } from '../api/generated';
+import { showErrorToast } from '../services/feedback';
+import { useCurrentUser } from '../store/authStore';
+
+type NotificationPreferences = Pick<User, 'muted_notification_categories'>;
+
+interface EditablePreferences {
+  /** Includes the change that is being saved. A failed save reverts it. */
+  preferences: NotificationPreferences;
+  savePreferences: (changes: Partial<NotificationPreferences>) => void;
+}
+
+export function useNotificationPreferences(): EditablePreferences {
+  const user = useCurrentUser();
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: (changes: Partial<NotificationPreferences>) => saveAccountChanges(changes),
+    // Mutations in one scope run in order, so the last of several quick changes wins.
+    scope: { id: 'notificationPreferences' },
+    onError: showErrorToast,
+  });
+  return { preferences: isPending ? { ...user, ...variables } : user, savePreferences: mutate };
+}
