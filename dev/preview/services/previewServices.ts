@@ -2,6 +2,7 @@ import type { DeviceServices } from '@matspot/mobile/src/services/deviceServices
 
 import { previewDateTimePicker } from './dateTimePicker';
 import { previewImagePicker } from './imagePicker';
+import { previewNotifications } from './notifications';
 import { previewSharing } from './sharing';
 import { previewTokenStorage } from './tokenStorage';
 
@@ -10,6 +11,7 @@ export const previewServices: DeviceServices = {
   apiBaseUrl: process.env.EXPO_PUBLIC_API_BASE_URL ?? window.location.origin,
   dateTimePicker: previewDateTimePicker,
   imagePicker: previewImagePicker,
+  notifications: previewNotifications,
   sharing: previewSharing,
   tokenStorage: previewTokenStorage,
 };

@@ -1,4 +1,4 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 
 /** Options of useInfiniteQuery for a list that is paginated by next_cursor. */
 export const cursorPagination = {
@@ -9,4 +9,21 @@ export const cursorPagination = {
 /** Returns the items of all loaded pages. Pass it as the query's select option. */
 export function flattenPages<Item>(data: InfiniteData<{ items: Item[] }>): Item[] {
   return data.pages.flatMap((page) => page.items);
+}
+
+interface PaginationProps {
+  isLoadingMore: boolean;
+  onEndReached: () => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** Returns the List props that refresh query and load its next page. */
+export function getPaginationProps(query: UseInfiniteQueryResult<unknown>): PaginationProps {
+  return {
+    isLoadingMore: query.isFetchingNextPage,
+    onEndReached: () => {
+      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    },
+    onRefresh: () => query.refetch(),
+  };
 }

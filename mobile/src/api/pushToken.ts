@@ -11,7 +11,9 @@ export function usePushTokenRegistration(pushToken: PushTokenRequest | undefined
   const tokenIssuedAtMs = useAuthStore((state) => state.tokenIssuedAtMs);
   useQuery({
     queryKey: ['pushTokenRegistration', tokenIssuedAtMs, pushToken],
-    queryFn: pushToken ? async () => (await registerPushToken({ body: pushToken })).status : skipToken,
+    queryFn: pushToken
+      ? async () => (await registerPushToken({ body: pushToken })).status
+      : skipToken,
     staleTime: Infinity,
     gcTime: 0,
   });

@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 
 import type { DateTimePickerService } from './dateTimePicker';
 import type { ImagePickerService } from './imagePicker';
+import type { NotificationService } from './notifications';
 import type { SharingService } from './sharing';
 import type { TokenStorage } from './tokenStorage';
 
@@ -11,6 +12,7 @@ export interface DeviceServices {
   apiBaseUrl: string;
   dateTimePicker: DateTimePickerService;
   imagePicker: ImagePickerService;
+  notifications: NotificationService;
   sharing: SharingService;
   tokenStorage: TokenStorage;
 }

@@ -12,12 +12,14 @@ interface Settings {
   language: LanguageSetting;
   /** The user who dismissed Home's request to confirm the email. */
   emailPromptDismissedByUserId: string | null;
+  hasAnsweredPushPrompt: boolean;
 }
 
 const DEFAULT_SETTINGS: Settings = {
   appearance: 'dark',
   language: 'system',
   emailPromptDismissedByUserId: null,
+  hasAnsweredPushPrompt: false,
 };
 
 export const useSettingsStore = create<Settings>()(

@@ -1,9 +1,12 @@
 import { useAccountSync } from '../../hooks/useAccountSync';
+import { usePushNotifications } from '../../hooks/usePushNotifications';
 import { useRealtimeUpdates } from '../../hooks/useRealtimeUpdates';
+import { PushPermissionPrompt } from '../notifications/PushPermissionPrompt';
 
 /** Runs the background work of a signed-in user, whichever screen is open. */
-export function SignedInEffects(): null {
+export function SignedInEffects() {
   useAccountSync();
+  usePushNotifications();
   useRealtimeUpdates();
-  return null;
+  return <PushPermissionPrompt />;
 }

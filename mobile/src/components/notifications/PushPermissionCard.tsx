@@ -25,7 +25,9 @@ export function PushPermissionCard() {
       {!isGranted && (
         <Button
           compact
-          label={t(permission === 'blocked' ? 'permission.openSystemSettings' : 'permission.request')}
+          label={t(
+            permission === 'blocked' ? 'permission.openSystemSettings' : 'permission.request',
+          )}
           pending={enablePush.isPending}
           onPress={() => enablePush.mutate()}
         />

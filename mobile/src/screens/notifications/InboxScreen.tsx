@@ -45,7 +45,11 @@ export function InboxScreen({ navigation }: RootScreenProps<'Inbox'>) {
             data={notifications}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
-              <NotificationRow notification={item} currentTime={currentTime} onPress={openNotification} />
+              <NotificationRow
+                notification={item}
+                currentTime={currentTime}
+                onPress={openNotification}
+              />
             )}
             empty={
               <EmptyState

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import type { DeviceServices } from '../deviceServices';
 import { nativeDateTimePicker } from './dateTimePicker';
 import { nativeImagePicker } from './imagePicker';
+import { nativeNotifications } from './notifications';
 import { nativeSharing } from './sharing';
 import { nativeTokenStorage } from './tokenStorage';
 
@@ -16,6 +17,7 @@ export const nativeServices: DeviceServices = {
   apiBaseUrl: getApiBaseUrl(),
   dateTimePicker: nativeDateTimePicker,
   imagePicker: nativeImagePicker,
+  notifications: nativeNotifications,
   sharing: nativeSharing,
   tokenStorage: nativeTokenStorage,
 };
