@@ -13,6 +13,8 @@ export const DATE_PATTERNS = {
   long: { en: 'EEEE d MMMM', de: 'EEEE, d. MMMM', 'pt-BR': "EEEE, d 'de' MMMM" },
   /** Tue 12 Jan */
   medium: { en: 'EEE d MMM', de: 'EEE, d. MMM', 'pt-BR': "EEEEEE, d 'de' MMM" },
+  /** Tue 12 */
+  dayWithWeekday: { en: 'EEE d', de: 'EEE d.', 'pt-BR': 'EEEEEE d' },
   /** 12 Jan */
   short: { en: 'd MMM', de: 'd. MMM', 'pt-BR': "d 'de' MMM" },
   /** 12 Jan 2027 */

@@ -3,11 +3,9 @@ import { format } from 'date-fns/format';
 import type { Language } from '../api/generated';
 import {
   addDaysToDate,
-  countDaysBetween,
-  getDateAtOffset,
+  countDaysFromToday,
   getLocalDate,
   getLocalTime,
-  getUtcOffsetMinutes,
   parseLocalDate,
   toDeviceTimestamp,
   type LocalDate,
@@ -29,11 +27,6 @@ export type Formatters = ReturnType<typeof createDateFormatters> &
 
 export function createFormatters(options: FormatOptions): Formatters {
   return { ...createDateFormatters(options), ...createValueFormatters(options) };
-}
-
-function countDaysFromToday(timestamp: Timestamp, currentTime: Date): number {
-  const today = getDateAtOffset(currentTime, getUtcOffsetMinutes(timestamp));
-  return countDaysBetween(today, getLocalDate(timestamp));
 }
 
 function createDateFormatters({ language, uses24HourClock }: FormatOptions) {

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { useSelectedGym } from '../api/memberships';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
@@ -12,6 +14,8 @@ export function TabNavigator(): ReactNode {
   const { isAdmin } = useSelectedGym();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Schedule" component={ScheduleScreen} />
       {!isAdmin && null}
       {isAdmin && null}
     </Tab.Navigator>

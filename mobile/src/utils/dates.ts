@@ -62,6 +62,12 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return differenceInCalendarDays(parseLocalDate(endDate), parseLocalDate(startDate));
 }
 
+/** Returns the calendar days from today to timestamp, both taken at the timestamp's offset. */
+export function countDaysFromToday(timestamp: Timestamp, currentTime: Date): number {
+  const today = getDateAtOffset(currentTime, getUtcOffsetMinutes(timestamp));
+  return countDaysBetween(today, getLocalDate(timestamp));
+}
+
 /** Returns 1 for Monday through 7 for Sunday. */
 export function getWeekday(date: LocalDate | Timestamp): number {
   return getISODay(parseLocalDate(date));

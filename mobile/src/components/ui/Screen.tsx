@@ -26,6 +26,8 @@ interface ScreenProps extends ScreenHeaderProps {
   gradient?: Tone;
   /** Enables pull to refresh. In the `list` layout, pass it to the `List` instead. */
   onRefresh?: RefreshHandler;
+  /** Controls that stay fixed between the header and the scrolling content. */
+  toolbar?: ReactNode;
   /** The main action, fixed at the bottom. */
   footer?: ReactNode;
   children: ReactNode;
@@ -39,6 +41,7 @@ export function Screen({
   layout = 'scroll',
   gradient,
   onRefresh,
+  toolbar,
   footer,
   children,
   ...headerProps
@@ -69,6 +72,7 @@ export function Screen({
     >
       {gradient && <LinearGradient colors={getGradient(gradient)} style={styles.gradient} />}
       {isTab ? <TabHeader {...headerProps} /> : <StackHeader {...headerProps} />}
+      {Boolean(toolbar) && <View style={styles.toolbar}>{toolbar}</View>}
       {layout === 'scroll' && <ScrollView {...scrollProps} />}
       {layout === 'form' && (
         <KeyboardAwareScrollView
@@ -98,6 +102,7 @@ export function Screen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: 300 },
+  toolbar: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.sm },
   content: {
     flexGrow: 1,
     gap: spacing.md,

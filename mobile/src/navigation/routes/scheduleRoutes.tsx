@@ -1,3 +1,5 @@
+import { BookingsScreen } from '../../screens/schedule/BookingsScreen';
+import { SessionDetailScreen } from '../../screens/schedule/SessionDetailScreen';
 import { Stack } from '../stack';
 
 export type ScheduleParamList = {
@@ -5,4 +7,9 @@ export type ScheduleParamList = {
   Bookings: undefined;
 };
 
-export const scheduleRoutes = <Stack.Group>{null}</Stack.Group>;
+export const scheduleRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+    <Stack.Screen name="Bookings" component={BookingsScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,129 @@
+import {
+  type InfiniteData,
+  type QueryClient,
+  queryOptions,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useProfileId } from '../store/authStore';
+import { addDaysToDate, type LocalDate } from '../utils/dates';
+import { getSchedule, getSession, type Schedule, type Session } from './generated';
+import { getProfileHeaders } from './httpClient';
+import { flattenPages } from './pagination';
+
+interface SessionItems {
+  items: Session[];
+}
+
+type SessionListData = SessionItems | InfiniteData<SessionItems>;
+
+export const sessionKeys = {
+  all: ['sessions'] as const,
+  detail: (profileId: string, sessionId: string) =>
+    [...sessionKeys.all, profileId, 'detail', sessionId] as const,
+  /** The prefix of every query whose data is a `SessionListData`. */
+  lists: (profileId: string) => [...sessionKeys.all, profileId, 'list'] as const,
+  week: (profileId: string, gymId: string, weekStartDate: LocalDate) =>
+    [...sessionKeys.lists(profileId), 'week', gymId, weekStartDate] as const,
+};
+
+export function getWeekQueryOptions(profileId: string, gymId: string, weekStartDate: LocalDate) {
+  return queryOptions({
+    queryKey: sessionKeys.week(profileId, gymId, weekStartDate),
+    queryFn: async () => {
+      const { data } = await getSchedule({
+        path: { id: gymId },
+        query: { from_date: weekStartDate, to_date: addDaysToDate(weekStartDate, 6) },
+        headers: getProfileHeaders(profileId),
+      });
+      return data;
+    },
+    meta: {
+      isPersisted: true,
+      invalidatedBy: [
+        { type: 'session_changed', gym_id: gymId },
+        { type: 'schedule_changed', gym_id: gymId },
+      ],
+    },
+  });
+}
+
+export function useWeekSchedule(gymId: string, weekStartDate: LocalDate): UseQueryResult<Schedule> {
+  return useQuery(getWeekQueryOptions(useProfileId(), gymId, weekStartDate));
+}
+
+export function getSessionQueryOptions(profileId: string, sessionId: string) {
+  return queryOptions({
+    queryKey: sessionKeys.detail(profileId, sessionId),
+    queryFn: async () => {
+      const { data } = await getSession({
+        path: { id: sessionId },
+        headers: getProfileHeaders(profileId),
+      });
+      return data;
+    },
+    meta: {
+      invalidatedBy: [
+        { type: 'session_changed', session_id: sessionId },
+        { type: 'schedule_changed' },
+        { type: 'membership_changed' },
+      ],
+    },
+  });
+}
+
+/** Starts from the newest copy in a cached list, so the session opens at once and offline. */
+export function useSession(sessionId: string): UseQueryResult<Session> {
+  const queryClient = useQueryClient();
+  const profileId = useProfileId();
+  const findCopy = () => findListedSession(queryClient, profileId, sessionId);
+  return useQuery({
+    ...getSessionQueryOptions(profileId, sessionId),
+    initialData: () => findCopy()?.session,
+    initialDataUpdatedAt: () => findCopy()?.updatedAtMs,
+    refetchOnMount: 'always',
+  });
+}
+
+function findSession(data: SessionListData | undefined, sessionId: string): Session | undefined {
+  const sessions = data && ('pages' in data ? flattenPages(data) : data.items);
+  return sessions?.find(({ id }) => id === sessionId);
+}
+
+function findListedSession(queryClient: QueryClient, profileId: string, sessionId: string) {
+  return findListedCopies(queryClient, profileId, sessionId)
+    .sort((first, second) => second.updatedAtMs - first.updatedAtMs)
+    .at(0);
+}
+
+function findListedCopies(queryClient: QueryClient, profileId: string, sessionId: string) {
+  return queryClient
+    .getQueriesData<SessionListData>({ queryKey: sessionKeys.lists(profileId) })
+    .flatMap(([queryKey, data]) => {
+      const session = findSession(data, sessionId);
+      const updatedAtMs = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+      return data && session ? [{ queryKey, data, session, updatedAtMs }] : [];
+    });
+}
+
+function replaceSession(data: SessionListData, session: Session): SessionListData {
+  const replaceInPage = (page: SessionItems) => ({
+    ...page,
+    items: page.items.map((item) => (item.id === session.id ? session : item)),
+  });
+  return 'pages' in data ? { ...data, pages: data.pages.map(replaceInPage) } : replaceInPage(data);
+}
+
+/**
+ * Writes `session`, as the server returned it to `profileId`, into every query that holds it. All
+ * session queries then refetch in the background, which also discards older responses in flight.
+ */
+export function cacheSession(queryClient: QueryClient, profileId: string, session: Session): void {
+  queryClient.setQueryData(sessionKeys.detail(profileId, session.id), session);
+  for (const { queryKey, data } of findListedCopies(queryClient, profileId, session.id)) {
+    queryClient.setQueryData(queryKey, replaceSession(data, session));
+  }
+  void queryClient.invalidateQueries({ queryKey: sessionKeys.all });
+}

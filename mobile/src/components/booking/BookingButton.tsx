@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Session } from '../../api/generated';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import type { SessionBooking } from '../../hooks/useSessionBooking';
+import { useSessionFormatters } from '../../hooks/useSessionFormatters';
+import type { BookingAction } from '../../utils/sessions';
+import { Button, type ButtonVariant } from '../ui';
+import { CancelBookingSheet } from './CancelBookingSheet';
+
+const variants: Record<BookingAction, ButtonVariant> = {
+  book: 'primary',
+  cancel: 'dangerTonal',
+  joinWaitlist: 'primary',
+  leaveWaitlist: 'outline',
+};
+
+/** In a list, only a session with a free spot gets the filled button. */
+const compactVariants: typeof variants = { ...variants, joinWaitlist: 'outline' };
+
+interface BookingButtonProps {
+  session: Session;
+  booking: SessionBooking;
+  compact?: boolean;
+}
+
+/** The button for `booking.action`. Only cancelling asks for confirmation. */
+export function BookingButton({ session, booking, compact = false }: BookingButtonProps) {
+  const { t } = useTranslation('schedule');
+  const { formatSessionName, formatStartPhrase } = useSessionFormatters();
+  const currentTime = useCurrentTime();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { action } = booking;
+  if (!action) return null;
+
+  return (
+    <>
+      <Button
+        label={t(`actions.${action}`)}
+        accessibilityHint={`${formatSessionName(session)}, ${formatStartPhrase(session.starts_at, currentTime)}`}
+        variant={(compact ? compactVariants : variants)[action]}
+        compact={compact}
+        pending={booking.isPending}
+        onPress={() => {
+          setIsConfirming(action === 'cancel');
+          if (action !== 'cancel') booking.submitAction(action);
+        }}
+      />
+      <CancelBookingSheet
+        visible={isConfirming && action === 'cancel'}
+        session={session}
+        booking={booking}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { Session } from '../../api/generated';
+import { useSelectedGym } from '../../api/memberships';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSessionFormatters } from '../../hooks/useSessionFormatters';
+import { getDisciplineTone } from '../../theme';
+import { countDaysFromToday } from '../../utils/dates';
+import { joinDetails } from '../../utils/joinDetails';
+import { DateTile, ListRow } from '../ui';
+import { SessionStatusPill } from './SessionStatusPill';
+
+interface BookingRowProps {
+  session: Session;
+}
+
+export function BookingRow({ session }: BookingRowProps) {
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+  const { formatSessionName, formatInstructor, formatStartTime } = useSessionFormatters();
+  const { gym: selectedGym } = useSelectedGym();
+  const startsAt = session.starts_at;
+  const dayCount = countDaysFromToday(startsAt, useCurrentTime());
+  const isWithinWeek = dayCount >= 0 && dayCount < 7;
+  const time = formatStartTime(session);
+
+  return (
+    <ListRow
+      title={formatSessionName(session)}
+      subtitle={joinDetails(
+        isWithinWeek ? time : `${formatDate(startsAt, 'weekdayShort')} ${time}`,
+        session.gym_id === selectedGym?.id ? formatInstructor(session) : session.gym_name,
+      )}
+      leading={
+        <DateTile
+          label={formatDate(startsAt, isWithinWeek ? 'weekdayShort' : 'month')}
+          day={formatDate(startsAt, 'day')}
+          tone={getDisciplineTone(session.discipline)}
+        />
+      }
+      status={<SessionStatusPill session={session} />}
+      onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+    />
+  );
+}

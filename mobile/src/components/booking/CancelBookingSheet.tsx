@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Session } from '../../api/generated';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import type { SessionBooking } from '../../hooks/useSessionBooking';
+import { useSessionFormatters } from '../../hooks/useSessionFormatters';
+import { ConfirmSheet } from '../ui';
+
+interface CancelBookingSheetProps {
+  visible: boolean;
+  session: Session;
+  booking: SessionBooking;
+  onClose: () => void;
+}
+
+export function CancelBookingSheet({
+  visible,
+  session,
+  booking,
+  onClose,
+}: CancelBookingSheetProps) {
+  const { t } = useTranslation('schedule');
+  const { formatSessionName, formatStartPhrase } = useSessionFormatters();
+  const currentTime = useCurrentTime();
+  const message = t(session.waitlist_count > 0 ? 'cancel.waitlistMessage' : 'cancel.message', {
+    name: formatSessionName(session),
+    start: formatStartPhrase(session.starts_at, currentTime),
+  });
+  return (
+    <ConfirmSheet
+      destructive
+      visible={visible}
+      title={t('cancel.title')}
+      message={message}
+      confirmLabel={t('actions.cancel')}
+      cancelLabel={t('cancel.keep')}
+      pending={booking.isPending}
+      error={booking.failure?.tone === 'danger' ? booking.failure.message : undefined}
+      onConfirm={() => booking.submitAction('cancel', onClose)}
+      onClose={onClose}
+    />
+  );
+}

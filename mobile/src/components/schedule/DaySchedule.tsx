@@ -1,0 +1,49 @@
+import type { ScheduleWeek } from '../../hooks/useScheduleWeek';
+import { filterSessionsByDate, filterSessionsByDiscipline } from '../../utils/schedule';
+import { QueryState } from '../query/QueryState';
+import { Card, Skeleton, SkeletonCards } from '../ui';
+import { EmptyDay } from './EmptyDay';
+import { GymTimeNote } from './GymTimeNote';
+import { SessionCard } from './SessionCard';
+import { SessionSummary } from './SessionSummary';
+
+interface DayScheduleProps {
+  week: ScheduleWeek;
+  discipline?: string | null;
+  /** Shows the sessions without booking controls or links. */
+  readOnly?: boolean;
+}
+
+/** The sessions of the selected day. */
+export function DaySchedule({ week, discipline = null, readOnly = false }: DayScheduleProps) {
+  const skeleton = (
+    <Skeleton>
+      <SkeletonCards />
+    </Skeleton>
+  );
+  return (
+    <QueryState query={week.query} skeleton={skeleton}>
+      {(schedule) => {
+        const daySessions = filterSessionsByDate(schedule.items, week.selectedDate);
+        const sessions = filterSessionsByDiscipline(daySessions, discipline);
+        return (
+          <>
+            <GymTimeNote sessions={sessions} />
+            {sessions.map((session) =>
+              readOnly ? (
+                <Card key={session.id} accessible>
+                  <SessionSummary session={session} />
+                </Card>
+              ) : (
+                <SessionCard key={session.id} session={session} />
+              ),
+            )}
+            {sessions.length === 0 && (
+              <EmptyDay week={week} schedule={schedule} discipline={discipline} />
+            )}
+          </>
+        );
+      }}
+    </QueryState>
+  );
+}

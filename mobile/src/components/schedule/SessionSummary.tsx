@@ -1,0 +1,86 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Session } from '../../api/generated';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSessionFormatters } from '../../hooks/useSessionFormatters';
+import { getDisciplineTone, radius, useTheme } from '../../theme';
+import {
+  getAvailableCount,
+  getDurationMinutes,
+  hasEnded,
+  isOpenForBooking,
+} from '../../utils/sessions';
+import { Column, Row, Text } from '../ui';
+
+interface SessionSummaryProps {
+  session: Session;
+  /** Shows the day in place of the duration, for a list that spans several days. */
+  showsDay?: boolean;
+}
+
+/** The time, name, instructor and availability of a session. */
+export function SessionSummary({ session, showsDay = false }: SessionSummaryProps) {
+  const { colors } = useTheme();
+  const { formatDiscipline, formatMinutes, formatRelativeDay, formatTime } = useFormatters();
+  const { formatAvailability, formatInstructor } = useSessionFormatters();
+  const currentTime = useCurrentTime();
+  const isCancelled = session.state === 'cancelled';
+  const isMuted = isCancelled || hasEnded(session, currentTime);
+  const textColor = isMuted ? 'textSecondary' : 'text';
+  const barColor = isMuted ? 'borderStrong' : getDisciplineTone(session.discipline);
+
+  return (
+    <Row gap="md">
+      <Column style={showsDay ? styles.timeWithDay : styles.time}>
+        <Text variant="row" color={textColor} maxFontSizeMultiplier={1.3}>
+          {formatTime(session.starts_at)}
+        </Text>
+        <Text variant="caption" maxFontSizeMultiplier={1.3}>
+          {showsDay
+            ? formatRelativeDay(session.starts_at, currentTime, 'dayWithWeekday')
+            : formatMinutes(getDurationMinutes(session))}
+        </Text>
+      </Column>
+      <View style={[styles.bar, { backgroundColor: colors[barColor] }]} />
+      <Column flex>
+        <Text variant="row" color={textColor} style={isCancelled && styles.cancelledName}>
+          {formatDiscipline(session.discipline)}
+        </Text>
+        <Text variant="caption">
+          {session.title !== '' && (
+            <>
+              <Text variant="captionStrong" color={textColor}>
+                {session.title}
+              </Text>
+              {' · '}
+            </>
+          )}
+          {formatInstructor(session)}
+        </Text>
+        {isOpenForBooking(session, currentTime) && (
+          <Text
+            variant="captionStrong"
+            color={getAvailableCount(session) > 0 ? 'text' : 'warning'}
+            style={styles.note}
+          >
+            {formatAvailability(session)}
+          </Text>
+        )}
+        {isCancelled && session.cancel_reason !== '' && (
+          <Text variant="captionStrong" color="textSecondary" style={styles.note}>
+            {session.cancel_reason}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { minWidth: 48 },
+  timeWithDay: { minWidth: 60 },
+  bar: { width: 3, alignSelf: 'stretch', borderRadius: radius.round },
+  cancelledName: { textDecorationLine: 'line-through' },
+  note: { marginTop: 3 },
+});

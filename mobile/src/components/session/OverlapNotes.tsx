@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { useMyBookings } from '../../api/bookings';
+import type { Session } from '../../api/generated';
+import { useSessionFormatters } from '../../hooks/useSessionFormatters';
+import { findOverlappingBookings } from '../../utils/sessions';
+import { Banner } from '../ui';
+
+interface OverlapNotesProps {
+  session: Session;
+}
+
+/** Names each of the user's bookings that overlaps `session`. */
+export function OverlapNotes({ session }: OverlapNotesProps) {
+  const { t } = useTranslation('schedule');
+  const { formatSessionName, formatSessionTimeRange } = useSessionFormatters();
+  const { data: bookedSessions = [] } = useMyBookings('upcoming');
+
+  return findOverlappingBookings(session, bookedSessions).map((overlappingSession) => (
+    <Banner
+      key={overlappingSession.id}
+      tone="warning"
+      message={t('session.overlap', {
+        name: formatSessionName(overlappingSession),
+        time: formatSessionTimeRange(overlappingSession),
+      })}
+    />
+  ));
+}

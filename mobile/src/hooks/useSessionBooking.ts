@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { type ApiErrorCode, getErrorCode, hasErrorCode } from '../api/apiError';
+import { useBookingMutation } from '../api/bookings';
+import type { Session } from '../api/generated';
+import { getErrorMessage } from '../i18n/errorMessages';
+import { playSuccessHaptic, showErrorToast } from '../services/feedback';
+import { useProfileId } from '../store/authStore';
+import { offerPushPermission } from '../store/pushPromptStore';
+import { type BookingAction, getBookingAction, isActionApplied } from '../utils/sessions';
+import { useCurrentTime } from './useCurrentTime';
+
+/** The action that each refusal points to. Its message shows only while that action is offered. */
+const alternativeActions = {
+  full: 'joinWaitlist',
+  not_full: 'book',
+  already_booked: 'cancel',
+} as const satisfies Partial<Record<ApiErrorCode, BookingAction>>;
+
+function isRefusalCode(code: string | undefined): code is keyof typeof alternativeActions {
+  return code !== undefined && code in alternativeActions;
+}
+
+export interface SessionBooking {
+  /** The action on offer, or undefined when the session is cancelled or has started. */
+  action: BookingAction | undefined;
+  isPending: boolean;
+  /** The inline explanation of the last failure. Being offline is shown in a toast instead. */
+  failure: { message: string; tone: 'warning' | 'danger' } | undefined;
+  submitAction: (action: BookingAction, onSuccess?: () => void) => void;
+}
+
+interface SessionBookingOptions {
+  /** Defaults to the acting profile. `session` must have been fetched as the same profile. */
+  profileId?: string;
+  onSubmit?: () => void;
+}
+
+/** Returns the booking action that `session` offers, and the state of its submission. */
+export function useSessionBooking(
+  session: Session,
+  { profileId, onSubmit }: SessionBookingOptions = {},
+): SessionBooking {
+  const { t } = useTranslation('schedule');
+  const actingProfileId = useProfileId();
+  const mutation = useBookingMutation(profileId ?? actingProfileId, session);
+  const action = getBookingAction(session, useCurrentTime());
+
+  function getFailure(): SessionBooking['failure'] {
+    if (!mutation.isError) return undefined;
+    const code = getErrorCode(mutation.error);
+    if (isRefusalCode(code)) {
+      const isCurrent = alternativeActions[code] === action;
+      return isCurrent ? { message: t(`refusals.${code}`), tone: 'warning' } : undefined;
+    }
+    if (code === 'offline' || isActionApplied(session, mutation.variables)) return undefined;
+    return { message: getErrorMessage(mutation.error), tone: 'danger' };
+  }
+
+  function submitAction(submittedAction: BookingAction, onSuccess?: () => void): void {
+    onSubmit?.();
+    mutation.mutate(submittedAction, {
+      onSuccess: (updatedSession) => {
+        playSuccessHaptic();
+        AccessibilityInfo.announceForAccessibility(t(`confirmations.${submittedAction}`));
+        if (updatedSession.my_booking) offerPushPermission();
+        onSuccess?.();
+      },
+      onError: (error) => {
+        if (hasErrorCode(error, 'offline')) showErrorToast(error);
+      },
+    });
+  }
+
+  return { action, isPending: mutation.isPending, failure: getFailure(), submitAction };
+}

@@ -1,0 +1,69 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useMyBookings } from '../../api/bookings';
+import { useMyMemberships, useSelectedGym } from '../../api/memberships';
+import { BookableSessions } from '../../components/home/BookableSessions';
+import { GymSwitcher } from '../../components/home/GymSwitcher';
+import { SettingsButton } from '../../components/home/SettingsButton';
+import { UpcomingBookings } from '../../components/home/UpcomingBookings';
+import { InboxButton } from '../../components/notifications/InboxButton';
+import { NoticeBanner } from '../../components/notifications/NoticeBanner';
+import { QueryState } from '../../components/query/QueryState';
+import { StaleDataBanner } from '../../components/query/StaleDataBanner';
+import { Screen, Skeleton, SkeletonBlock, SkeletonRows } from '../../components/ui';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useCurrentUser } from '../../store/authStore';
+import { radius } from '../../theme';
+import { toLocalDate } from '../../utils/dates';
+
+const skeleton = (
+  <Skeleton>
+    <SkeletonBlock height={156} borderRadius={radius.card} />
+    <SkeletonBlock width={120} height={20} />
+    <SkeletonRows count={3} />
+  </Skeleton>
+);
+
+export function HomeScreen() {
+  const { t } = useTranslation('home');
+  const queryClient = useQueryClient();
+  const { formatDate } = useFormatters();
+  const today = toLocalDate(useCurrentTime());
+  const [firstName] = useCurrentUser().display_name.split(' ');
+  const membershipsQuery = useMyMemberships();
+  const bookingsQuery = useMyBookings('upcoming');
+  const { gym } = useSelectedGym();
+
+  return (
+    <Screen
+      title={t('greeting', { name: firstName })}
+      titleContent={gym && <GymSwitcher gym={gym} caption={formatDate(today, 'long')} />}
+      actions={
+        <>
+          <InboxButton />
+          <SettingsButton />
+        </>
+      }
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <StaleDataBanner query={bookingsQuery} />
+      <NoticeBanner />
+      <QueryState hideStaleBanner query={membershipsQuery} skeleton={skeleton}>
+        {() =>
+          gym && (
+            <QueryState hideStaleBanner query={bookingsQuery} skeleton={skeleton}>
+              {(sessions) => (
+                <>
+                  <UpcomingBookings sessions={sessions} />
+                  <BookableSessions gym={gym} />
+                </>
+              )}
+            </QueryState>
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMyBookings } from '../../api/bookings';
+import type { ListPeriod } from '../../api/generated';
+import { BookingRow } from '../../components/booking/BookingRow';
+import { QueryState } from '../../components/query/QueryState';
+import {
+  EmptyState,
+  List,
+  Screen,
+  SegmentedControl,
+  Skeleton,
+  SkeletonRows,
+} from '../../components/ui';
+import type { RootScreenProps } from '../../navigation/types';
+
+const periods: ListPeriod[] = ['upcoming', 'past'];
+
+const skeleton = (
+  <Skeleton>
+    <SkeletonRows count={6} />
+  </Skeleton>
+);
+
+export function BookingsScreen({ navigation }: RootScreenProps<'Bookings'>) {
+  const { t } = useTranslation('schedule');
+  const [period, setPeriod] = useState<ListPeriod>('upcoming');
+  const query = useMyBookings(period);
+
+  const emptyState = (
+    <EmptyState
+      icon="bookmark"
+      title={t(`bookings.${period}.emptyTitle`)}
+      message={t(`bookings.${period}.emptyMessage`)}
+      action={{
+        label: t('bookings.openSchedule'),
+        onPress: () => navigation.popTo('Tabs', { screen: 'Schedule' }),
+      }}
+    />
+  );
+
+  return (
+    <Screen layout="list" title={t('bookings.title')}>
+      <SegmentedControl
+        options={periods.map((value) => ({ value, label: t(`bookings.${value}.label`) }))}
+        value={period}
+        onChange={setPeriod}
+      />
+      <QueryState query={query} skeleton={skeleton}>
+        {(sessions) => (
+          <List
+            key={period}
+            data={sessions}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <BookingRow session={item} />}
+            empty={emptyState}
+            isLoadingMore={query.isFetchingNextPage}
+            onEndReached={() => {
+              if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+            }}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Gym } from '../../api/generated';
+import { useMyMemberships, useSelectedGym } from '../../api/memberships';
+import { GymSwitcher } from '../../components/home/GymSwitcher';
+import { QueryState } from '../../components/query/QueryState';
+import { DaySchedule } from '../../components/schedule/DaySchedule';
+import { WeekPicker } from '../../components/schedule/WeekPicker';
+import {
+  Button,
+  EmptyState,
+  PillDropdown,
+  Screen,
+  Skeleton,
+  SkeletonCards,
+} from '../../components/ui';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useScheduleWeek } from '../../hooks/useScheduleWeek';
+
+export function ScheduleScreen() {
+  const { gym } = useSelectedGym();
+  return gym ? <GymSchedule key={gym.id} gym={gym} /> : <ScheduleWithoutGym />;
+}
+
+function GymSchedule({ gym }: { gym: Gym }) {
+  const { t } = useTranslation(['schedule', 'common']);
+  const { formatDiscipline } = useFormatters();
+  const week = useScheduleWeek(gym);
+  const [discipline, setDiscipline] = useState<string | null>(null);
+
+  const disciplineOptions = [
+    { value: null, label: t('filter.all') },
+    ...gym.disciplines.map((value) => ({ value, label: formatDiscipline(value) })),
+  ];
+
+  return (
+    <Screen
+      titleContent={<GymSwitcher gym={gym} title={t('common:tabs.Schedule')} />}
+      actions={
+        <PillDropdown
+          label={t('filter.label')}
+          options={disciplineOptions}
+          value={discipline}
+          active={discipline !== null}
+          onChange={setDiscipline}
+          style={styles.filter}
+        />
+      }
+      toolbar={<WeekPicker week={week} />}
+      onRefresh={week.query.refetch}
+    >
+      <DaySchedule week={week} discipline={discipline} />
+    </Screen>
+  );
+}
+
+function ScheduleWithoutGym() {
+  const { t } = useTranslation(['schedule', 'common', 'home']);
+  const navigation = useNavigation();
+  const membershipsQuery = useMyMemberships();
+  const skeleton = (
+    <Skeleton>
+      <SkeletonCards />
+    </Skeleton>
+  );
+  return (
+    <Screen title={t('common:tabs.Schedule')} onRefresh={membershipsQuery.refetch}>
+      <QueryState query={membershipsQuery} skeleton={skeleton}>
+        {() => (
+          <EmptyState icon="calendar" title={t('noGym.title')} message={t('noGym.message')}>
+            <Button
+              icon="key-outline"
+              label={t('home:gymSwitcher.join')}
+              onPress={() => navigation.navigate('JoinWithCode')}
+            />
+            <Button
+              variant="outline"
+              icon="compass-outline"
+              label={t('home:gymSwitcher.discover')}
+              onPress={() => navigation.navigate('DiscoverGyms')}
+            />
+          </EmptyState>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { maxWidth: 160 },
+});

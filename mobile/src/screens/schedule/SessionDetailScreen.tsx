@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Session } from '../../api/generated';
+import { useMyMemberships } from '../../api/memberships';
+import { useSession } from '../../api/sessions';
+import { SessionStatusPill } from '../../components/booking/SessionStatusPill';
+import { getAccessibleData, QueryState } from '../../components/query/QueryState';
+import { BookingFooter } from '../../components/session/BookingFooter';
+import { DetailSkeleton } from '../../components/session/DetailSkeleton';
+import { OverlapNotes } from '../../components/session/OverlapNotes';
+import { SessionCapacity } from '../../components/session/SessionCapacity';
+import { SessionFacts } from '../../components/session/SessionFacts';
+import { Banner, Button, Column, Row, Screen, Text } from '../../components/ui';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { RootScreenProps } from '../../navigation/types';
+import { getDisciplineTone, spacing } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
+import { isOpenForBooking } from '../../utils/sessions';
+
+export function SessionDetailScreen({ navigation, route }: RootScreenProps<'SessionDetail'>) {
+  const { t } = useTranslation('schedule');
+  const query = useSession(route.params.sessionId);
+  const { data: memberships } = useMyMemberships();
+  const currentTime = useCurrentTime();
+
+  const session = getAccessibleData(query);
+  const isOpen = session !== undefined && isOpenForBooking(session, currentTime);
+  // Until the memberships load, the server decides whether the user can book.
+  const isMember =
+    memberships?.some(({ gym_id, state }) => gym_id === session?.gym_id && state === 'active') ??
+    true;
+
+  function renderFooter() {
+    if (!isOpen) return undefined;
+    if (isMember) return <BookingFooter key={session.id} session={session} />;
+    return (
+      <Button
+        label={t('session.viewGym')}
+        onPress={() => navigation.navigate('GymProfile', { gymId: session.gym_id })}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      gradient={session && getDisciplineTone(session.discipline)}
+      footer={renderFooter()}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {(data) => <SessionContent session={data} isOpen={isOpen} isMember={isMember} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+interface SessionContentProps {
+  session: Session;
+  isOpen: boolean;
+  isMember: boolean;
+}
+
+function SessionContent({ session, isOpen, isMember }: SessionContentProps) {
+  const { t } = useTranslation('schedule');
+  const { formatDiscipline } = useFormatters();
+  const isCancelled = session.state === 'cancelled';
+  const cancellationMessage =
+    session.cancel_reason === ''
+      ? t('session.cancelled')
+      : t('session.cancelledWithReason', { reason: session.cancel_reason });
+
+  return (
+    <>
+      <Column gap="sm" style={styles.heading}>
+        <Row>
+          <SessionStatusPill session={session} />
+        </Row>
+        <Text role="heading" variant="display">
+          {formatDiscipline(session.discipline)}
+        </Text>
+        <Text color="neutral">{joinDetails(session.title, session.gym_name)}</Text>
+      </Column>
+      {isCancelled && <Banner tone="danger" message={cancellationMessage} />}
+      {isOpen && <OverlapNotes session={session} />}
+      <SessionFacts session={session} />
+      {!isCancelled && <SessionCapacity session={session} isMember={isMember} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginVertical: spacing.sm },
+});
