@@ -5,7 +5,9 @@ import concurrently from 'concurrently';
 import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY, SERVER_DIRECTORY } from './paths';
 import { buildDevServer, DEV_SERVER_BINARY } from './testing/devServer';
 
-const { HTTP_ADDRESS = ':8080', EXPO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
+const HTTP_ADDRESS = process.env.HTTP_ADDRESS ?? ':8080';
+const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
 
 /** Returns the address at which a phone on the same network reaches this computer. */
 function getLanHost(): string {

@@ -39,7 +39,10 @@ export default function createConfig(): ExpoConfig {
       bundleIdentifier: APPLICATION_ID,
       buildNumber: '1',
       config: { usesNonExemptEncryption: false },
-      infoPlist: { NSLocationDefaultAccuracyReduced: true },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+        NSLocationDefaultAccuracyReduced: true,
+      },
     },
     android: {
       package: APPLICATION_ID,
