@@ -33,6 +33,7 @@ CREATE TABLE login_codes (
     purpose       text NOT NULL CHECK (purpose IN ('sign_in', 'email_change', 'account_deletion')),
     user_id       uuid REFERENCES users ON DELETE CASCADE,
     code_hash     bytea NOT NULL,
+    language      text NOT NULL,
     attempt_count integer NOT NULL DEFAULT 0,
     expires_at    timestamptz NOT NULL,
     PRIMARY KEY (email, purpose)

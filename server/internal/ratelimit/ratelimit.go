@@ -14,6 +14,7 @@ import (
 	"matspot/server/api"
 	"matspot/server/internal/apperror"
 	"matspot/server/internal/clock"
+	"matspot/server/internal/jobs"
 )
 
 // Rule allows MaxAttempts within Window. Name is unique, and is shown in the error.
@@ -36,14 +37,30 @@ func (r Rule) NewCounter(subjectParts ...string) Counter {
 
 // Limiter stores counters under keyed hashes, so the table holds no email or IP address.
 type Limiter struct {
-	pool    *pgxpool.Pool
-	clock   clock.Clock
-	hashKey []byte
+	pool                   *pgxpool.Pool
+	clock                  clock.Clock
+	hashKey                []byte
+	maxHourlyAttemptsPerIP int
 }
 
 // NewLimiter returns a Limiter that hashes subjects with hashKey.
-func NewLimiter(pool *pgxpool.Pool, clock clock.Clock, hashKey []byte) *Limiter {
-	return &Limiter{pool: pool, clock: clock, hashKey: hashKey}
+func NewLimiter(pool *pgxpool.Pool, clock clock.Clock, hashKey []byte, maxHourlyAttemptsPerIP int) *Limiter {
+	return &Limiter{pool: pool, clock: clock, hashKey: hashKey, maxHourlyAttemptsPerIP: maxHourlyAttemptsPerIP}
+}
+
+// Jobs returns the periodic work of this package.
+func (l *Limiter) Jobs() []jobs.Job {
+	return []jobs.Job{{
+		Name:     "delete_expired_rate_limits",
+		Interval: 10 * time.Minute,
+		Run:      func(ctx context.Context) error { return deleteExpiredCounters(ctx, l.pool, l.clock.Now()) },
+	}}
+}
+
+// NewIPCounter returns the hourly counter of clientIP for attemptName, such as "sign-ups".
+func (l *Limiter) NewIPCounter(attemptName, clientIP string) Counter {
+	rule := Rule{Name: attemptName + " per IP address", MaxAttempts: l.maxHourlyAttemptsPerIP, Window: time.Hour}
+	return rule.NewCounter(clientIP)
 }
 
 // ConsumeAttempt increments counters in order, and returns a rate_limited error
@@ -75,14 +92,6 @@ func (l *Limiter) RefundAttempt(ctx context.Context, counters ...Counter) error 
 		if err := decrementCounter(ctx, l.pool, l.hashCounter(counter)); err != nil {
 			return fmt.Errorf("decrement rate limit %q: %w", counter.rule.Name, err)
 		}
-	}
-	return nil
-}
-
-// DeleteExpiredCounters deletes the counters whose window has ended.
-func (l *Limiter) DeleteExpiredCounters(ctx context.Context) error {
-	if err := deleteExpiredCounters(ctx, l.pool, l.clock.Now()); err != nil {
-		return fmt.Errorf("delete expired rate limits: %w", err)
 	}
 	return nil
 }

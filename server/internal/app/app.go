@@ -1,0 +1,113 @@
+// Package app constructs the server from its settings and dependencies.
+package app
+
+import (
+	"context"
+	"log/slog"
+	"net/http"
+	"slices"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"matspot/server/internal/account"
+	"matspot/server/internal/attendance"
+	"matspot/server/internal/auth"
+	"matspot/server/internal/booking"
+	"matspot/server/internal/clock"
+	"matspot/server/internal/config"
+	"matspot/server/internal/event"
+	"matspot/server/internal/httpapi"
+	"matspot/server/internal/jobs"
+	"matspot/server/internal/mail"
+	"matspot/server/internal/metrics"
+	"matspot/server/internal/notification"
+	"matspot/server/internal/progress"
+	"matspot/server/internal/push"
+	"matspot/server/internal/ratelimit"
+	"matspot/server/internal/realtime"
+	"matspot/server/internal/schedule"
+	"matspot/server/internal/upload"
+)
+
+// Dependencies are the parts that differ between production, development and tests.
+type Dependencies struct {
+	Pool        *pgxpool.Pool
+	Clock       clock.Clock
+	Logger      *slog.Logger
+	Mailer      mail.Mailer
+	PushGateway push.PushGateway
+}
+
+// App is one replica of the server.
+type App struct {
+	Handler        http.Handler
+	MetricsHandler http.Handler
+	Services       httpapi.Services
+
+	logger  *slog.Logger
+	jobs    []jobs.Job
+	workers []func(ctx context.Context)
+}
+
+// New constructs the services, the router and the jobs. It starts nothing.
+func New(settings config.Config, dependencies Dependencies) (*App, error) {
+	pool, clock, logger := dependencies.Pool, dependencies.Clock, dependencies.Logger
+	photos, err := upload.NewStore(settings.UploadDirectory)
+	if err != nil {
+		return nil, err
+	}
+	publisher := realtime.NewPublisher(pool, logger)
+	limiter := ratelimit.NewLimiter(pool, clock, settings.DeriveKey(config.KeyPurposeRateLimits), settings.MaxHourlyAttemptsPerIP)
+
+	var services httpapi.Services
+	services.Auth = auth.NewService(pool, clock, limiter, dependencies.Mailer, publisher, auth.Config{
+		TokenKey:    settings.DeriveKey(config.KeyPurposeAuthTokens),
+		CodeHashKey: settings.DeriveKey(config.KeyPurposeLoginCodes),
+		BcryptCost:  settings.BcryptCost,
+	})
+	services.Notifications = notification.NewService(pool, clock, logger, publisher, dependencies.PushGateway, dependencies.Mailer)
+	services.Bookings = booking.NewService(pool, clock, publisher, services.Notifications)
+	services.Schedule = schedule.NewService(pool, clock, publisher, services.Notifications, services.Bookings)
+	services.Events = event.NewService(pool, clock, publisher, services.Notifications)
+	services.Attendance = attendance.NewService(pool, clock, publisher)
+	services.Progress = progress.NewService(pool, clock)
+	services.Accounts = account.NewService(pool, photos)
+
+	hub := realtime.NewHub(pool, clock, logger, func(ctx context.Context, token string) (realtime.Identity, error) {
+		principal, err := services.Auth.Authenticate(ctx, token)
+		return realtime.Identity(principal), err
+	})
+	registry := metrics.NewRegistry(metrics.Sources{
+		Pool:                          pool,
+		CountWebSockets:               hub.CountClients,
+		CountUndeliveredNotifications: services.Notifications.CountUndelivered,
+	})
+	router, err := httpapi.NewRouter(httpapi.RouterConfig{
+		Services:       services,
+		Pool:           pool,
+		Clock:          clock,
+		Logger:         logger,
+		Metrics:        registry,
+		TrustedProxies: settings.TrustedProxies,
+		RealtimeHub:    hub,
+		Photos:         photos,
+	})
+	if err != nil {
+		return nil, err
+	}
+
+	return &App{
+		Handler:        router,
+		MetricsHandler: registry.NewHandler(),
+		Services:       services,
+		logger:         logger,
+		workers:        []func(context.Context){publisher.Run, hub.Run, services.Notifications.RunDelivery},
+		jobs: slices.Concat(
+			limiter.Jobs(),
+			services.Auth.Jobs(),
+			services.Bookings.Jobs(),
+			services.Schedule.Jobs(),
+			services.Attendance.Jobs(),
+		),
+	}, nil
+}

@@ -1,0 +1,17 @@
+package httpapi
+
+import (
+	"context"
+	"fmt"
+)
+
+func (h *Handler) GetLiveness(context.Context, GetLivenessRequestObject) (GetLivenessResponseObject, error) {
+	return GetLiveness200Response{}, nil
+}
+
+func (h *Handler) GetReadiness(ctx context.Context, _ GetReadinessRequestObject) (GetReadinessResponseObject, error) {
+	if err := h.pool.Ping(ctx); err != nil {
+		return nil, fmt.Errorf("ping database: %w", err)
+	}
+	return GetReadiness200Response{}, nil
+}
