@@ -1,15 +1,11 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
-
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testPathIgnorePatterns: ['/node_modules/', '(?<!\\.test)\\.tsx?$'],
     setupFiles: ['<rootDir>/__tests__/support/nativeModuleMocks.ts'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/testLifecycle.ts'],
-    // The Node build of axios sends real HTTP requests; the React Native build needs XMLHttpRequest.
+    // The Node builds make real connections; the React Native builds need native modules.
     moduleNameMapper: { '^axios$': require.resolve('axios'), '^ws$': require.resolve('ws') },
-    transformIgnorePatterns,
   };
 }
 

@@ -2,9 +2,9 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import type { Language } from '../api/generated';
+import type { AppearanceSetting } from '../services/appearance';
 import { getPersistOptions } from './persistOptions';
 
-export type AppearanceSetting = 'dark' | 'light' | 'system';
 export type LanguageSetting = Language | 'system';
 
 interface Settings {
