@@ -1,5 +1,6 @@
 import type { DeviceServices } from '@matspot/mobile/src/services/deviceServices';
 
+import { previewAppearance } from './appearance';
 import { previewDateTimePicker } from './dateTimePicker';
 import { previewImagePicker } from './imagePicker';
 import { previewNotifications } from './notifications';
@@ -9,6 +10,7 @@ import { previewTokenStorage } from './tokenStorage';
 export const previewServices: DeviceServices = {
   // `npm run dev` sets the address. Playwright serves the preview at its API server's origin.
   apiBaseUrl: process.env.EXPO_PUBLIC_API_BASE_URL ?? window.location.origin,
+  appearance: previewAppearance,
   dateTimePicker: previewDateTimePicker,
   imagePicker: previewImagePicker,
   notifications: previewNotifications,

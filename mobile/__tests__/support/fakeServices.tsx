@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { ReactNode } from 'react';
 import { TextInput } from 'react-native';
 
@@ -26,6 +27,14 @@ export function createFakeServices(overrides: Partial<DeviceServices> = {}): Dev
     appearance: { setColorScheme: jest.fn() },
     dateTimePicker: { presentation: 'dialog', Picker: FakeDateTimePicker },
     imagePicker: { pickPhoto: jest.fn().mockResolvedValue(null) },
+    notifications: {
+      getPermission: jest.fn().mockResolvedValue('granted'),
+      requestPermission: jest.fn().mockResolvedValue('granted'),
+      openSystemSettings: jest.fn().mockResolvedValue(undefined),
+      getPushToken: jest.fn().mockResolvedValue({ token: randomUUID(), platform: 'ios' }),
+      subscribeToPushToken: () => jest.fn(),
+      subscribeToOpenedLinks: () => jest.fn(),
+    },
     sharing: {
       shareText: jest.fn().mockResolvedValue(undefined),
       shareFile: jest.fn().mockResolvedValue(undefined),

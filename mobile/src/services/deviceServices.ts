@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 
+import type { AppearanceService } from './appearance';
 import type { DateTimePickerService } from './dateTimePicker';
 import type { ImagePickerService } from './imagePicker';
 import type { NotificationService } from './notifications';
@@ -10,6 +11,7 @@ import type { TokenStorage } from './tokenStorage';
 export interface DeviceServices {
   /** The API address, without a trailing slash. */
   apiBaseUrl: string;
+  appearance: AppearanceService;
   dateTimePicker: DateTimePickerService;
   imagePicker: ImagePickerService;
   notifications: NotificationService;

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 
 import type { DeviceServices } from '../deviceServices';
+import { nativeAppearance } from './appearance';
 import { nativeDateTimePicker } from './dateTimePicker';
 import { nativeImagePicker } from './imagePicker';
 import { nativeNotifications } from './notifications';
@@ -15,6 +16,7 @@ function getApiBaseUrl(): string {
 
 export const nativeServices: DeviceServices = {
   apiBaseUrl: getApiBaseUrl(),
+  appearance: nativeAppearance,
   dateTimePicker: nativeDateTimePicker,
   imagePicker: nativeImagePicker,
   notifications: nativeNotifications,
