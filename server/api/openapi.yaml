@@ -240,6 +240,13 @@ paths:
       responses:
         '204': { description: No Content }
         default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deletePushToken
+      tags: [notifications]
+      summary: Deletes the device token that the caller's auth token registered.
+      responses:
+        '204': { description: No Content }
+        default: { $ref: '#/components/responses/Failure' }
 
   /me/notifications:
     get:

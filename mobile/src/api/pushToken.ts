@@ -1,19 +1,22 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useAuthStore } from '../store/authStore';
-import { registerPushToken, type PushTokenRequest } from './generated';
+import { deletePushToken, registerPushToken, type PushTokenRequest } from './generated';
+
+async function savePushToken(pushToken: PushTokenRequest | null): Promise<PushTokenRequest | null> {
+  await (pushToken ? registerPushToken({ body: pushToken }) : deletePushToken());
+  return pushToken;
+}
 
 /**
- * Registers pushToken once per launch and auth token. It is a query, so that a failed request is
- * repeated on reconnect and when the app returns to the foreground.
+ * Saves pushToken once per launch and auth token. null deletes the registration, which enables the
+ * email fallback. As a query, a failed request is repeated on reconnect and in the foreground.
  */
-export function usePushTokenRegistration(pushToken: PushTokenRequest | undefined): void {
+export function usePushTokenRegistration(pushToken: PushTokenRequest | null | undefined): void {
   const tokenIssuedAtMs = useAuthStore((state) => state.tokenIssuedAtMs);
   useQuery({
-    queryKey: ['pushTokenRegistration', tokenIssuedAtMs, pushToken],
-    queryFn: pushToken
-      ? async () => (await registerPushToken({ body: pushToken })).status
-      : skipToken,
+    queryKey: ['pushTokenRegistration', tokenIssuedAtMs, { pushToken }],
+    queryFn: pushToken === undefined ? skipToken : () => savePushToken(pushToken),
     staleTime: Infinity,
     gcTime: 0,
   });

@@ -19,7 +19,8 @@ export function usePushNotifications(): void {
     enabled: permission === 'granted',
     staleTime: Infinity,
   });
-  usePushTokenRegistration(permission === 'granted' ? pushToken : undefined);
+  const isPushDisabled = permission === 'askable' || permission === 'blocked';
+  usePushTokenRegistration(isPushDisabled ? null : pushToken);
 
   useEffect(
     () =>

@@ -103,6 +103,11 @@ func (s *Service) RegisterPushToken(ctx context.Context, authTokenID uuid.UUID, 
 	return s.pushGateway.Register(ctx, push.Registration{Token: request.Token, Platform: request.Platform, AuthTokenID: authTokenID})
 }
 
+// DeletePushToken deletes the device token of authTokenID, so that the email fallback applies.
+func (s *Service) DeletePushToken(ctx context.Context, authTokenID uuid.UUID) error {
+	return push.DeleteToken(ctx, s.pool, authTokenID)
+}
+
 // DeleteUserNotifications deletes the inbox of userID and every notification that names userID.
 func (s *Service) DeleteUserNotifications(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
 	return deleteUserNotifications(ctx, tx, userID)

@@ -80,7 +80,7 @@ func (g *RelayGateway) sendToDevice(ctx context.Context, device Device, message 
 	if !failure.isTokenUnregistered() {
 		return fmt.Errorf("push relay failed to deliver to %s: %s", device.Platform, failure.Error)
 	}
-	if err := g.tokens.deleteToken(ctx, device.Token); err != nil {
+	if err := g.tokens.deleteUnregisteredToken(ctx, device.Token); err != nil {
 		return err
 	}
 	return ErrUnreachable

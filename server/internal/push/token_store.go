@@ -58,10 +58,9 @@ func (s *TokenStore) SaveToken(ctx context.Context, registration Registration) e
 // ListDevices returns the 10 most recently registered devices of userID, or ErrUnreachable when
 // there is none.
 func (s *TokenStore) ListDevices(ctx context.Context, userID uuid.UUID) ([]Device, error) {
-	rows, _ := s.pool.Query(ctx, `
+	devices, err := postgres.QueryRows(ctx, s.pool, pgx.RowToStructByPos[Device], `
 		SELECT token, platform FROM push_tokens WHERE user_id = $1
 		ORDER BY updated_at DESC, token LIMIT $2`, userID, maxDeviceCount)
-	devices, err := pgx.CollectRows(rows, pgx.RowToStructByPos[Device])
 	if err != nil {
 		return nil, fmt.Errorf("list push tokens of user %s: %w", userID, err)
 	}
@@ -71,9 +70,17 @@ func (s *TokenStore) ListDevices(ctx context.Context, userID uuid.UUID) ([]Devic
 	return devices, nil
 }
 
-func (s *TokenStore) deleteToken(ctx context.Context, token string) error {
+func (s *TokenStore) deleteUnregisteredToken(ctx context.Context, token string) error {
 	if _, err := s.pool.Exec(ctx, `DELETE FROM push_tokens WHERE token = $1`, token); err != nil {
 		return fmt.Errorf("delete unregistered push token: %w", err)
+	}
+	return nil
+}
+
+// DeleteToken deletes the device token that authTokenID registered, if any.
+func DeleteToken(ctx context.Context, db postgres.Querier, authTokenID uuid.UUID) error {
+	if _, err := db.Exec(ctx, `DELETE FROM push_tokens WHERE auth_token_id = $1`, authTokenID); err != nil {
+		return fmt.Errorf("delete push token of auth token %s: %w", authTokenID, err)
 	}
 	return nil
 }

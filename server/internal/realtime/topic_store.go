@@ -15,7 +15,7 @@ import (
 func loadTopics(
 	ctx context.Context, db postgres.Querier, authTokenIDs []uuid.UUID, currentTime time.Time,
 ) (map[uuid.UUID][]Topic, error) {
-	rows, _ := db.Query(ctx, `
+	rows, err := db.Query(ctx, `
 		SELECT t.id, t.user_id,
 			array_agg(m.gym_id) FILTER (WHERE m.gym_id IS NOT NULL),
 			array_agg(m.gym_id) FILTER (WHERE m.role IN ('trainer', 'admin'))
@@ -23,11 +23,14 @@ func loadTopics(
 		LEFT JOIN memberships m ON m.user_id = t.user_id AND m.state = 'active'
 		WHERE t.id = ANY($1) AND t.expires_at > $2
 		GROUP BY t.id`, authTokenIDs, currentTime)
+	if err != nil {
+		return nil, fmt.Errorf("query topics of %d auth tokens: %w", len(authTokenIDs), err)
+	}
 
 	topicsByAuthTokenID := make(map[uuid.UUID][]Topic, len(authTokenIDs))
 	var authTokenID, userID uuid.UUID
 	var gymIDs, staffGymIDs []uuid.UUID
-	_, err := pgx.ForEachRow(rows, []any{&authTokenID, &userID, &gymIDs, &staffGymIDs}, func() error {
+	_, err = pgx.ForEachRow(rows, []any{&authTokenID, &userID, &gymIDs, &staffGymIDs}, func() error {
 		topics := []Topic{UserTopic(userID)}
 		for _, gymID := range gymIDs {
 			topics = append(topics, GymTopic(gymID))
@@ -39,7 +42,7 @@ func loadTopics(
 		return nil
 	})
 	if err != nil {
-		return nil, fmt.Errorf("load topics of %d auth tokens: %w", len(authTokenIDs), err)
+		return nil, fmt.Errorf("read topics of %d auth tokens: %w", len(authTokenIDs), err)
 	}
 	return topicsByAuthTokenID, nil
 }
