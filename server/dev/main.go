@@ -17,6 +17,7 @@ import (
 
 	"golang.org/x/crypto/bcrypt"
 
+	"matspot/server/dev/demo"
 	"matspot/server/internal/app"
 	"matspot/server/internal/config"
 	"matspot/server/internal/push"
@@ -80,6 +81,12 @@ func runServer(ctx context.Context, settings config.Config, options options) err
 	clock := &adjustableClock{}
 	if !options.startTime.IsZero() {
 		clock.SetTime(options.startTime)
+	}
+	if options.shouldSeed {
+		if err := demo.SeedDatabase(ctx, pool, clock.Now()); err != nil {
+			return fmt.Errorf("seed demo data: %w", err)
+		}
+		demo.PrintLogins()
 	}
 	mailer := loggingMailer{fakes.NewFakeMailer()}
 	pushGateway := fakes.NewFakePushGateway(push.NewTokenStore(pool, clock))

@@ -9,8 +9,8 @@ import (
 	"matspot/server/internal/localtime"
 )
 
-// InviteCode joins the gym of the demo logins.
-const InviteCode = "MATS2345"
+// reusableInviteCode joins the gym of the demo logins.
+const reusableInviteCode = "MATS2345"
 
 type cityDefinition struct {
 	name        string
@@ -106,7 +106,7 @@ func (s *seeder) addMembership(gym seededGym, displayName, role, state string, j
 func (s *seeder) addInviteCodes() {
 	inviteCodes := []row{
 		{"code": "TRY7K4PX", "max_uses": 10, "uses": 3, "expires_at": s.now.AddDate(0, 0, 12), "revoked": false},
-		{"code": InviteCode, "max_uses": nil, "uses": 41, "expires_at": nil, "revoked": false},
+		{"code": reusableInviteCode, "max_uses": nil, "uses": 41, "expires_at": nil, "revoked": false},
 		{"code": "FAB82XQM", "max_uses": nil, "uses": 13, "expires_at": nil, "revoked": true},
 	}
 	for codeIndex, inviteCode := range inviteCodes {

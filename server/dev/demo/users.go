@@ -10,8 +10,8 @@ import (
 	"golang.org/x/crypto/bcrypt"
 )
 
-// Password is the password of every demo user.
-const Password = "matspot-demo"
+// password is shared by all demo users.
+const password = "matspot-demo"
 
 const emailDomain = "matspot.test"
 
@@ -24,19 +24,20 @@ const (
 	morningTrainerName = "Yuki Tanaka"
 )
 
-// Login is a demo account that the dev entry point prints.
-type Login struct {
-	Role        string
-	Email       string
-	DisplayName string
+// logins has one account for each role.
+var logins = []struct{ email, displayName string }{
+	{"visitor@" + emailDomain, visitorName},
+	{"student@" + emailDomain, studentName},
+	{"trainer@" + emailDomain, trainerName},
+	{"admin@" + emailDomain, adminName},
 }
 
-// Logins has one account for each role.
-var Logins = []Login{
-	{Role: "visitor", Email: "visitor@" + emailDomain, DisplayName: visitorName},
-	{Role: "student", Email: "student@" + emailDomain, DisplayName: studentName},
-	{Role: "trainer", Email: "trainer@" + emailDomain, DisplayName: trainerName},
-	{Role: "admin", Email: "admin@" + emailDomain, DisplayName: adminName},
+// PrintLogins writes the demo logins and the invite code to standard output.
+func PrintLogins() {
+	fmt.Printf("Test logins (password %s, invite code %s):\n", password, reusableInviteCode)
+	for _, login := range logins {
+		fmt.Printf("  %-22s %s\n", login.email, login.displayName)
+	}
 }
 
 var homeTrainerNames = []string{trainerName, boxingTrainerName, morningTrainerName}
@@ -62,7 +63,7 @@ var otherGymOwnerNames = []string{
 }
 
 func (s *seeder) seedUsers(context.Context) error {
-	passwordHash, err := bcrypt.GenerateFromPassword([]byte(Password), bcrypt.MinCost)
+	passwordHash, err := bcrypt.GenerateFromPassword([]byte(password), bcrypt.MinCost)
 	if err != nil {
 		return fmt.Errorf("hash demo password: %w", err)
 	}
@@ -88,9 +89,9 @@ func (s *seeder) seedUsers(context.Context) error {
 var emailNameReplacer = strings.NewReplacer(" ", ".", "'", "", "ü", "ue", "ã", "a", "ú", "u")
 
 func getEmail(displayName string) string {
-	for _, login := range Logins {
-		if login.DisplayName == displayName {
-			return login.Email
+	for _, login := range logins {
+		if login.displayName == displayName {
+			return login.email
 		}
 	}
 	return emailNameReplacer.Replace(strings.ToLower(displayName)) + "@" + emailDomain
