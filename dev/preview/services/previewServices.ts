@@ -3,6 +3,8 @@ import type { DeviceServices } from '@matspot/mobile/src/services/deviceServices
 import { previewAppearance } from './appearance';
 import { previewDateTimePicker } from './dateTimePicker';
 import { previewImagePicker } from './imagePicker';
+import { previewLocation } from './location';
+import { previewMap } from './map';
 import { previewNotifications } from './notifications';
 import { previewSharing } from './sharing';
 import { previewTokenStorage } from './tokenStorage';
@@ -13,6 +15,8 @@ export const previewServices: DeviceServices = {
   appearance: previewAppearance,
   dateTimePicker: previewDateTimePicker,
   imagePicker: previewImagePicker,
+  location: previewLocation,
+  map: previewMap,
   notifications: previewNotifications,
   sharing: previewSharing,
   tokenStorage: previewTokenStorage,

@@ -27,6 +27,11 @@ export function createFakeServices(overrides: Partial<DeviceServices> = {}): Dev
     appearance: { setColorScheme: jest.fn() },
     dateTimePicker: { presentation: 'dialog', Picker: FakeDateTimePicker },
     imagePicker: { pickPhoto: jest.fn().mockResolvedValue(null) },
+    location: {
+      requestPermission: jest.fn().mockResolvedValue(undefined),
+      getCurrentLocation: jest.fn().mockResolvedValue({ failure: 'denied' }),
+    },
+    map: { isAvailable: false, MapView: () => null },
     notifications: {
       getPermission: jest.fn().mockResolvedValue('granted'),
       requestPermission: jest.fn().mockResolvedValue('granted'),

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { useSelectedGym } from '../api/memberships';
+import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { TabBar } from './TabBar';
@@ -16,7 +17,7 @@ export function TabNavigator(): ReactNode {
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Schedule" component={ScheduleScreen} />
-      {!isAdmin && null}
+      {!isAdmin && <Tab.Screen name="Discover" component={DiscoverScreen} />}
       {isAdmin && null}
     </Tab.Navigator>
   );

@@ -3,6 +3,8 @@ import { createContext, useContext } from 'react';
 import type { AppearanceService } from './appearance';
 import type { DateTimePickerService } from './dateTimePicker';
 import type { ImagePickerService } from './imagePicker';
+import type { LocationService } from './location';
+import type { MapService } from './map';
 import type { NotificationService } from './notifications';
 import type { SharingService } from './sharing';
 import type { TokenStorage } from './tokenStorage';
@@ -14,6 +16,8 @@ export interface DeviceServices {
   appearance: AppearanceService;
   dateTimePicker: DateTimePickerService;
   imagePicker: ImagePickerService;
+  location: LocationService;
+  map: MapService;
   notifications: NotificationService;
   sharing: SharingService;
   tokenStorage: TokenStorage;

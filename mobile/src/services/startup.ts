@@ -3,12 +3,19 @@ import { configureApiClient } from '../api/httpClient';
 import { deletePersistedQueries } from '../api/queryPersistence';
 import { clearCredentials, setCredentials, useAuthStore } from '../store/authStore';
 import { useClockStore } from '../store/clockStore';
+import { useDiscoveryStore } from '../store/discoveryStore';
 import { useSelectedGymStore } from '../store/selectedGymStore';
 import { useSettingsStore } from '../store/settingsStore';
 import type { DeviceServices } from './deviceServices';
 import type { TokenStorage } from './tokenStorage';
 
-const PERSISTED_STORES = [useAuthStore, useClockStore, useSelectedGymStore, useSettingsStore];
+const PERSISTED_STORES = [
+  useAuthStore,
+  useClockStore,
+  useDiscoveryStore,
+  useSelectedGymStore,
+  useSettingsStore,
+];
 
 /** Loads the stores and the auth token from the device. It needs no connection. */
 export async function restoreAppState({ apiBaseUrl, tokenStorage }: DeviceServices): Promise<void> {

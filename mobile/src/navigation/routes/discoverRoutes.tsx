@@ -1,3 +1,5 @@
+import { DiscoverScreen } from '../../screens/discover/DiscoverScreen';
+import { GymProfileScreen } from '../../screens/discover/GymProfileScreen';
 import { Stack } from '../stack';
 
 export type DiscoverParamList = {
@@ -5,4 +7,9 @@ export type DiscoverParamList = {
   GymProfile: { gymId: string };
 };
 
-export const discoverRoutes = <Stack.Group>{null}</Stack.Group>;
+export const discoverRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="DiscoverGyms" component={DiscoverScreen} />
+    <Stack.Screen name="GymProfile" component={GymProfileScreen} />
+  </Stack.Group>
+);

@@ -1,23 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Gym } from '../../api/generated';
 import { useMyMemberships, useSelectedGym } from '../../api/memberships';
 import { GymSwitcher } from '../../components/home/GymSwitcher';
 import { QueryState } from '../../components/query/QueryState';
 import { DaySchedule } from '../../components/schedule/DaySchedule';
+import { DisciplineFilter } from '../../components/schedule/DisciplineFilter';
 import { WeekPicker } from '../../components/schedule/WeekPicker';
-import {
-  Button,
-  EmptyState,
-  PillDropdown,
-  Screen,
-  Skeleton,
-  SkeletonCards,
-} from '../../components/ui';
-import { useFormatters } from '../../hooks/useFormatters';
+import { Button, EmptyState, Screen, Skeleton, SkeletonCards } from '../../components/ui';
 import { useScheduleWeek } from '../../hooks/useScheduleWeek';
 
 export function ScheduleScreen() {
@@ -27,26 +19,17 @@ export function ScheduleScreen() {
 
 function GymSchedule({ gym }: { gym: Gym }) {
   const { t } = useTranslation(['schedule', 'common']);
-  const { formatDiscipline } = useFormatters();
   const week = useScheduleWeek(gym);
   const [discipline, setDiscipline] = useState<string | null>(null);
-
-  const disciplineOptions = [
-    { value: null, label: t('filter.all') },
-    ...gym.disciplines.map((value) => ({ value, label: formatDiscipline(value) })),
-  ];
 
   return (
     <Screen
       titleContent={<GymSwitcher gym={gym} title={t('common:tabs.Schedule')} />}
       actions={
-        <PillDropdown
-          label={t('filter.label')}
-          options={disciplineOptions}
+        <DisciplineFilter
+          disciplines={gym.disciplines}
           value={discipline}
-          active={discipline !== null}
           onChange={setDiscipline}
-          style={styles.filter}
         />
       }
       toolbar={<WeekPicker week={week} />}
@@ -88,7 +71,3 @@ function ScheduleWithoutGym() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  filter: { maxWidth: 160 },
-});

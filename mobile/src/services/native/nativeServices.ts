@@ -4,6 +4,8 @@ import type { DeviceServices } from '../deviceServices';
 import { nativeAppearance } from './appearance';
 import { nativeDateTimePicker } from './dateTimePicker';
 import { nativeImagePicker } from './imagePicker';
+import { nativeLocation } from './location';
+import { nativeMap } from './map';
 import { nativeNotifications } from './notifications';
 import { nativeSharing } from './sharing';
 import { nativeTokenStorage } from './tokenStorage';
@@ -19,6 +21,8 @@ export const nativeServices: DeviceServices = {
   appearance: nativeAppearance,
   dateTimePicker: nativeDateTimePicker,
   imagePicker: nativeImagePicker,
+  location: nativeLocation,
+  map: nativeMap,
   notifications: nativeNotifications,
   sharing: nativeSharing,
   tokenStorage: nativeTokenStorage,

@@ -1,0 +1,56 @@
+import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Gym } from '../../api/generated';
+import { showInfoToast } from '../../services/feedback';
+import { Card, IconTile, ListRow, RowGroup, SectionHeader, Text } from '../ui';
+
+export function GymAboutSection({ gym }: { gym: Gym }): ReactNode {
+  const { t } = useTranslation('discover');
+  const { description, phone, website } = gym;
+  const hasContact = phone !== '' || website !== '';
+  if (description === '' && !hasContact) return null;
+
+  function openLink(url: string): void {
+    openURL(url).catch(() => showInfoToast(t('profile.linkFailed')));
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('profile.about')} />
+      {description !== '' && (
+        <Card>
+          <Text>{description}</Text>
+        </Card>
+      )}
+      {hasContact && (
+        <RowGroup>
+          {phone !== '' && (
+            <ListRow
+              role="link"
+              leading={<IconTile icon="call" tone="success" />}
+              title={t('profile.call')}
+              subtitle={phone}
+              onPress={() => openLink(getPhoneUrl(phone))}
+            />
+          )}
+          {website !== '' && (
+            <ListRow
+              role="link"
+              leading={<IconTile icon="globe" />}
+              title={t('profile.website')}
+              subtitle={website.replace(/^https?:\/\//, '')}
+              onPress={() => openLink(website)}
+            />
+          )}
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+/** Drops separators, and the "(0)" of "+49 (0)30 …", which is not dialled after a country code. */
+function getPhoneUrl(phone: string): string {
+  return `tel:${phone.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^+\d]/g, '')}`;
+}
