@@ -47,6 +47,7 @@ func claimDueNotifications(ctx context.Context, db postgres.Querier, query claim
 			FOR UPDATE SKIP LOCKED))
 		RETURNING n.id, n.user_id, n.type, n.params, n.link, n.attempt_count, $2::timestamptz AS claimed_at, n.retry_until,
 			u.language, u.muted_notification_categories AS muted_categories,
+			coalesce((SELECT display_name FROM users WHERE id = n.child_profile_id), '') AS child_name,
 			CASE WHEN u.email_verified_at IS NOT NULL THEN u.email END AS verified_email`,
 		query.channelName, query.currentTime, query.leaseExpiresAt, query.excludedIDs, query.limit)
 }

@@ -24,11 +24,17 @@ type newNotification struct {
 	RetryUntil    time.Time            `json:"retry_until"`
 }
 
-// insertNotifications skips deleted accounts, and returns the user ids of the inserted rows.
+// insertNotifications skips deleted users, and stores the notification of a child profile in its
+// guardian's inbox. It returns the owner of each inbox.
 func insertNotifications(ctx context.Context, tx *postgres.Tx, rows []newNotification, currentTime time.Time) ([]uuid.UUID, error) {
 	userIDs, err := postgres.QueryRows(ctx, tx, pgx.RowTo[uuid.UUID], `
-		INSERT INTO notifications (id, user_id, subject_user_id, type, params, link, created_at, next_attempt_at, retry_until)
-		SELECT n.id, u.id, n.subject_user_id, n.type, n.params, n.link, $2, $2, n.retry_until
+		INSERT INTO notifications (
+			id, subject_user_id, type, params, created_at, next_attempt_at, retry_until,
+			user_id, child_profile_id, link)
+		SELECT n.id, n.subject_user_id, n.type, n.params, $2, $2, n.retry_until,
+			coalesce(u.guardian_id, u.id),
+			CASE WHEN u.guardian_id IS NOT NULL THEN u.id END,
+			CASE WHEN u.guardian_id IS NOT NULL THEN n.link || '?profile_id=' || u.id ELSE n.link END
 		FROM jsonb_populate_recordset(NULL::notifications, $1) n
 		JOIN users u ON u.id = n.user_id AND u.deletion_requested_at IS NULL
 		RETURNING user_id`, rows, currentTime)
@@ -43,9 +49,10 @@ func queryInbox(
 ) (items []api.Notification, unreadCount int, err error) {
 	batch := &pgx.Batch{}
 	batch.Queue(`
-		SELECT n.id, n.type, n.params, u.language, n.link, n.read_at IS NOT NULL, n.created_at
+		SELECT n.id, n.type, n.params, u.language, coalesce(child.display_name, ''), n.link, n.read_at IS NOT NULL, n.created_at
 		FROM notifications n
 		JOIN users u ON u.id = n.user_id
+		LEFT JOIN users child ON child.id = n.child_profile_id
 		WHERE n.user_id = $1 AND (n.created_at, n.id) < ($2, $3)
 		ORDER BY n.created_at DESC, n.id DESC
 		LIMIT $4`, userID, beforeKey.Time, beforeKey.ID, limit,
@@ -64,7 +71,8 @@ func queryInbox(
 func scanNotification(row pgx.CollectableRow) (api.Notification, error) {
 	var item api.Notification
 	var stored storedDraft
-	if err := row.Scan(&item.ID, &stored.Type, &stored.Params, &stored.Language, &item.Link, &item.IsRead, &item.CreatedAt); err != nil {
+	err := row.Scan(&item.ID, &stored.Type, &stored.Params, &stored.Language, &stored.ChildName, &item.Link, &item.IsRead, &item.CreatedAt)
+	if err != nil {
 		return item, err
 	}
 	rendered, err := stored.renderDraft()
@@ -83,7 +91,7 @@ func updateReadAt(ctx context.Context, db postgres.Querier, userID uuid.UUID, id
 }
 
 func deleteUserNotifications(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
-	if _, err := tx.Exec(ctx, `DELETE FROM notifications WHERE user_id = $1 OR subject_user_id = $1`, userID); err != nil {
+	if _, err := tx.Exec(ctx, `DELETE FROM notifications WHERE $1 IN (user_id, child_profile_id, subject_user_id)`, userID); err != nil {
 		return fmt.Errorf("delete notifications of user %s: %w", userID, err)
 	}
 	return nil

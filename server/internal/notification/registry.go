@@ -58,6 +58,8 @@ type storedDraft struct {
 	Type     api.NotificationType
 	Params   []byte
 	Language api.Language
+	// ChildName is empty unless the recipient is the guardian of the affected child profile.
+	ChildName string
 }
 
 // renderedDraft is a storedDraft in its recipient's language.
@@ -81,6 +83,7 @@ func (stored storedDraft) renderDraft() (renderedDraft, error) {
 		category:         definition.category,
 		hasEmailFallback: definition.hasEmailFallback,
 	}
+	rendered.Title = joinLabels(stored.ChildName, rendered.Title)
 	if change, isChange := draft.(changeDraft); isChange && !change.hasTimeChange() {
 		rendered.hasEmailFallback = false
 	}

@@ -12,17 +12,19 @@ import (
 )
 
 // loadTopics returns the topics of each auth token in authTokenIDs that is valid at currentTime.
+// They include the topics of the user's child profiles.
 func loadTopics(
 	ctx context.Context, db postgres.Querier, authTokenIDs []uuid.UUID, currentTime time.Time,
 ) (map[uuid.UUID][]Topic, error) {
 	rows, err := db.Query(ctx, `
-		SELECT t.id, t.user_id,
+		SELECT t.id, profile.id,
 			array_agg(m.gym_id) FILTER (WHERE m.gym_id IS NOT NULL),
 			array_agg(m.gym_id) FILTER (WHERE m.role IN ('trainer', 'admin'))
 		FROM auth_tokens t
-		LEFT JOIN memberships m ON m.user_id = t.user_id AND m.state = 'active'
+		CROSS JOIN LATERAL (SELECT t.user_id AS id UNION ALL SELECT id FROM users WHERE guardian_id = t.user_id) profile
+		LEFT JOIN memberships m ON m.user_id = profile.id AND m.state = 'active'
 		WHERE t.id = ANY($1) AND t.expires_at > $2
-		GROUP BY t.id`, authTokenIDs, currentTime)
+		GROUP BY t.id, profile.id`, authTokenIDs, currentTime)
 	if err != nil {
 		return nil, fmt.Errorf("query topics of %d auth tokens: %w", len(authTokenIDs), err)
 	}
