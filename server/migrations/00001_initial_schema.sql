@@ -220,6 +220,26 @@ CREATE INDEX attendance_user_idx ON attendance (user_id, session_date) INCLUDE (
 CREATE INDEX attendance_gym_idx ON attendance (gym_id, session_date);
 CREATE INDEX attendance_marked_by_idx ON attendance (marked_by);
 
+-- Marking opens before a session starts, so a session with marks can still be cancelled or moved.
+-- +goose StatementBegin
+CREATE FUNCTION update_session_attendance() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    IF NEW.state = 'cancelled' THEN
+        DELETE FROM attendance WHERE session_id = NEW.id;
+    ELSE
+        UPDATE attendance
+        SET session_date = (NEW.starts_at AT TIME ZONE gyms.timezone)::date
+        FROM gyms
+        WHERE attendance.session_id = NEW.id AND gyms.id = NEW.gym_id;
+    END IF;
+    RETURN NULL;
+END;
+$$;
+-- +goose StatementEnd
+CREATE TRIGGER sessions_update_attendance AFTER UPDATE OF state, starts_at ON sessions
+    FOR EACH ROW WHEN (NEW.state = 'cancelled' OR NEW.starts_at <> OLD.starts_at)
+    EXECUTE FUNCTION update_session_attendance();
+
 -- Every processed client_op_id. An overwritten attendance row keeps only the latest one.
 CREATE TABLE processed_attendance_marks (
     client_op_id uuid PRIMARY KEY,
