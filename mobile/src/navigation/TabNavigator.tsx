@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useSelectedGym } from '../api/memberships';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -17,6 +18,7 @@ export function TabNavigator(): ReactNode {
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Schedule" component={ScheduleScreen} />
+      <Tab.Screen name="Progress" component={ProgressScreen} />
       {!isAdmin && <Tab.Screen name="Discover" component={DiscoverScreen} />}
       {isAdmin && null}
     </Tab.Navigator>

@@ -1,4 +1,6 @@
 import { useAccountSync } from '../../hooks/useAccountSync';
+import { useAttendancePrefetch } from '../../hooks/useAttendancePrefetch';
+import { useAttendanceSync } from '../../hooks/useAttendanceSync';
 import { usePushNotifications } from '../../hooks/usePushNotifications';
 import { useRealtimeUpdates } from '../../hooks/useRealtimeUpdates';
 import { PushPermissionPrompt } from '../notifications/PushPermissionPrompt';
@@ -6,6 +8,8 @@ import { PushPermissionPrompt } from '../notifications/PushPermissionPrompt';
 /** Runs the background work of a signed-in user, whichever screen is open. */
 export function SignedInEffects() {
   useAccountSync();
+  useAttendancePrefetch();
+  useAttendanceSync();
   usePushNotifications();
   useRealtimeUpdates();
   return <PushPermissionPrompt />;

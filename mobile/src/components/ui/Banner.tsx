@@ -25,6 +25,7 @@ interface BannerProps {
   /** A `danger` banner is announced by screen readers. */
   tone?: BannerTone;
   icon?: IconName;
+  numberOfLines?: number;
   /** Makes the message a button that opens the banner's subject. */
   onPress?: () => void;
   action?: { label: string; onPress: () => void };
@@ -35,6 +36,7 @@ export function Banner({
   message,
   tone = 'primary',
   icon = defaultIcons[tone],
+  numberOfLines,
   onPress,
   action,
   onDismiss,
@@ -48,7 +50,7 @@ export function Banner({
   const content = (
     <>
       <Icon name={icon} size={ICON_SIZE} color={tone} />
-      <Text variant="label" color={tone} style={styles.flexible}>
+      <Text variant="label" color={tone} numberOfLines={numberOfLines} style={styles.flexible}>
         {message}
       </Text>
     </>

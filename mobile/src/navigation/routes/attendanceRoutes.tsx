@@ -1,3 +1,5 @@
+import { AttendanceScreen } from '../../screens/attendance/AttendanceScreen';
+import { MySessionsScreen } from '../../screens/attendance/MySessionsScreen';
 import { Stack } from '../stack';
 
 export type AttendanceParamList = {
@@ -5,4 +7,9 @@ export type AttendanceParamList = {
   Attendance: { sessionId: string };
 };
 
-export const attendanceRoutes = <Stack.Group>{null}</Stack.Group>;
+export const attendanceRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="MySessions" component={MySessionsScreen} />
+    <Stack.Screen name="Attendance" component={AttendanceScreen} />
+  </Stack.Group>
+);

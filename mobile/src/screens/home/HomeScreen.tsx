@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useMyBookings } from '../../api/bookings';
 import { useMyMemberships, useSelectedGym } from '../../api/memberships';
+import { TeachingSection } from '../../components/attendance/TeachingSection';
 import { BookableSessions } from '../../components/home/BookableSessions';
 import { GymSwitcher } from '../../components/home/GymSwitcher';
 import { SettingsButton } from '../../components/home/SettingsButton';
 import { UpcomingBookings } from '../../components/home/UpcomingBookings';
 import { InboxButton } from '../../components/notifications/InboxButton';
 import { NoticeBanner } from '../../components/notifications/NoticeBanner';
+import { ProgressSummarySection } from '../../components/progress/ProgressSummarySection';
 import { QueryState } from '../../components/query/QueryState';
 import { StaleDataBanner } from '../../components/query/StaleDataBanner';
 import { Screen, Skeleton, SkeletonBlock, SkeletonRows } from '../../components/ui';
@@ -50,6 +52,7 @@ export function HomeScreen() {
     >
       <StaleDataBanner query={bookingsQuery} />
       <NoticeBanner />
+      <TeachingSection />
       <QueryState hideStaleBanner query={membershipsQuery} skeleton={skeleton}>
         {() =>
           gym && (
@@ -64,6 +67,7 @@ export function HomeScreen() {
           )
         }
       </QueryState>
+      <ProgressSummarySection />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Session } from '../../api/generated';
 import { useMyMemberships } from '../../api/memberships';
 import { useSession } from '../../api/sessions';
+import { AttendanceLink } from '../../components/attendance/AttendanceLink';
 import { SessionStatusPill } from '../../components/booking/SessionStatusPill';
 import { getAccessibleData, QueryState } from '../../components/query/QueryState';
 import { BookingFooter } from '../../components/session/BookingFooter';
@@ -86,6 +87,7 @@ function SessionContent({ session, isOpen, isMember }: SessionContentProps) {
       {isOpen && <OverlapNotes session={session} />}
       <SessionFacts session={session} />
       {!isCancelled && <SessionCapacity session={session} isMember={isMember} />}
+      <AttendanceLink session={session} />
     </>
   );
 }

@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { showErrorToast } from '../../services/feedback';
+import { updateAttendanceQueue, useAttendanceQueue } from '../../store/attendanceQueueStore';
+import { useCurrentUser } from '../../store/authStore';
+import type { RejectedMark } from '../../utils/attendanceQueue';
+import { Banner, Button, ListRow, RowGroup, Sheet, StatusPill, Text } from '../ui';
+
+/** Names the members whose marks the server rejected, until the user clears the list. */
+export function RejectedMarksBanner(): ReactNode {
+  const { t } = useTranslation('attendance');
+  const { id: userId } = useCurrentUser();
+  const { rejectedMarks } = useAttendanceQueue();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  if (rejectedMarks.length === 0) return null;
+
+  function clearRejectedMarks(): void {
+    setIsSheetVisible(false);
+    updateAttendanceQueue(userId, (queue) => ({ ...queue, rejectedMarks: [] })).catch(
+      showErrorToast,
+    );
+  }
+
+  const names = [...new Set(rejectedMarks.map((mark) => mark.display_name))].join(', ');
+  return (
+    <>
+      <Banner
+        tone="danger"
+        numberOfLines={2}
+        message={t('rejected.summary', { names })}
+        action={{ label: t('rejected.showReasons'), onPress: () => setIsSheetVisible(true) }}
+      />
+      <Sheet
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title={t('rejected.title', { count: rejectedMarks.length })}
+        footer={<Button variant="tonal" label={t('rejected.clear')} onPress={clearRejectedMarks} />}
+      >
+        <RowGroup>
+          {rejectedMarks.map((mark) => (
+            <RejectedMarkRow key={mark.client_op_id} mark={mark} />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}
+
+function RejectedMarkRow({ mark }: { mark: RejectedMark }): ReactNode {
+  const { t } = useTranslation('attendance');
+  const { formatDate, formatDiscipline, formatTime } = useFormatters();
+  const { discipline, starts_at } = mark.session;
+  return (
+    <ListRow
+      title={mark.display_name}
+      subtitle={`${formatDiscipline(discipline)} · ${formatDate(starts_at)} ${formatTime(starts_at)}`}
+      status={<StatusPill label={t(`status.${mark.status}`)} />}
+    >
+      <Text variant="caption" color="danger">
+        {t(`rejected.reasons.${mark.rejection_reason}`)}
+      </Text>
+    </ListRow>
+  );
+}

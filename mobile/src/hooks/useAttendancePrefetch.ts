@@ -1,0 +1,33 @@
+import { useQueries, useQuery } from '@tanstack/react-query';
+
+import {
+  getMemberNamesQueryOptions,
+  getRosterQueryOptions,
+  useGymSessions,
+  useTeachingSessions,
+} from '../api/attendance';
+import { getMembershipsQueryOptions, useSelectedGym } from '../api/memberships';
+import { useCurrentUser } from '../store/authStore';
+import { shouldPrefetchRoster } from '../utils/teachingSessions';
+import { useCurrentTime } from './useCurrentTime';
+
+/** Keeps today's rosters and the member names cached, so that staff can take attendance offline. */
+export function useAttendancePrefetch(): void {
+  const { id: userId } = useCurrentUser();
+  const currentTime = useCurrentTime();
+  const { gym, isAdmin } = useSelectedGym();
+  const { data: memberships = [] } = useQuery(getMembershipsQueryOptions(userId));
+  const staffGymIds = memberships
+    .filter(({ state, role }) => state === 'active' && role !== 'student')
+    .map(({ gym_id }) => gym_id);
+  const { data: teachingSessions = [] } = useTeachingSessions({ enabled: staffGymIds.length > 0 });
+  const { data: gymSessions = [] } = useGymSessions(isAdmin ? gym : undefined);
+  const sessionIds = new Set(
+    [...teachingSessions, ...gymSessions]
+      .filter((session) => shouldPrefetchRoster(session, currentTime))
+      .map(({ id }) => id),
+  );
+
+  useQueries({ queries: staffGymIds.map((gymId) => getMemberNamesQueryOptions(userId, gymId)) });
+  useQueries({ queries: [...sessionIds].map((id) => getRosterQueryOptions(userId, id)) });
+}
