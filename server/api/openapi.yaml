@@ -305,6 +305,30 @@ paths:
             application/json: { schema: { $ref: '#/components/schemas/SessionPage' } }
         default: { $ref: '#/components/responses/Failure' }
 
+  /me/recurring-bookings:
+    get:
+      operationId: listRecurringBookings
+      tags: [recurring-bookings]
+      summary: Lists the caller's recurring bookings across gyms, by weekday and start time.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/RecurringBookingList' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /me/suggested-session:
+    get:
+      operationId: getSuggestedSession
+      tags: [sessions]
+      summary: Returns the next unbooked session of a template attended twice in the last 4 weeks.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/SuggestedSession' } }
+        default: { $ref: '#/components/responses/Failure' }
+
   /me/teaching-sessions:
     get:
       operationId: listTeachingSessions
@@ -681,6 +705,89 @@ paths:
           description: OK
           content:
             application/json: { schema: { $ref: '#/components/schemas/ClassTemplateUpdateEffect' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /class-templates/{id}/recurring-booking:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: createRecurringBooking
+      tags: [recurring-bookings]
+      summary: Books every session of a template for the caller. Idempotent.
+      responses:
+        '200':
+          description: The template's future sessions, each with the caller's booking.
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/SessionList' } }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteRecurringBooking
+      tags: [recurring-bookings]
+      summary: Ends the caller's recurring booking. Idempotent.
+      parameters:
+        - name: cancel_bookings
+          in: query
+          description: Also cancels the caller's bookings in the template's future sessions.
+          schema: { type: boolean, default: false }
+      responses:
+        '204': { description: No Content }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /gyms/{id}/closures:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listGymClosures
+      tags: [closures]
+      summary: Lists current and future closures, earliest first. Admin only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/GymClosureList' } }
+        default: { $ref: '#/components/responses/Failure' }
+    post:
+      operationId: createGymClosure
+      tags: [closures]
+      summary: Cancels the sessions of up to 366 days, including ones generated later. Admin only.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/CreateGymClosureRequest' } }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/GymClosure' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /gyms/{id}/closures/preview:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: previewGymClosure
+      tags: [closures]
+      summary: Returns the effect of a closure without saving it. Admin only.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/PreviewGymClosureRequest' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/GymClosureEffect' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /closures/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    delete:
+      operationId: deleteGymClosure
+      tags: [closures]
+      summary: Deletes a closure and restores its future sessions. Admin only.
+      responses:
+        '204': { description: No Content }
         default: { $ref: '#/components/responses/Failure' }
 
   /gyms/{id}/sessions:
@@ -1108,6 +1215,9 @@ components:
         - session_started
         - session_cancelled
         - capacity_below_booked
+        - closure_overlap
+        - recurring_booking_disabled
+        - recurring_booking_share_reached
         - event_started
         - event_cancelled
 
@@ -1265,6 +1375,7 @@ components:
         - utc_offset_min
         - disciplines
         - is_listed
+        - recurring_booking_share_percent
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
@@ -1283,6 +1394,7 @@ components:
         disciplines: { type: array, items: { type: string } }
         photo_url: { $ref: '#/components/schemas/PhotoPath' }
         is_listed: { type: boolean }
+        recurring_booking_share_percent: { $ref: '#/components/schemas/RecurringBookingShare' }
     CreateGymRequest:
       type: object
       additionalProperties: false
@@ -1315,6 +1427,7 @@ components:
         timezone: { type: string, minLength: 1, maxLength: 64 }
         disciplines: { $ref: '#/components/schemas/Disciplines' }
         is_listed: { type: boolean }
+        recurring_booking_share_percent: { $ref: '#/components/schemas/RecurringBookingShare' }
     DirectoryGym:
       type: object
       required: [id, name, city, country_code, lat, lng, disciplines]
@@ -1620,11 +1733,25 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Session' } }
         next_cursor: { type: string }
-    Schedule:
+    SessionList:
       type: object
       required: [items]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Session' } }
+    SuggestedSession:
+      type: object
+      description: session is omitted when none qualifies.
+      properties:
+        session: { $ref: '#/components/schemas/Session' }
+    Schedule:
+      type: object
+      required: [items, closures]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Session' } }
+        closures:
+          type: array
+          items: { $ref: '#/components/schemas/GymClosure' }
+          description: The closures that overlap the requested dates.
         next_session_starts_at:
           type: string
           format: date-time
@@ -1680,6 +1807,84 @@ components:
       required: [items]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/SessionBooking' } }
+
+    # Recurring bookings
+
+    RecurringBookingShare:
+      type: integer
+      minimum: 0
+      maximum: 100
+      description: The percentage of a capacity, rounded down, that recurring bookings may hold.
+    RecurringBooking:
+      type: object
+      required:
+        - id
+        - template_id
+        - gym_id
+        - gym_name
+        - discipline
+        - title
+        - weekday
+        - start_time
+        - upcoming_booking_count
+      properties:
+        id: { type: string, format: uuid }
+        template_id: { type: string, format: uuid }
+        gym_id: { type: string, format: uuid }
+        gym_name: { type: string }
+        discipline: { type: string }
+        title: { type: string }
+        weekday: { $ref: '#/components/schemas/Weekday' }
+        start_time: { $ref: '#/components/schemas/LocalTime' }
+        upcoming_booking_count:
+          type: integer
+          description: The template's future sessions in which the caller is booked or waitlisted.
+    RecurringBookingList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/RecurringBooking' } }
+
+    # Gym closures
+
+    GymClosure:
+      type: object
+      description: first_date and last_date are inclusive gym-local dates.
+      required: [id, gym_id, first_date, last_date, reason]
+      properties:
+        id: { type: string, format: uuid }
+        gym_id: { type: string, format: uuid }
+        first_date: { type: string, format: date }
+        last_date: { type: string, format: date }
+        reason: { type: string }
+    GymClosureList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/GymClosure' } }
+    CreateGymClosureRequest:
+      type: object
+      additionalProperties: false
+      required: [first_date, last_date, reason]
+      properties:
+        first_date: { type: string, format: date }
+        last_date: { type: string, format: date }
+        reason: { type: string, minLength: 1, maxLength: 200 }
+    PreviewGymClosureRequest:
+      type: object
+      additionalProperties: false
+      required: [first_date, last_date]
+      properties:
+        first_date: { type: string, format: date }
+        last_date: { type: string, format: date }
+    GymClosureEffect:
+      type: object
+      required: [cancelled_session_count, cancelled_user_count]
+      properties:
+        cancelled_session_count: { type: integer }
+        cancelled_user_count:
+          type: integer
+          description: Distinct users who lose a booking or a waitlist entry.
 
     # Attendance and progress
 
@@ -1922,6 +2127,8 @@ components:
         - booking_cancelled_by_admin
         - session_cancelled
         - session_changed
+        - session_restored
+        - recurring_booking_ended
         - instructor_assigned
         - event_cancelled
         - event_changed

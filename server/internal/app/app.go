@@ -25,6 +25,7 @@ import (
 	"matspot/server/internal/push"
 	"matspot/server/internal/ratelimit"
 	"matspot/server/internal/realtime"
+	"matspot/server/internal/recurring"
 	"matspot/server/internal/schedule"
 	"matspot/server/internal/upload"
 )
@@ -67,7 +68,8 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	})
 	services.Notifications = notification.NewService(pool, clock, logger, publisher, dependencies.PushGateway, dependencies.Mailer)
 	services.Bookings = booking.NewService(pool, clock, publisher, services.Notifications)
-	services.Schedule = schedule.NewService(pool, clock, publisher, services.Notifications, services.Bookings)
+	services.RecurringBookings = recurring.NewService(pool, clock, services.Notifications, services.Bookings)
+	services.Schedule = schedule.NewService(pool, clock, publisher, services.Notifications, services.Bookings, services.RecurringBookings)
 	services.Events = event.NewService(pool, clock, publisher, services.Notifications)
 	services.Attendance = attendance.NewService(pool, clock, publisher)
 	services.Progress = progress.NewService(pool, clock)

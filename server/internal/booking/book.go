@@ -54,6 +54,21 @@ func (s *Service) BookSessionForMember(ctx context.Context, adminID, sessionID, 
 	})
 }
 
+// BookOrJoinWaitlist books sessionID for userID in tx, or waitlists them when it is full.
+// An existing booking is kept.
+func (s *Service) BookOrJoinWaitlist(ctx context.Context, tx *postgres.Tx, userID, sessionID uuid.UUID) error {
+	view, err := lockMembershipAndSession(ctx, tx, userID, sessionID)
+	if err != nil {
+		return err
+	}
+	state := api.BookingStateBooked
+	if isFull(view.Session) {
+		state = api.BookingStateWaitlisted
+	}
+	_, err = s.createBooking(ctx, tx, userID, view, state)
+	return err
+}
+
 // lockedOperation receives a session as it is after its row lock was granted, and returns the response.
 type lockedOperation func(tx *postgres.Tx, view sessionview.View) (api.Session, error)
 

@@ -84,10 +84,29 @@ func PromoteWaitlistedBookings(ctx context.Context, tx *postgres.Tx, sessionID u
 // CancelSessionBookings cancels the booked and waitlisted bookings of sessionIDs, which tx has locked.
 func CancelSessionBookings(ctx context.Context, tx *postgres.Tx, sessionIDs []uuid.UUID, now time.Time) error {
 	_, err := tx.Exec(ctx, `
-		UPDATE bookings SET state = 'cancelled', updated_at = $2
+		UPDATE bookings SET state = 'cancelled', is_cancelled_with_session = true, updated_at = $2
 		WHERE session_id = ANY($1) AND state IN ('booked', 'waitlisted')`, sessionIDs, now)
 	if err != nil {
 		return fmt.Errorf("cancel bookings of %d sessions: %w", len(sessionIDs), err)
 	}
 	return nil
+}
+
+// ClearFormerParticipants returns the active members whose bookings CancelSessionBookings
+// cancelled in the restored sessionIDs. A later call does not return them again.
+func ClearFormerParticipants(ctx context.Context, tx *postgres.Tx, sessionIDs []uuid.UUID) (UserIDsBySession, error) {
+	participants, err := queryUserIDsBySession(ctx, tx, `
+		WITH cleared AS (
+			UPDATE bookings SET is_cancelled_with_session = false
+			WHERE session_id = ANY($1) AND is_cancelled_with_session
+			RETURNING session_id, user_id
+		)
+		SELECT b.session_id, b.user_id
+		FROM cleared b
+		JOIN sessions s ON s.id = b.session_id
+		JOIN memberships m ON m.user_id = b.user_id AND m.gym_id = s.gym_id AND m.state = 'active'`, sessionIDs)
+	if err != nil {
+		return nil, fmt.Errorf("clear former participants of %d sessions: %w", len(sessionIDs), err)
+	}
+	return participants, nil
 }

@@ -57,12 +57,12 @@ func (s *Service) CancelFutureBookings(ctx context.Context, tx *postgres.Tx, use
 	if err != nil {
 		return err
 	}
-	return s.cancelUserBookings(ctx, tx, userID, sessionIDs)
+	return s.CancelUserBookings(ctx, tx, userID, sessionIDs)
 }
 
-// cancelUserBookings cancels the bookings of userID in those of sessionIDs that
+// CancelUserBookings cancels the bookings of userID in those of sessionIDs that
 // have not started. sessionIDs must be sorted, since they are locked in that order.
-func (s *Service) cancelUserBookings(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, sessionIDs []uuid.UUID) error {
+func (s *Service) CancelUserBookings(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, sessionIDs []uuid.UUID) error {
 	for _, sessionID := range sessionIDs {
 		view, err := lockSession(ctx, tx, userID, sessionID)
 		if err != nil {

@@ -15,6 +15,7 @@ import (
 	"matspot/server/internal/event"
 	"matspot/server/internal/notification"
 	"matspot/server/internal/progress"
+	"matspot/server/internal/recurring"
 	"matspot/server/internal/schedule"
 )
 
@@ -22,14 +23,15 @@ import (
 
 // Services holds the feature services that handlers call.
 type Services struct {
-	Accounts      *account.Service
-	Attendance    *attendance.Service
-	Auth          *auth.Service
-	Bookings      *booking.Service
-	Events        *event.Service
-	Notifications *notification.Service
-	Progress      *progress.Service
-	Schedule      *schedule.Service
+	Accounts          *account.Service
+	Attendance        *attendance.Service
+	Auth              *auth.Service
+	Bookings          *booking.Service
+	Events            *event.Service
+	Notifications     *notification.Service
+	Progress          *progress.Service
+	RecurringBookings *recurring.Service
+	Schedule          *schedule.Service
 }
 
 // Handler implements StrictServerInterface.

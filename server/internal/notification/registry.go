@@ -27,6 +27,8 @@ var typeDefinitions = map[api.NotificationType]typeDefinition{
 	api.NotificationTypeBookingCancelledByAdmin: defineType[BookingCancelledByAdmin](api.NotificationCategorySessions, withEmailFallback),
 	api.NotificationTypeSessionCancelled:        defineType[SessionCancelled](api.NotificationCategorySessions, withEmailFallback),
 	api.NotificationTypeSessionChanged:          defineType[SessionChanged](api.NotificationCategorySessions, withEmailFallback),
+	api.NotificationTypeSessionRestored:         defineType[SessionRestored](api.NotificationCategorySessions, withEmailFallback),
+	api.NotificationTypeRecurringBookingEnded:   defineType[RecurringBookingEnded](api.NotificationCategorySessions, withEmailFallback),
 	api.NotificationTypeInstructorAssigned:      defineType[InstructorAssigned](api.NotificationCategorySessions, pushOnly),
 	api.NotificationTypeEventCancelled:          defineType[EventCancelled](api.NotificationCategoryEvents, withEmailFallback),
 	api.NotificationTypeEventChanged:            defineType[EventChanged](api.NotificationCategoryEvents, withEmailFallback),

@@ -6,9 +6,11 @@ import (
 
 	"github.com/google/uuid"
 
+	"matspot/server/api"
 	"matspot/server/internal/booking"
 	"matspot/server/internal/postgres"
 	"matspot/server/internal/realtime"
+	"matspot/server/internal/recurring"
 )
 
 // sessionChange is one session before and after a write. Before is the zero value for a new session.
@@ -37,6 +39,10 @@ func (c sessionChange) isEdit() bool {
 	return c.Before.isScheduled() && c.After.isScheduled()
 }
 
+func (c sessionChange) isRestoration() bool {
+	return c.Before.State == api.SessionStateCancelled && c.After.isScheduled()
+}
+
 func (c sessionChange) wasScheduled() bool {
 	return c.Before.isScheduled()
 }
@@ -56,7 +62,9 @@ func selectSessionIDs(changes []sessionChange, predicate func(sessionChange) boo
 type affectedUsers struct {
 	// Participants were booked or waitlisted before the changes.
 	Participants booking.UserIDsBySession
-	Promoted     booking.UserIDsBySession
+	// FormerParticipants lost their booking when a session that is now restored was cancelled.
+	FormerParticipants booking.UserIDsBySession
+	Promoted           booking.UserIDsBySession
 }
 
 // applyChanges saves the changes that actorID made, and sends each affected user one notification.
@@ -65,37 +73,51 @@ func (s *Service) applyChanges(ctx context.Context, tx *postgres.Tx, actorID uui
 	if err != nil {
 		return err
 	}
-	return s.notifyChanges(ctx, tx, actorID, gym, changes, users)
+	drafts, err := buildDrafts(ctx, tx, actorID, gym, changes, users)
+	if err != nil {
+		return err
+	}
+	return s.notifications.CreateIndividualNotifications(ctx, tx, drafts)
 }
 
-// saveChanges stores changes, cancels the bookings of cancelled sessions and promotes into added capacity.
+// saveChanges stores changes and updates the bookings of their sessions. It sends no notification.
 func (s *Service) saveChanges(ctx context.Context, tx *postgres.Tx, gymID uuid.UUID, changes []sessionChange, now time.Time) (affectedUsers, error) {
 	if len(changes) == 0 {
 		return affectedUsers{}, nil
 	}
-	participants, err := booking.ListParticipants(ctx, tx, selectSessionIDs(changes, sessionChange.wasScheduled))
-	if err != nil {
+	if err := upsertSessions(ctx, tx, gymID, changes); err != nil {
 		return affectedUsers{}, err
 	}
-	if err := upsertSessions(ctx, tx, gymID, changes); err != nil {
+	s.publishScheduleChange(tx, gymID)
+	return updateBookings(ctx, tx, changes, now)
+}
+
+func updateBookings(ctx context.Context, tx *postgres.Tx, changes []sessionChange, now time.Time) (affectedUsers, error) {
+	participants, err := booking.ListParticipants(ctx, tx, selectSessionIDs(changes, sessionChange.wasScheduled))
+	if err != nil {
 		return affectedUsers{}, err
 	}
 	if err := booking.CancelSessionBookings(ctx, tx, selectSessionIDs(changes, sessionChange.isCancellation), now); err != nil {
 		return affectedUsers{}, err
 	}
 
-	users := affectedUsers{Participants: participants, Promoted: booking.UserIDsBySession{}}
+	formerParticipants, err := booking.ClearFormerParticipants(ctx, tx, selectSessionIDs(changes, sessionChange.isRestoration))
+	if err != nil {
+		return affectedUsers{}, err
+	}
+	if err := recurring.MarkSessionsPending(ctx, tx, formerParticipants); err != nil {
+		return affectedUsers{}, err
+	}
+
+	promoted := booking.UserIDsBySession{}
 	for _, change := range changes {
 		if change.isEdit() && change.After.Capacity > change.Before.Capacity {
-			users.Promoted[change.After.ID], err = booking.PromoteWaitlistedBookings(ctx, tx, change.After.ID, now)
-			if err != nil {
+			if promoted[change.After.ID], err = booking.PromoteWaitlistedBookings(ctx, tx, change.After.ID, now); err != nil {
 				return affectedUsers{}, err
 			}
 		}
 	}
-
-	s.publishScheduleChange(tx, gymID)
-	return users, nil
+	return affectedUsers{Participants: participants, FormerParticipants: formerParticipants, Promoted: promoted}, nil
 }
 
 func (s *Service) publishScheduleChange(tx *postgres.Tx, gymID uuid.UUID) {

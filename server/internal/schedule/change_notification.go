@@ -19,6 +19,7 @@ const (
 	impactPromoted
 	impactAssigned
 	impactEdited
+	impactRestored
 )
 
 type impact struct {
@@ -26,10 +27,10 @@ type impact struct {
 	Change sessionChange
 }
 
-// notifyChanges sends one notification per user, however many sessions affect that user.
-func (s *Service) notifyChanges(
-	ctx context.Context, tx *postgres.Tx, actorID uuid.UUID, gym lockedGym, changes []sessionChange, users affectedUsers,
-) error {
+// buildDrafts returns one notification per user id, however many sessions affect that user.
+func buildDrafts(
+	ctx context.Context, db postgres.Querier, actorID uuid.UUID, gym lockedGym, changes []sessionChange, users affectedUsers,
+) (map[uuid.UUID]notification.Draft, error) {
 	impactsByUser := map[uuid.UUID][]impact{}
 	var instructorIDs []uuid.UUID
 	for _, change := range changes {
@@ -38,19 +39,16 @@ func (s *Service) notifyChanges(
 			impactsByUser[userID] = append(impactsByUser[userID], impact{Kind: kind, Change: change})
 		}
 	}
-	if len(impactsByUser) == 0 {
-		return nil
-	}
 
-	instructorNames, err := getDisplayNames(ctx, tx, instructorIDs)
+	instructorNames, err := getDisplayNames(ctx, db, instructorIDs)
 	if err != nil {
-		return err
+		return nil, err
 	}
 	drafts := make(map[uuid.UUID]notification.Draft, len(impactsByUser))
 	for userID, impacts := range impactsByUser {
 		drafts[userID] = buildDraft(gym, impacts, instructorNames)
 	}
-	return s.notifications.CreateIndividualNotifications(ctx, tx, drafts)
+	return drafts, nil
 }
 
 // classifyImpacts returns the impact of change on each user who must be told.
@@ -82,6 +80,7 @@ func classifyImpacts(change sessionChange, users affectedUsers, actorID uuid.UUI
 	if after.isScheduled() && (!before.isScheduled() || after.InstructorID != before.InstructorID) {
 		addInstructor(impactAssigned, after.InstructorID)
 	}
+	addUsers(impactRestored, users.FormerParticipants[after.ID]...)
 	addUsers(impactPromoted, users.Promoted[after.ID]...)
 	return kinds
 }
@@ -117,6 +116,8 @@ func buildDraft(gym lockedGym, impacts []impact, instructorNames map[uuid.UUID]s
 		return notification.WaitlistPromotion{Session: newSessionInfo(gym, after), ChangedSessionCount: len(impacts) - 1}
 	case impactAssigned:
 		return notification.InstructorAssigned{Session: newSessionInfo(gym, after), OtherSessionCount: sameKindCount - 1}
+	case impactRestored:
+		return notification.SessionRestored{Session: newSessionInfo(gym, after), OtherSessionCount: sameKindCount - 1}
 	default:
 		draft := describeEdit(gym, before, after, instructorNames)
 		draft.OtherSessionCount = len(impacts) - 1

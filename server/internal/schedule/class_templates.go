@@ -63,25 +63,6 @@ func (s *Service) CreateClassTemplate(ctx context.Context, userID, gymID uuid.UU
 	})
 }
 
-// DeleteClassTemplate deletes templateID and cancels its future sessions. userID must be an admin.
-func (s *Service) DeleteClassTemplate(ctx context.Context, userID, templateID uuid.UUID) error {
-	return postgres.RunInTx(ctx, s.pool, func(tx *postgres.Tx) error {
-		gym, _, err := lockTemplateAsAdmin(ctx, tx, userID, templateID)
-		if err != nil {
-			return err
-		}
-		now := s.clock.Now()
-		if err := markTemplateDeleted(ctx, tx, templateID, now); err != nil {
-			return err
-		}
-		sessions, err := lockFutureTemplateSessions(ctx, tx, templateID, now)
-		if err != nil {
-			return err
-		}
-		return s.applyChanges(ctx, tx, userID, gym, buildChanges(sessions, cancelPermanently), now)
-	})
-}
-
 // copyToWeekdays returns template, followed by a copy for each other distinct weekday.
 func copyToWeekdays(template templateRow, weekdays *[]api.Weekday) []templateRow {
 	templates := []templateRow{template}
@@ -95,8 +76,4 @@ func copyToWeekdays(template templateRow, weekdays *[]api.Weekday) []templateRow
 		}
 	}
 	return templates
-}
-
-func cancelPermanently(session sessionRow) sessionRow {
-	return session.withCancellation(cancelCauseAdmin, session.CancelReason)
 }

@@ -11,11 +11,14 @@ import (
 var (
 	ErrGymNotFound      = apperror.NewNotFound("gym")
 	ErrTemplateNotFound = apperror.NewNotFound("class template")
+	ErrClosureNotFound  = apperror.NewNotFound("gym closure")
 
 	ErrTemplateLimitReached = apperror.New(apperror.KindInvalid, api.ErrorCodeTemplateLimitReached,
 		fmt.Sprintf("a gym can have at most %d class templates", maxTemplatesPerGym))
 	ErrCapacityBelowBooked = apperror.New(apperror.KindConflict, api.ErrorCodeCapacityBelowBooked,
 		"capacity must be at least the session's booked_count")
+	ErrClosureOverlap = apperror.New(apperror.KindConflict, api.ErrorCodeClosureOverlap,
+		"the range from first_date to last_date overlaps another closure of the gym")
 
 	ErrUnknownDiscipline = apperror.NewFieldError("discipline", api.FieldErrorCodeInvalid,
 		"must be one of the gym's disciplines")

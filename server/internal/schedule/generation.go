@@ -14,8 +14,8 @@ import (
 
 const generatedWeekCount = 4
 
-// generateAllSessions keeps generatedWeekCount weeks of sessions for every
-// template. A failure at one gym does not stop the others.
+// generateAllSessions keeps generatedWeekCount weeks of sessions for every template,
+// with their recurring bookings. A failure at one gym does not stop the others.
 func (s *Service) generateAllSessions(ctx context.Context) error {
 	gymIDs, err := listGymIDsWithTemplates(ctx, s.pool)
 	if err != nil {
@@ -31,7 +31,7 @@ func (s *Service) generateAllSessions(ctx context.Context) error {
 }
 
 func (s *Service) generateGymSessions(ctx context.Context, gymID uuid.UUID) error {
-	return postgres.RunInTx(ctx, s.pool, func(tx *postgres.Tx) error {
+	err := postgres.RunInTx(ctx, s.pool, func(tx *postgres.Tx) error {
 		gym, err := lockGym(ctx, tx, gymID)
 		if err != nil {
 			return err
@@ -45,9 +45,16 @@ func (s *Service) generateGymSessions(ctx context.Context, gymID uuid.UUID) erro
 		if err != nil {
 			return err
 		}
-		_, err = s.saveChanges(ctx, tx, gymID, changes, now)
+		if _, err := s.saveChanges(ctx, tx, gymID, changes, now); err != nil {
+			return err
+		}
+		_, err = s.recurringBookings.EndExpiredRecurringBookings(ctx, tx, gymID)
 		return err
 	})
+	if err != nil {
+		return err
+	}
+	return s.recurringBookings.BookPendingSessions(ctx, gymID)
 }
 
 // planMissingSessions returns a new session for each upcoming occurrence of templates that
@@ -58,12 +65,16 @@ func planMissingSessions(ctx context.Context, tx *postgres.Tx, gym lockedGym, te
 		occurrences = append(occurrences, listUpcomingOccurrences(template, gym.Location, now)...)
 	}
 	missingSessions, err := filterMissingOccurrences(ctx, tx, occurrences)
+	if err != nil || len(missingSessions) == 0 {
+		return nil, err
+	}
+	closures, err := listClosures(ctx, tx, gym.ID, localtime.GetDate(now, gym.Location))
 	if err != nil {
 		return nil, err
 	}
 	changes := make([]sessionChange, len(missingSessions))
 	for index, session := range missingSessions {
-		changes[index] = sessionChange{After: session}
+		changes[index] = sessionChange{After: applyClosures(session, closures, gym.Location)}
 	}
 	return changes, nil
 }

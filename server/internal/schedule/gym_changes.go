@@ -8,6 +8,7 @@ import (
 
 	"matspot/server/internal/localtime"
 	"matspot/server/internal/postgres"
+	"matspot/server/internal/recurring"
 )
 
 // UnassignInstructor removes userID as the instructor from the templates and
@@ -20,19 +21,34 @@ func (s *Service) UnassignInstructor(ctx context.Context, tx *postgres.Tx, userI
 	return err
 }
 
-// ReleaseMember unassigns userID as an instructor and cancels their future bookings
-// with promotion. tx must have locked gymIDs and ended the memberships.
+// ReleaseMember unassigns userID as an instructor, ends their recurring bookings and cancels
+// their future bookings with promotion. tx must have locked gymIDs and ended the memberships.
 func (s *Service) ReleaseMember(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, gymIDs []uuid.UUID) error {
 	if err := s.UnassignInstructor(ctx, tx, userID, gymIDs); err != nil {
 		return err
 	}
+	for _, gymID := range gymIDs {
+		if _, err := s.recurringBookings.EndExpiredRecurringBookings(ctx, tx, gymID); err != nil {
+			return err
+		}
+	}
 	return s.bookings.CancelFutureBookings(ctx, tx, userID, gymIDs)
 }
 
-// CancelFutureSessions deletes the templates of gymID, which tx has locked, and
-// cancels its future sessions and their bookings. It sends no notification.
+// ApplyRecurringBookingShare ends the latest recurring bookings of each template that has
+// more than recurring_booking_share_percent allows. tx must have locked gymID.
+func (s *Service) ApplyRecurringBookingShare(ctx context.Context, tx *postgres.Tx, gymID uuid.UUID) error {
+	_, err := s.recurringBookings.EndExpiredRecurringBookings(ctx, tx, gymID)
+	return err
+}
+
+// CancelFutureSessions deletes the templates and recurring bookings of gymID, which tx has
+// locked, and cancels its future sessions and their bookings. It sends no notification.
 func (s *Service) CancelFutureSessions(ctx context.Context, tx *postgres.Tx, gymID uuid.UUID) error {
 	if err := markGymTemplatesDeleted(ctx, tx, gymID, s.clock.Now()); err != nil {
+		return err
+	}
+	if err := recurring.DeleteGymRecurringBookings(ctx, tx, gymID); err != nil {
 		return err
 	}
 	return s.editFutureGymSessions(ctx, tx, gymID, cancelPermanently)

@@ -24,6 +24,7 @@ func readSchedule(
 		pgx.NamedArgs{"gym_id": gymID, "from": from, "until": until}, &schedule.Items)
 	batch.Queue(`SELECT min(starts_at) FROM sessions WHERE gym_id = $1 AND starts_at >= $2 AND state <> 'cancelled'`, gymID, until).
 		QueryRow(func(row pgx.Row) error { return row.Scan(&schedule.NextSessionStartsAt) })
+	queueListClosures(batch, gymID, params.FromDate.Time, params.ToDate.Time, &schedule.Closures)
 	if err := db.SendBatch(ctx, batch).Close(); err != nil {
 		return api.Schedule{}, fmt.Errorf("read schedule of gym %s: %w", gymID, err)
 	}

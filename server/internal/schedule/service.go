@@ -1,4 +1,4 @@
-// Package schedule manages a gym's class templates and sessions.
+// Package schedule manages a gym's class templates, sessions and closures.
 //
 // Every write locks the gym row first, so one gym's schedule changes in one
 // transaction at a time. A write then locks the sessions that it may affect,
@@ -16,23 +16,28 @@ import (
 	"matspot/server/internal/jobs"
 	"matspot/server/internal/notification"
 	"matspot/server/internal/realtime"
+	"matspot/server/internal/recurring"
 )
 
 // Service implements the schedule use cases.
 type Service struct {
-	pool          *pgxpool.Pool
-	clock         clock.Clock
-	publisher     *realtime.Publisher
-	notifications *notification.Service
-	bookings      *booking.Service
+	pool              *pgxpool.Pool
+	clock             clock.Clock
+	publisher         *realtime.Publisher
+	notifications     *notification.Service
+	bookings          *booking.Service
+	recurringBookings *recurring.Service
 }
 
 // NewService returns a Service.
 func NewService(
 	pool *pgxpool.Pool, clock clock.Clock, publisher *realtime.Publisher,
-	notifications *notification.Service, bookings *booking.Service,
+	notifications *notification.Service, bookings *booking.Service, recurringBookings *recurring.Service,
 ) *Service {
-	return &Service{pool: pool, clock: clock, publisher: publisher, notifications: notifications, bookings: bookings}
+	return &Service{
+		pool: pool, clock: clock, publisher: publisher,
+		notifications: notifications, bookings: bookings, recurringBookings: recurringBookings,
+	}
 }
 
 // Jobs returns the periodic work of this package.

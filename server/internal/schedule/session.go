@@ -16,6 +16,8 @@ const (
 	cancelCauseAdmin cancelCause = "admin"
 	// cancelCauseDateRange lasts while the occurrence is outside its template's first_date and last_date.
 	cancelCauseDateRange cancelCause = "date_range"
+	// cancelCauseClosure lasts while a gym closure includes the session's date.
+	cancelCauseClosure cancelCause = "closure"
 )
 
 // sessionRow is a stored session, as this package edits it.
@@ -52,4 +54,8 @@ func (s sessionRow) withCancellation(cause cancelCause, reason string) sessionRo
 func (s sessionRow) withoutCancellation() sessionRow {
 	s.State, s.CancelCause, s.CancelReason = api.SessionStateScheduled, "", ""
 	return s
+}
+
+func cancelPermanently(session sessionRow) sessionRow {
+	return session.withCancellation(cancelCauseAdmin, session.CancelReason)
 }

@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"matspot/server/api"
 	"matspot/server/internal/localtime"
 )
 
@@ -32,10 +33,11 @@ func (t templateRow) includesWeek(week time.Time) bool {
 
 // templateEdit applies an edit of a template to its future sessions.
 type templateEdit struct {
-	Gym    lockedGym
-	Before templateRow
-	After  templateRow
-	Now    time.Time
+	Gym      lockedGym
+	Before   templateRow
+	After    templateRow
+	Closures []api.GymClosure
+	Now      time.Time
 }
 
 // applyToSession changes only the edited fields, and only where session still
@@ -61,7 +63,11 @@ func (e templateEdit) applyToSession(session sessionRow) sessionRow {
 	if !e.After.includesWeek(*session.OccurrenceWeek) {
 		return edited.withCancellation(cancelCauseDateRange, "")
 	}
-	return edited.withoutCancellation()
+	// An admin can move a single session into a closure on purpose.
+	if session.isScheduled() && localtime.GetDate(startsAt, e.Gym.Location).Equal(localtime.GetDate(session.StartsAt, e.Gym.Location)) {
+		return edited
+	}
+	return applyClosures(edited, e.Closures, e.Gym.Location)
 }
 
 // calculateStart treats the session's date and its time of day as separate fields.

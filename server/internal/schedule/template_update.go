@@ -7,6 +7,7 @@ import (
 
 	"matspot/server/api"
 	"matspot/server/internal/booking"
+	"matspot/server/internal/localtime"
 	"matspot/server/internal/postgres"
 )
 
@@ -32,7 +33,7 @@ func (s *Service) PreviewClassTemplateUpdate(
 func (s *Service) UpdateClassTemplate(
 	ctx context.Context, userID, templateID uuid.UUID, request api.UpdateClassTemplateRequest,
 ) (api.UpdatedClassTemplate, error) {
-	return postgres.RunInTxWithResult(ctx, s.pool, func(tx *postgres.Tx) (api.UpdatedClassTemplate, error) {
+	updated, err := postgres.RunInTxWithResult(ctx, s.pool, func(tx *postgres.Tx) (api.UpdatedClassTemplate, error) {
 		plan, err := s.planTemplateUpdate(ctx, tx, userID, templateID, request)
 		if err != nil {
 			return api.UpdatedClassTemplate{}, err
@@ -43,9 +44,16 @@ func (s *Service) UpdateClassTemplate(
 		if err := s.applyChanges(ctx, tx, userID, plan.Gym, plan.Changes, plan.Now); err != nil {
 			return api.UpdatedClassTemplate{}, err
 		}
+		if err := s.ApplyRecurringBookingShare(ctx, tx, plan.Gym.ID); err != nil {
+			return api.UpdatedClassTemplate{}, err
+		}
 		template, err := getTemplateView(ctx, tx, templateID, plan.Now)
 		return newUpdatedTemplate(template, plan.Effect), err
 	})
+	if err != nil {
+		return api.UpdatedClassTemplate{}, err
+	}
+	return updated, s.recurringBookings.BookPendingSessions(ctx, updated.GymID)
 }
 
 func (s *Service) planTemplateUpdate(
@@ -70,7 +78,12 @@ func (s *Service) planTemplateUpdate(
 		return templatePlan{}, err
 	}
 
-	edit := templateEdit{Gym: gym, Before: before, After: after, Now: now}
+	closures, err := listClosures(ctx, tx, gym.ID, localtime.GetDate(now, gym.Location))
+	if err != nil {
+		return templatePlan{}, err
+	}
+
+	edit := templateEdit{Gym: gym, Before: before, After: after, Closures: closures, Now: now}
 	changes := append(buildChanges(sessions, edit.applyToSession), additions...)
 	effect, err := calculateEffect(ctx, tx, changes)
 	effect.OverCapacitySessionCount = countOverCapacitySessions(edit, sessions)

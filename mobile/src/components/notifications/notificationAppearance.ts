@@ -14,6 +14,8 @@ const APPEARANCES: Partial<Record<NotificationType, NotificationAppearance>> = {
   booking_cancelled_by_admin: { icon: 'close-circle', tone: 'danger' },
   session_cancelled: { icon: 'close-circle', tone: 'danger' },
   session_changed: { icon: 'swap-horizontal', tone: 'warning' },
+  session_restored: { icon: 'calendar', tone: 'success' },
+  recurring_booking_ended: { icon: 'repeat', tone: 'warning' },
   instructor_assigned: { icon: 'clipboard', tone: 'primary' },
   event_cancelled: { icon: 'close-circle', tone: 'danger' },
   event_changed: { icon: 'trophy', tone: 'warning' },

@@ -1,0 +1,16 @@
+package recurring
+
+import (
+	"matspot/server/api"
+	"matspot/server/internal/apperror"
+)
+
+// Refusals of this package.
+var (
+	ErrTemplateNotFound = apperror.NewNotFound("class template")
+
+	ErrDisabled = apperror.New(apperror.KindConflict, api.ErrorCodeRecurringBookingDisabled,
+		"the gym's recurring_booking_share_percent is 0")
+	ErrShareReached = apperror.New(apperror.KindConflict, api.ErrorCodeRecurringBookingShareReached,
+		"recurring bookings already hold recurring_booking_share_percent of the template's capacity")
+)
