@@ -16,9 +16,11 @@ import (
 	"matspot/server/internal/clock"
 	"matspot/server/internal/config"
 	"matspot/server/internal/event"
+	"matspot/server/internal/gym"
 	"matspot/server/internal/httpapi"
 	"matspot/server/internal/jobs"
 	"matspot/server/internal/mail"
+	"matspot/server/internal/membership"
 	"matspot/server/internal/metrics"
 	"matspot/server/internal/notification"
 	"matspot/server/internal/progress"
@@ -71,6 +73,14 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	services.RecurringBookings = recurring.NewService(pool, clock, services.Notifications, services.Bookings)
 	services.Schedule = schedule.NewService(pool, clock, publisher, services.Notifications, services.Bookings, services.RecurringBookings)
 	services.Events = event.NewService(pool, clock, publisher, services.Notifications)
+	services.Memberships = membership.NewService(pool, clock, membership.Dependencies{
+		Limiter: limiter, Publisher: publisher, Notifications: services.Notifications,
+		Schedule: services.Schedule, Events: services.Events,
+	})
+	services.Gyms = gym.NewService(pool, clock, gym.Dependencies{
+		Uploads: photos, Publisher: publisher, Notifications: services.Notifications,
+		Memberships: services.Memberships, Schedule: services.Schedule, Events: services.Events,
+	})
 	services.Attendance = attendance.NewService(pool, clock, publisher)
 	services.Progress = progress.NewService(pool, clock)
 	services.Accounts = account.NewService(pool, photos)

@@ -13,6 +13,8 @@ import (
 	"matspot/server/internal/auth"
 	"matspot/server/internal/booking"
 	"matspot/server/internal/event"
+	"matspot/server/internal/gym"
+	"matspot/server/internal/membership"
 	"matspot/server/internal/notification"
 	"matspot/server/internal/progress"
 	"matspot/server/internal/recurring"
@@ -28,6 +30,8 @@ type Services struct {
 	Auth              *auth.Service
 	Bookings          *booking.Service
 	Events            *event.Service
+	Gyms              *gym.Service
+	Memberships       *membership.Service
 	Notifications     *notification.Service
 	Progress          *progress.Service
 	RecurringBookings *recurring.Service

@@ -21,7 +21,6 @@ const (
 
 // compressedRoutes return unpaginated lists. Elsewhere, compression costs more CPU time than the query.
 var compressedRoutes = map[string]bool{
-	"/gyms":        true,
 	"/open-events": true,
 	"/me/export":   true,
 }
@@ -73,7 +72,11 @@ func setCommonHeaders(clock clock.Clock) gin.HandlerFunc {
 
 func compressResponses() gin.HandlerFunc {
 	shouldCompress := func(c *gin.Context) bool {
-		return compressedRoutes[c.FullPath()] && strings.Contains(c.GetHeader("Accept-Encoding"), "gzip")
+		return compressedRoutes[c.FullPath()] && acceptsGzip(c)
 	}
 	return gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithCustomShouldCompressFn(shouldCompress))
+}
+
+func acceptsGzip(c *gin.Context) bool {
+	return strings.Contains(c.GetHeader("Accept-Encoding"), "gzip")
 }

@@ -1,0 +1,68 @@
+package membership
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"matspot/server/api"
+	"matspot/server/internal/pagination"
+	"matspot/server/internal/postgres"
+)
+
+const selectMembersSQL = `
+	SELECT m.id, m.gym_id, m.user_id, m.role, m.state, m.joined_at, u.display_name, u.photo_url, u.email, sort_name
+	FROM memberships m
+	JOIN users u ON u.id = m.user_id
+	CROSS JOIN lower(unaccent(u.display_name)) AS sort_name`
+
+type memberRow struct {
+	api.Member
+	SortName string
+}
+
+type memberFilter struct {
+	GymID uuid.UUID
+	State api.MemberStateFilter
+	// SearchTerms must all occur in the name, or in the email when SearchesEmail is set.
+	SearchTerms   []string
+	SearchesEmail bool
+}
+
+func selectMember(ctx context.Context, db postgres.Querier, membershipID uuid.UUID) (api.Member, error) {
+	rows, _ := db.Query(ctx, selectMembersSQL+` WHERE m.id = $1`, membershipID) // CollectOneRow returns the query's error.
+	row, err := pgx.CollectOneRow(rows, pgx.RowToStructByNameLax[memberRow])
+	if errors.Is(err, pgx.ErrNoRows) {
+		return api.Member{}, ErrMembershipNotFound
+	}
+	if err != nil {
+		return api.Member{}, fmt.Errorf("read membership %s: %w", membershipID, err)
+	}
+	return row.Member, nil
+}
+
+func selectMembers(
+	ctx context.Context, db postgres.Querier, filter memberFilter, after pagination.TextKey, limit int,
+) ([]memberRow, error) {
+	return postgres.QueryRows(ctx, db, pgx.RowToStructByNameLax[memberRow], selectMembersSQL+`
+		WHERE m.gym_id = $1 AND m.state = $2 AND (sort_name, m.id) > ($3, $4)
+			AND NOT EXISTS (
+				SELECT FROM unnest($5::text[]) AS term
+				WHERE strpos(concat_ws(' ', sort_name, CASE WHEN $6 THEN lower(u.email) END), lower(unaccent(term))) = 0
+			)
+		ORDER BY sort_name, m.id
+		LIMIT $7`,
+		filter.GymID, filter.State, after.Text, after.ID, filter.SearchTerms, filter.SearchesEmail, limit)
+}
+
+func selectInstructors(ctx context.Context, db postgres.Querier, gymID uuid.UUID) ([]api.Instructor, error) {
+	return postgres.QueryRows(ctx, db, pgx.RowToStructByName[api.Instructor], `
+		SELECT m.user_id, u.display_name, u.photo_url
+		FROM memberships m
+		JOIN users u ON u.id = m.user_id
+		WHERE m.gym_id = $1 AND m.state = 'active' AND m.role IN ('trainer', 'admin')
+		ORDER BY lower(unaccent(u.display_name)), m.id`, gymID)
+}
