@@ -25,6 +25,7 @@ export function createFakeServices(overrides: Partial<DeviceServices> = {}): Dev
   return {
     apiBaseUrl: server.baseUrl,
     appearance: { setColorScheme: jest.fn() },
+    calendar: { addEntry: jest.fn().mockResolvedValue('saved') },
     dateTimePicker: { presentation: 'dialog', Picker: FakeDateTimePicker },
     imagePicker: { pickPhoto: jest.fn().mockResolvedValue(null) },
     location: {

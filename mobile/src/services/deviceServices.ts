@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 
 import type { AppearanceService } from './appearance';
+import type { CalendarService } from './calendar';
 import type { DateTimePickerService } from './dateTimePicker';
 import type { ImagePickerService } from './imagePicker';
 import type { LocationService } from './location';
@@ -14,6 +15,7 @@ export interface DeviceServices {
   /** The API address, without a trailing slash. */
   apiBaseUrl: string;
   appearance: AppearanceService;
+  calendar: CalendarService;
   dateTimePicker: DateTimePickerService;
   imagePicker: ImagePickerService;
   location: LocationService;

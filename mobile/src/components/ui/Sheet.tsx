@@ -74,6 +74,7 @@ function SheetPanel({ visible, onClose, title, message, layout, footer, children
   }, [offset, visible]);
 
   const dragGesture = Gesture.Pan()
+    .withTestId('sheet-drag')
     .onUpdate(({ translationY }) => {
       offset.set(Math.max(translationY, 0));
     })

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useMyBookings } from '../../api/bookings';
 import type { ListPeriod } from '../../api/generated';
+import { getPaginationProps } from '../../api/pagination';
 import { BookingRow } from '../../components/booking/BookingRow';
 import { QueryState } from '../../components/query/QueryState';
 import {
@@ -55,11 +56,7 @@ export function BookingsScreen({ navigation }: RootScreenProps<'Bookings'>) {
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <BookingRow session={item} />}
             empty={emptyState}
-            isLoadingMore={query.isFetchingNextPage}
-            onEndReached={() => {
-              if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-            }}
-            onRefresh={query.refetch}
+            {...getPaginationProps(query)}
           />
         )}
       </QueryState>

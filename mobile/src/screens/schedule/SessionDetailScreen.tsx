@@ -12,6 +12,7 @@ import { DetailSkeleton } from '../../components/session/DetailSkeleton';
 import { OverlapNotes } from '../../components/session/OverlapNotes';
 import { SessionCapacity } from '../../components/session/SessionCapacity';
 import { SessionFacts } from '../../components/session/SessionFacts';
+import { SessionOptions } from '../../components/session/SessionOptions';
 import { Banner, Button, Column, Row, Screen, Text } from '../../components/ui';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 
 import type { DeviceServices } from '../deviceServices';
 import { nativeAppearance } from './appearance';
+import { nativeCalendar } from './calendar';
 import { nativeDateTimePicker } from './dateTimePicker';
 import { nativeImagePicker } from './imagePicker';
 import { nativeLocation } from './location';
@@ -19,6 +20,7 @@ function getApiBaseUrl(): string {
 export const nativeServices: DeviceServices = {
   apiBaseUrl: getApiBaseUrl(),
   appearance: nativeAppearance,
+  calendar: nativeCalendar,
   dateTimePicker: nativeDateTimePicker,
   imagePicker: nativeImagePicker,
   location: nativeLocation,
