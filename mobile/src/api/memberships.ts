@@ -70,7 +70,7 @@ export function useSelectedGym(): SelectedGym {
 }
 
 /** Returns the acting profile's active or pending membership at gymId. */
-export function useGymMembership(gymId: string): Membership | undefined {
+export function useGymMembership(gymId: string | undefined): Membership | undefined {
   return useMyMemberships().data?.find(({ gym_id }) => gym_id === gymId);
 }
 

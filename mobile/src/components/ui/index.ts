@@ -9,6 +9,7 @@ export { Divider } from './Divider';
 export { Dropdown, type DropdownAction, type DropdownOption } from './Dropdown';
 export { EmptyState } from './EmptyState';
 export { Field, type FieldProps } from './Field';
+export { GroupedList } from './GroupedList';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
