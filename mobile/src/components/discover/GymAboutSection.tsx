@@ -1,6 +1,6 @@
-import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
 import type { Gym } from '../../api/generated';
 import { showInfoToast } from '../../services/feedback';
@@ -13,7 +13,7 @@ export function GymAboutSection({ gym }: { gym: Gym }): ReactNode {
   if (description === '' && !hasContact) return null;
 
   function openLink(url: string): void {
-    openURL(url).catch(() => showInfoToast(t('profile.linkFailed')));
+    Linking.openURL(url).catch(() => showInfoToast(t('profile.linkFailed')));
   }
 
   return (
