@@ -6,6 +6,7 @@ package localtime
 
 import (
 	"fmt"
+	"regexp"
 	"sync"
 	"time"
 	_ "time/tzdata" // The binary must not depend on the host's zoneinfo files.
@@ -16,15 +17,18 @@ const (
 	day             = 24 * time.Hour
 )
 
-var locationsByName sync.Map
+var (
+	zoneNamePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
+	locationsByName sync.Map
+)
 
 // LoadLocation returns the cached location for an IANA time zone name.
 func LoadLocation(name string) (*time.Location, error) {
 	if cached, ok := locationsByName.Load(name); ok {
 		return cached.(*time.Location), nil
 	}
-	// time.LoadLocation accepts these two names, which are not IANA zones.
-	if name == "" || name == "Local" {
+	// time.LoadLocation also accepts "Local" and any path in the host's zoneinfo directory.
+	if name == "Local" || !zoneNamePattern.MatchString(name) {
 		return nil, fmt.Errorf("unknown time zone %q", name)
 	}
 	location, err := time.LoadLocation(name)

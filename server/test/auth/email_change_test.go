@@ -1,0 +1,81 @@
+package auth_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"matspot/server/api"
+	"matspot/server/test/testserver"
+)
+
+func tryRequestEmailChange(user *testserver.User, email string) *testserver.Response {
+	return user.ReadResponse(user.Client.RequestEmailChange(user.T.Context(), api.EmailChangeRequest{Email: email}))
+}
+
+// requestEmailChange returns the code that newEmail receives.
+func requestEmailChange(user *testserver.User) string {
+	user.T.Helper()
+	tryRequestEmailChange(user, newEmail).RequireSuccess()
+	return user.Server.GetEmailedCode(newEmail)
+}
+
+func tryConfirmEmailChange(user *testserver.User, code string) *testserver.Response {
+	return user.ReadResponse(user.Client.ConfirmEmailChange(user.T.Context(), api.EmailCodeRequest{Email: newEmail, Code: code}))
+}
+
+func TestEmailChangeSetsVerifiedNewAddress(t *testing.T) {
+	t.Parallel()
+	user := testserver.New(t).CreateUserWithOptions(unverified)
+
+	account := testserver.Decode[api.User](tryConfirmEmailChange(user, requestEmailChange(user)))
+
+	assert.Equal(t, newEmail, account.Email)
+	assert.True(t, account.IsEmailVerified)
+}
+
+func TestEmailStaysUnchangedAfterWrongCode(t *testing.T) {
+	t.Parallel()
+	user := testserver.New(t).CreateUser()
+	requestEmailChange(user)
+
+	assertInvalidCode(t, tryConfirmEmailChange(user, wrongCode))
+
+	assert.Equal(t, user.Email, user.GetAccount().Email)
+}
+
+func TestEmailChangeRequestRefusesAddressOfAnotherAccount(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+
+	response := tryRequestEmailChange(server.CreateUser(), server.CreateUser().Email)
+
+	response.AssertProblem(http.StatusConflict, api.ErrorCodeEmailTaken)
+}
+
+func TestEmailChangeRefusesAddressRegisteredAfterTheRequest(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	user := server.CreateUser()
+	code := requestEmailChange(user)
+	server.CreateUserWithOptions(testserver.UserOptions{Email: newEmail})
+
+	tryConfirmEmailChange(user, code).AssertProblem(http.StatusConflict, api.ErrorCodeEmailTaken)
+}
+
+func TestEmailChangeCodeIsRefusedForAnotherAccount(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	code := requestEmailChange(server.CreateUser())
+
+	assertInvalidCode(t, tryConfirmEmailChange(server.CreateUser(), code))
+}
+
+func TestEmailChangeCodeIsRefusedForSignIn(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	code := requestEmailChange(server.CreateUser())
+
+	assertInvalidCode(t, server.NewAnonymousUser().TryVerifyLoginCode(newEmail, code))
+}

@@ -1,0 +1,87 @@
+package auth_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"matspot/server/api"
+	"matspot/server/test/testserver"
+)
+
+var unverified = testserver.UserOptions{IsUnverified: true}
+
+func TestVerificationWithOwnTokenKeepsPasswordAndOtherDevices(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	user := server.CreateUserWithOptions(unverified)
+	otherDevice := server.LogIn(user.Email, testserver.Password)
+
+	user.SignInWithCode(user.Email)
+
+	account := otherDevice.GetAccount()
+	assert.True(t, account.IsEmailVerified)
+	assert.True(t, account.HasPassword)
+}
+
+func TestVerificationWithoutOwnTokenLocksOutPreviousRegistrant(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	registrant := server.CreateUserWithOptions(unverified)
+
+	result := server.NewAnonymousUser().SignInWithCode(registrant.Email)
+
+	assert.Equal(t, new(true), result.WasPasswordCleared)
+	assertSignedOut(registrant)
+	registrant.TryLogIn(registrant.Email, testserver.Password).AssertProblem(http.StatusUnauthorized, api.ErrorCodeInvalidCredentials)
+}
+
+func TestVerificationWithAnotherAccountsTokenLocksOutPreviousRegistrant(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	registrant := server.CreateUserWithOptions(unverified)
+
+	server.CreateUser().SignInWithCode(registrant.Email)
+
+	assertSignedOut(registrant)
+}
+
+func TestLogInsConcurrentWithVerificationLeaveRegistrantNoToken(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	registrant, anonymous := server.CreateUserWithOptions(unverified), server.NewAnonymousUser()
+	code := anonymous.RequestLoginCode(registrant.Email)
+
+	responses := testserver.RunConcurrently(10, func(index int) *testserver.Response {
+		if index == 0 {
+			return anonymous.TryVerifyLoginCode(registrant.Email, code)
+		}
+		return anonymous.TryLogIn(registrant.Email, testserver.Password)
+	})
+
+	responses[0].RequireSuccess()
+	assert.Equal(t, 1, server.CountRows("auth_tokens"))
+}
+
+func TestCodeSignInToVerifiedAccountKeepsPasswordAndOtherDevices(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	user := server.CreateUser()
+
+	result := server.NewAnonymousUser().SignInWithCode(user.Email)
+
+	assert.Equal(t, user.ID, result.User.ID)
+	assert.True(t, user.GetAccount().HasPassword)
+}
+
+func TestCodeSignInIgnoresRevokedBearerToken(t *testing.T) {
+	t.Parallel()
+	user := testserver.New(t).CreateUser()
+	user.LogOut()
+
+	result := user.SignInWithCode(user.Email)
+
+	assert.Equal(t, user.ID, result.User.ID)
+	assertSignedOut(user)
+}
