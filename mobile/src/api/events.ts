@@ -1,0 +1,182 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useProfileId } from '../store/authStore';
+import {
+  cancelEvent,
+  createEvent,
+  getEvent,
+  listEventAttendees,
+  listGymEvents,
+  listMyEvents,
+  listOpenEvents,
+  signUpForEvent,
+  updateEvent,
+  withdrawFromEvent,
+  type CreateEventRequest,
+  type Event,
+  type EventAttendee,
+  type EventPage,
+  type ListPeriod,
+  type UpdateEventRequest,
+} from './generated';
+import { getProfileHeaders } from './httpClient';
+import { cursorPagination, flattenPages } from './pagination';
+import { sendVerifiedWrite } from './verifiedWrite';
+
+/** The largest page, because the type filter runs on the loaded pages. */
+const PAGE_SIZE = 200;
+
+const eventKeys = {
+  all: ['events'] as const,
+  detail: (profileId: string, eventId: string) =>
+    [...eventKeys.all, profileId, 'detail', eventId] as const,
+  /** The prefix of every query whose data is an InfiniteData<EventPage>. */
+  lists: (profileId: string) => [...eventKeys.all, profileId, 'list'] as const,
+};
+
+export type EventListQuery = UseInfiniteQueryResult<Event[]>;
+
+/** Returns all events of gymId to its members, and the open ones to everyone else. */
+export function useGymEvents(gymId: string, period: ListPeriod = 'upcoming'): EventListQuery {
+  const profileId = useProfileId();
+  return useInfiniteQuery({
+    ...cursorPagination,
+    queryKey: [...eventKeys.lists(profileId), 'gym', gymId, period],
+    queryFn: async ({ pageParam: cursor }) => {
+      const { data } = await listGymEvents({
+        path: { id: gymId },
+        query: { period, cursor, limit: PAGE_SIZE },
+        headers: getProfileHeaders(profileId),
+      });
+      return data;
+    },
+    select: flattenPages,
+    meta: {
+      isPersisted: period === 'upcoming',
+      invalidatedBy: [
+        { type: 'event_changed', gym_id: gymId },
+        { type: 'membership_changed', gym_id: gymId },
+      ],
+    },
+  });
+}
+
+/** Returns the open events of all gyms as one page. It can be too large to persist. */
+export function useOpenEvents(): EventListQuery {
+  const profileId = useProfileId();
+  return useInfiniteQuery({
+    ...cursorPagination,
+    queryKey: [...eventKeys.lists(profileId), 'open'],
+    queryFn: async (): Promise<EventPage> =>
+      (await listOpenEvents({ headers: getProfileHeaders(profileId) })).data,
+    select: flattenPages,
+    meta: { invalidatedBy: [{ type: 'event_changed' }] },
+  });
+}
+
+/** Returns the unfinished events that the acting profile has signed up for, across gyms. */
+export function useMyEvents(): EventListQuery {
+  const profileId = useProfileId();
+  return useInfiniteQuery({
+    ...cursorPagination,
+    queryKey: [...eventKeys.lists(profileId), 'signedUp'],
+    queryFn: async ({ pageParam: cursor }) =>
+      (await listMyEvents({ query: { cursor }, headers: getProfileHeaders(profileId) })).data,
+    select: flattenPages,
+    meta: { isPersisted: true, invalidatedBy: [{ type: 'event_changed' }] },
+  });
+}
+
+function findListedEvent(queryClient: QueryClient, profileId: string, eventId: string) {
+  return queryClient
+    .getQueriesData<InfiniteData<EventPage>>({ queryKey: eventKeys.lists(profileId) })
+    .map(([queryKey, data]) => ({
+      event: data && flattenPages(data).find(({ id }) => id === eventId),
+      updatedAtMs: queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0,
+    }))
+    .sort((first, second) => second.updatedAtMs - first.updatedAtMs)
+    .find(({ event }) => event);
+}
+
+/** Starts from the newest copy in a cached list, so the event opens at once and offline. */
+export function useEvent(eventId: string): UseQueryResult<Event> {
+  const queryClient = useQueryClient();
+  const profileId = useProfileId();
+  return useQuery({
+    queryKey: eventKeys.detail(profileId, eventId),
+    queryFn: async () =>
+      (await getEvent({ path: { id: eventId }, headers: getProfileHeaders(profileId) })).data,
+    initialData: () => findListedEvent(queryClient, profileId, eventId)?.event,
+    initialDataUpdatedAt: () => findListedEvent(queryClient, profileId, eventId)?.updatedAtMs,
+    refetchOnMount: 'always',
+    meta: {
+      invalidatedBy: [{ type: 'event_changed', event_id: eventId }, { type: 'membership_changed' }],
+    },
+  });
+}
+
+export function useEventAttendees(eventId: string): UseInfiniteQueryResult<EventAttendee[]> {
+  return useInfiniteQuery({
+    ...cursorPagination,
+    queryKey: [...eventKeys.detail(useProfileId(), eventId), 'attendees'],
+    queryFn: async ({ pageParam: cursor }) =>
+      (await listEventAttendees({ path: { id: eventId }, query: { cursor, limit: PAGE_SIZE } }))
+        .data,
+    select: flattenPages,
+    meta: {
+      invalidatedBy: [{ type: 'event_changed', event_id: eventId }, { type: 'membership_changed' }],
+    },
+  });
+}
+
+/** Caches the event that sendRequest returns. All event queries then refetch in the background. */
+function useEventMutation<Variables>(
+  sendRequest: (variables: Variables) => Promise<Event>,
+): UseMutationResult<Event, Error, Variables> {
+  const queryClient = useQueryClient();
+  const profileId = useProfileId();
+  return useMutation({
+    mutationFn: sendRequest,
+    onSuccess: (event) => queryClient.setQueryData(eventKeys.detail(profileId, event.id), event),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: eventKeys.all }),
+  });
+}
+
+/** Signs the acting profile up when called with true, and withdraws it when called with false. */
+export function useEventSignup(eventId: string): UseMutationResult<Event, Error, boolean> {
+  const path = { id: eventId };
+  return useEventMutation((isSignedUp) =>
+    sendVerifiedWrite({
+      sendWrite: async () =>
+        (await (isSignedUp ? signUpForEvent : withdrawFromEvent)({ path })).data,
+      fetchCurrent: async (timeout) => (await getEvent({ path, timeout })).data,
+      isApplied: (event) => event.is_signed_up === isSignedUp,
+    }),
+  );
+}
+
+export function useCreateEvent(gymId: string): UseMutationResult<Event, Error, CreateEventRequest> {
+  return useEventMutation(async (body) => (await createEvent({ path: { id: gymId }, body })).data);
+}
+
+export function useUpdateEvent(
+  eventId: string,
+): UseMutationResult<Event, Error, UpdateEventRequest> {
+  return useEventMutation(
+    async (body) => (await updateEvent({ path: { id: eventId }, body })).data,
+  );
+}
+
+export function useCancelEvent(eventId: string): UseMutationResult<Event, Error, void> {
+  return useEventMutation(async () => (await cancelEvent({ path: { id: eventId } })).data);
+}

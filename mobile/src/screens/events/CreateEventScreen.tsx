@@ -1,0 +1,8 @@
+import { useCreateEvent } from '../../api/events';
+import { EventForm } from '../../components/events/EventForm';
+import type { RootScreenProps } from '../../navigation/types';
+
+export function CreateEventScreen({ route }: RootScreenProps<'CreateEvent'>) {
+  const { mutateAsync: createEvent } = useCreateEvent(route.params.gymId);
+  return <EventForm onSave={createEvent} />;
+}

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useEvent } from '../../api/events';
+import type { Event } from '../../api/generated';
+import { EventCapacity } from '../../components/events/EventCapacity';
+import { EventFacts } from '../../components/events/EventFacts';
+import { EventSignupFooter } from '../../components/events/EventSignupFooter';
+import { EventStaffActions } from '../../components/events/EventStaffActions';
+import { EventStatusPill } from '../../components/events/EventStatusPill';
+import { getAccessibleData, QueryState } from '../../components/query/QueryState';
+import { DetailSkeleton } from '../../components/session/DetailSkeleton';
+import { Banner, Card, Column, Row, Screen, Text } from '../../components/ui';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import type { RootScreenProps } from '../../navigation/types';
+import { eventTypeTones, spacing } from '../../theme';
+import { getEventStatus, isOpenForSignup } from '../../utils/events';
+import { joinDetails } from '../../utils/joinDetails';
+
+export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>) {
+  const query = useEvent(route.params.eventId);
+  const currentTime = useCurrentTime();
+  const event = getAccessibleData(query);
+
+  return (
+    <Screen
+      gradient={event && eventTypeTones[event.type]}
+      footer={
+        event &&
+        isOpenForSignup(event, currentTime) && <EventSignupFooter key={event.id} event={event} />
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {(data) => <EventContent event={data} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function EventContent({ event }: { event: Event }) {
+  const { t } = useTranslation('events');
+  const status = getEventStatus(event, useCurrentTime());
+  const audience = event.is_open ? t('detail.open') : t('detail.membersOnly');
+
+  return (
+    <>
+      <Column gap="sm" style={styles.heading}>
+        {status && (
+          <Row>
+            <EventStatusPill status={status} />
+          </Row>
+        )}
+        <Text role="heading" variant="title">
+          {event.title}
+        </Text>
+        <Text color="neutral">{joinDetails(t(`types.${event.type}`), audience)}</Text>
+      </Column>
+      {status === 'cancelled' && <Banner tone="danger" message={t('detail.cancelled')} />}
+      <EventFacts event={event} />
+      {status !== 'cancelled' && <EventCapacity event={event} />}
+      {event.description !== '' && (
+        <Card>
+          <Text selectable>{event.description}</Text>
+        </Card>
+      )}
+      <EventStaffActions event={event} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginVertical: spacing.sm },
+});
