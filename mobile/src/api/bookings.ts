@@ -8,7 +8,6 @@ import {
 
 import { useProfileId } from '../store/authStore';
 import { type BookingAction, isActionApplied } from '../utils/sessions';
-import { hasErrorCode } from './apiError';
 import {
   bookSession,
   cancelBooking,
@@ -22,9 +21,7 @@ import {
 import { getProfileHeaders } from './httpClient';
 import { cursorPagination, flattenPages } from './pagination';
 import { cacheSession, sessionKeys } from './sessions';
-
-/** The user has already waited for one request timeout when the verification starts. */
-const VERIFICATION_TIMEOUT_MS = 3_000;
+import { sendVerifiedWrite } from './verifiedWrite';
 
 /** Returns the sessions that the acting profile booked or is waitlisted for, across gyms. */
 export function useMyBookings(period: ListPeriod): UseInfiniteQueryResult<Session[]> {
@@ -65,19 +62,6 @@ async function sendBookingAction(
   return data;
 }
 
-/** Returns undefined when the server does not answer, so that the caller reports its own error. */
-async function fetchSessionForVerification(
-  profileId: string,
-  sessionId: string,
-): Promise<Session | undefined> {
-  const response = await getSession({
-    path: { id: sessionId },
-    headers: getProfileHeaders(profileId),
-    timeout: VERIFICATION_TIMEOUT_MS,
-  }).catch(() => undefined);
-  return response?.data;
-}
-
 /** Applies a `BookingAction` to `session` as `profileId`. The cache changes only on confirmation. */
 export function useBookingMutation(
   profileId: string,
@@ -85,19 +69,16 @@ export function useBookingMutation(
 ): UseMutationResult<Session, Error, BookingAction> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: async (action) => {
-      try {
-        return await sendBookingAction(profileId, session, action);
-      } catch (error) {
-        // A refusal means that `session` is outdated, and a lost response may follow a commit.
-        const currentSession = await fetchSessionForVerification(profileId, session.id);
-        if (!currentSession) throw error;
-        const isResponseLost = hasErrorCode(error, 'timeout', 'offline', 'service_unavailable');
-        if (isResponseLost && isActionApplied(currentSession, action)) return currentSession;
-        cacheSession(queryClient, profileId, currentSession);
-        throw error;
-      }
-    },
+    mutationFn: (action) =>
+      sendVerifiedWrite({
+        sendWrite: () => sendBookingAction(profileId, session, action),
+        fetchCurrent: async (timeout) => {
+          const headers = getProfileHeaders(profileId);
+          return (await getSession({ path: { id: session.id }, headers, timeout })).data;
+        },
+        isApplied: (currentSession) => isActionApplied(currentSession, action),
+        onOutdated: (currentSession) => cacheSession(queryClient, profileId, currentSession),
+      }),
     onSuccess: (updatedSession) => cacheSession(queryClient, profileId, updatedSession),
   });
 }

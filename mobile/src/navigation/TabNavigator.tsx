@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useSelectedGym } from '../api/memberships';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
+import { EventsScreen } from '../screens/events/EventsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
@@ -18,6 +19,7 @@ export function TabNavigator(): ReactNode {
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Schedule" component={ScheduleScreen} />
+      <Tab.Screen name="Events" component={EventsScreen} />
       <Tab.Screen name="Progress" component={ProgressScreen} />
       {!isAdmin && <Tab.Screen name="Discover" component={DiscoverScreen} />}
       {isAdmin && null}

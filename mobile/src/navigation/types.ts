@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { EventFilter } from '../utils/events';
 import type { AnnouncementParamList } from './routes/announcementRoutes';
 import type { AttendanceParamList } from './routes/attendanceRoutes';
 import type { AuthParamList } from './routes/authRoutes';
@@ -19,7 +20,7 @@ import type { TemplateParamList } from './routes/templateRoutes';
 export type TabParamList = {
   Home: undefined;
   Schedule: undefined;
-  Events: undefined;
+  Events: { filter?: EventFilter } | undefined;
   Progress: undefined;
   Discover: undefined;
   Manage: undefined;

@@ -6,11 +6,11 @@ export type BookingAction = 'book' | 'cancel' | 'joinWaitlist' | 'leaveWaitlist'
 export type SessionStatus =
   'cancelled' | 'booked' | 'waitlisted' | 'notPromoted' | 'inProgress' | 'ended';
 
-export function hasStarted(session: Session, currentTime: Date): boolean {
+export function hasStarted(session: Pick<Session, 'starts_at'>, currentTime: Date): boolean {
   return Date.parse(session.starts_at) <= currentTime.getTime();
 }
 
-export function hasEnded(session: Session, currentTime: Date): boolean {
+export function hasEnded(session: Pick<Session, 'ends_at'>, currentTime: Date): boolean {
   return Date.parse(session.ends_at) <= currentTime.getTime();
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { Event } from '../../api/generated';
+import { useMyEvents } from '../../api/events';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { hasEnded } from '../../utils/sessions';
 import { RowGroup, SectionHeader } from '../ui';
@@ -10,9 +10,10 @@ import { EventRow } from './EventRow';
 const MAX_ROW_COUNT = 3;
 
 /** The first events that the user has signed up for. */
-export function MyEventsSection({ events = [] }: { events?: Event[] }) {
+export function MyEventsSection() {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
+  const { data: events = [] } = useMyEvents();
   const currentTime = useCurrentTime();
   const unfinishedEvents = events.filter((event) => !hasEnded(event, currentTime));
   if (unfinishedEvents.length === 0) return null;

@@ -7,6 +7,7 @@ import { invalidateGym } from '../../api/memberships';
 import { GymAboutSection } from '../../components/discover/GymAboutSection';
 import { GymMembershipFooter } from '../../components/discover/GymMembershipFooter';
 import { GymProfileHeader } from '../../components/discover/GymProfileHeader';
+import { GymOpenEvents } from '../../components/events/GymOpenEvents';
 import { getAccessibleData, QueryState } from '../../components/query/QueryState';
 import { ReadOnlySchedule } from '../../components/schedule/ReadOnlySchedule';
 import { DetailSkeleton } from '../../components/session/DetailSkeleton';
@@ -33,6 +34,7 @@ export function GymProfileScreen({ route }: RootScreenProps<'GymProfile'>): Reac
             <GymProfileHeader gym={gym} />
             <SectionHeader title={t('tabs.Schedule')} />
             <ReadOnlySchedule gym={gym} />
+            <GymOpenEvents gymId={gymId} />
             <GymAboutSection gym={gym} />
           </>
         )}

@@ -28,7 +28,7 @@ export function EventsScreen({ navigation, route }: TabScreenProps<'Events'>) {
   const { gym, isAdmin } = useSelectedGym();
   const [selectedScope, setSelectedScope] = useState<EventScope>();
   const scope = selectedScope ?? (areMembershipsLoaded && !gym ? 'open' : 'gym');
-  const filter = route.params?.filter ?? 'all';
+  const filter = FILTERS.find((value) => value === route.params?.filter) ?? 'all';
 
   function selectFilter(newFilter: EventFilter): void {
     navigation.setParams({ filter: newFilter });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMyBookings } from '../../api/bookings';
 import { useMyMemberships, useSelectedGym } from '../../api/memberships';
 import { TeachingSection } from '../../components/attendance/TeachingSection';
+import { MyEventsSection } from '../../components/events/MyEventsSection';
 import { BookableSessions } from '../../components/home/BookableSessions';
 import { GymSwitcher } from '../../components/home/GymSwitcher';
 import { SettingsButton } from '../../components/home/SettingsButton';
@@ -67,6 +68,7 @@ export function HomeScreen() {
           )
         }
       </QueryState>
+      <MyEventsSection />
       <ProgressSummarySection />
     </Screen>
   );
