@@ -14,6 +14,8 @@ const screens: PathConfigMap<RootStackParamList> = {
   Tabs: { screens: { Home: 'home', Schedule: 'schedule', Events: 'events', Progress: 'progress' } },
   Attendance: 'sessions/:sessionId/attendance',
   Bookings: 'bookings',
+  ClassTemplates: 'gyms/:gymId/class-templates',
+  Closures: 'gyms/:gymId/closures',
   EventDetail: 'events/:eventId',
   GymProfile: 'gyms/:gymId',
   Inbox: 'inbox',

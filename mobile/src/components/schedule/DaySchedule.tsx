@@ -1,5 +1,6 @@
 import type { ScheduleWeek } from '../../hooks/useScheduleWeek';
 import { filterSessionsByDate, filterSessionsByDiscipline } from '../../utils/schedule';
+import { ClosureBanner } from '../closures/ClosureBanner';
 import { QueryState } from '../query/QueryState';
 import { Card, Skeleton, SkeletonCards } from '../ui';
 import { EmptyDay } from './EmptyDay';
@@ -28,6 +29,7 @@ export function DaySchedule({ week, discipline = null, readOnly = false }: DaySc
         const sessions = filterSessionsByDiscipline(daySessions, discipline);
         return (
           <>
+            <ClosureBanner closures={schedule.closures} date={week.selectedDate} />
             <GymTimeNote sessions={sessions} />
             {sessions.map((session) =>
               readOnly ? (

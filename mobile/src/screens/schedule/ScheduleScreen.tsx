@@ -9,6 +9,7 @@ import { QueryState } from '../../components/query/QueryState';
 import { DaySchedule } from '../../components/schedule/DaySchedule';
 import { DisciplineFilter } from '../../components/schedule/DisciplineFilter';
 import { WeekPicker } from '../../components/schedule/WeekPicker';
+import { AddSessionButton } from '../../components/sessionStaff/AddSessionButton';
 import { Button, EmptyState, Screen, Skeleton, SkeletonCards } from '../../components/ui';
 import { useScheduleWeek } from '../../hooks/useScheduleWeek';
 
@@ -36,6 +37,7 @@ function GymSchedule({ gym }: { gym: Gym }) {
       onRefresh={week.query.refetch}
     >
       <DaySchedule week={week} discipline={discipline} />
+      <AddSessionButton gymId={gym.id} week={week} />
     </Screen>
   );
 }

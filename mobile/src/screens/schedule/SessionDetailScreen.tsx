@@ -12,6 +12,7 @@ import { DetailSkeleton } from '../../components/session/DetailSkeleton';
 import { OverlapNotes } from '../../components/session/OverlapNotes';
 import { SessionCapacity } from '../../components/session/SessionCapacity';
 import { SessionFacts } from '../../components/session/SessionFacts';
+import { SessionStaffActions } from '../../components/sessionStaff/SessionStaffActions';
 import { SessionOptions } from '../../components/session/SessionOptions';
 import { Banner, Button, Column, Row, Screen, Text } from '../../components/ui';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -89,6 +90,7 @@ function SessionContent({ session, isOpen, isMember }: SessionContentProps) {
       <SessionFacts session={session} />
       {!isCancelled && <SessionCapacity session={session} isMember={isMember} />}
       <AttendanceLink session={session} />
+      <SessionStaffActions session={session} />
     </>
   );
 }

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import type { GymClosure } from '../../api/generated';
+import { useFormatters } from '../../hooks/useFormatters';
+import { countDaysBetween, type LocalDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/joinDetails';
+import { DateTile, IconButton, ListRow, Text } from '../ui';
+
+interface ClosureRowProps {
+  closure: GymClosure;
+  /** The current date at the gym. */
+  today: LocalDate;
+  onDelete: () => void;
+}
+
+export function ClosureRow({ closure, today, onDelete }: ClosureRowProps) {
+  const { t } = useTranslation('closures');
+  const { formatDate, formatDateRange } = useFormatters();
+  const { first_date: firstDate, last_date: lastDate, reason } = closure;
+  const isCurrent = firstDate <= today && today <= lastDate;
+
+  return (
+    <ListRow
+      title={reason}
+      subtitle={joinDetails(
+        formatDateRange(firstDate, lastDate),
+        t('list.dayCount', { count: countDaysBetween(firstDate, lastDate) + 1 }),
+      )}
+      leading={
+        <DateTile
+          label={formatDate(firstDate, 'month')}
+          day={formatDate(firstDate, 'day')}
+          tone={isCurrent ? 'warning' : 'indigo'}
+        />
+      }
+      inlineActions
+      actions={
+        <IconButton
+          icon="trash-outline"
+          color="danger"
+          size={22}
+          label={t('delete.action', { reason })}
+          onPress={onDelete}
+        />
+      }
+    >
+      {isCurrent && (
+        <Text variant="captionStrong" color="warning">
+          {t('list.current')}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useGymMembership } from '../../api/memberships';
+import type { ScheduleWeek } from '../../hooks/useScheduleWeek';
+import { Button } from '../ui';
+
+interface AddSessionButtonProps {
+  gymId: string;
+  week: ScheduleWeek;
+}
+
+/** Lets an admin add a session on the selected date, unless that date has passed. */
+export function AddSessionButton({ gymId, week }: AddSessionButtonProps) {
+  const { t } = useTranslation('templates');
+  const navigation = useNavigation();
+  const isAdmin = useGymMembership(gymId)?.role === 'admin';
+  if (!isAdmin || !week.query.data || week.selectedDate < week.today) return null;
+
+  return (
+    <Button
+      variant="outline"
+      icon="add"
+      label={t('session.add')}
+      onPress={() => navigation.navigate('CreateSession', { gymId, date: week.selectedDate })}
+    />
+  );
+}

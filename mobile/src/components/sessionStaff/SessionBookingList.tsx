@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SessionBooking } from '../../api/generated';
+import { useCancelMemberBooking } from '../../api/sessionManagement';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { playSuccessHaptic } from '../../services/feedback';
+import { joinDetails } from '../../utils/joinDetails';
+import { ConfirmSheet, EmptyState, GroupedList } from '../ui';
+import { SessionBookingRow } from './SessionBookingRow';
+
+interface SessionBookingListProps {
+  bookings: SessionBooking[];
+  canRemove: boolean;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** The booked members of a session, then its waitlist. */
+export function SessionBookingList({ bookings, canRemove, onRefresh }: SessionBookingListProps) {
+  const { t } = useTranslation('templates');
+  const cancellation = useCancelMemberBooking();
+  const [selectedBooking, setSelectedBooking] = useState<SessionBooking>();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const bookedCount = bookings.filter(({ state }) => state === 'booked').length;
+  const bookedTitle = joinDetails(t('bookings.booked'), String(bookedCount));
+  const waitlistTitle = joinDetails(t('bookings.waitlist'), String(bookings.length - bookedCount));
+  const nextName = bookings.find(({ waitlist_number }) => waitlist_number === 1)?.display_name;
+  const removalMessage =
+    selectedBooking?.state === 'booked' && nextName
+      ? t('removeMember.promotionMessage', { nextName })
+      : t('removeMember.message');
+
+  function confirmRemoval(booking: SessionBooking): void {
+    cancellation.reset();
+    setSelectedBooking(booking);
+    setIsConfirming(true);
+  }
+
+  function finishRemoval(): void {
+    playSuccessHaptic();
+    setIsConfirming(false);
+  }
+
+  return (
+    <>
+      <GroupedList
+        data={bookings}
+        keyExtractor={({ id }) => id}
+        getGroupTitle={({ state }) => (state === 'booked' ? bookedTitle : waitlistTitle)}
+        renderRow={(booking) => (
+          <SessionBookingRow
+            booking={booking}
+            onRemove={canRemove ? () => confirmRemoval(booking) : undefined}
+          />
+        )}
+        onRefresh={onRefresh}
+        empty={
+          <EmptyState
+            icon="people"
+            title={t('bookings.emptyTitle')}
+            message={t('bookings.emptyMessage')}
+          />
+        }
+      />
+      {selectedBooking && (
+        <ConfirmSheet
+          destructive
+          visible={isConfirming}
+          title={t('removeMember.title', { name: selectedBooking.display_name })}
+          message={removalMessage}
+          confirmLabel={t('removeMember.confirm')}
+          pending={cancellation.isPending}
+          error={cancellation.error ? getErrorMessage(cancellation.error) : undefined}
+          onConfirm={() => cancellation.mutate(selectedBooking.id, { onSuccess: finishRemoval })}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import type { SessionBooking } from '../../api/generated';
+import { Avatar, IconButton, ListRow } from '../ui';
+
+interface SessionBookingRowProps {
+  booking: SessionBooking;
+  /** Adds a button that removes the member from the session. */
+  onRemove?: () => void;
+}
+
+export function SessionBookingRow({ booking, onRemove }: SessionBookingRowProps) {
+  const { t } = useTranslation(['templates', 'schedule']);
+  const { display_name: name, waitlist_number: waitlistNumber } = booking;
+  return (
+    <ListRow
+      title={name}
+      subtitle={waitlistNumber ? t('schedule:status.waitlisted', { waitlistNumber }) : undefined}
+      subtitleColor="warning"
+      leading={<Avatar name={name} photoUrl={booking.photo_url} />}
+      inlineActions
+      actions={
+        onRemove && (
+          <IconButton
+            icon="close-circle-outline"
+            color="textSecondary"
+            label={t('removeMember.action', { name })}
+            onPress={onRemove}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Session } from '../../api/generated';
+import { useGymMembership } from '../../api/memberships';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { joinDetails } from '../../utils/joinDetails';
+import { isOpenForBooking } from '../../utils/sessions';
+import { IconTile, ListRow, RowGroup, SectionHeader } from '../ui';
+import { CancelSessionSheet } from './CancelSessionSheet';
+import { InstructorSheet } from './InstructorSheet';
+
+/** The actions of an admin or of the session's instructor. Other users see nothing. */
+export function SessionStaffActions({ session }: { session: Session }) {
+  const { t } = useTranslation('templates');
+  const navigation = useNavigation();
+  const membership = useGymMembership(session.gym_id);
+  const isUpcoming = isOpenForBooking(session, useCurrentTime());
+  const [openSheet, setOpenSheet] = useState<'instructor' | 'cancellation'>();
+  const closeSheet = () => setOpenSheet(undefined);
+
+  const isAdmin = membership?.role === 'admin';
+  const isInstructor =
+    membership?.role === 'trainer' && membership.user_id === session.instructor_id;
+  if (!isAdmin && !isInstructor) return null;
+
+  const rows = (
+    <RowGroup>
+      <ListRow
+        title={t('bookings.title')}
+        subtitle={joinDetails(
+          t('bookings.bookedCount', { userCount: session.booked_count }),
+          session.waitlist_count > 0 &&
+            t('bookings.waitlistCount', { userCount: session.waitlist_count }),
+        )}
+        leading={<IconTile icon="people" />}
+        onPress={() => navigation.navigate('SessionBookings', { sessionId: session.id })}
+      />
+      {isUpcoming && (
+        <ListRow
+          title={session.instructor_id ? t('instructor.substitute') : t('instructor.assign')}
+          leading={<IconTile icon="swap-horizontal" tone="teal" />}
+          onPress={() => setOpenSheet('instructor')}
+        />
+      )}
+      {isUpcoming && isAdmin && (
+        <ListRow
+          title={t('session.edit')}
+          leading={<IconTile icon="create" tone="purple" />}
+          onPress={() => navigation.navigate('EditSession', { session })}
+        />
+      )}
+      {isUpcoming && isAdmin && (
+        <ListRow
+          title={t('cancel.action')}
+          titleColor="danger"
+          leading={<IconTile icon="close-circle" tone="danger" />}
+          chevron={false}
+          onPress={() => setOpenSheet('cancellation')}
+        />
+      )}
+    </RowGroup>
+  );
+
+  return (
+    <>
+      {session.state !== 'cancelled' && (
+        <>
+          <SectionHeader variant="overline" title={t('session.staff')} />
+          {rows}
+        </>
+      )}
+      <InstructorSheet
+        session={session}
+        visible={openSheet === 'instructor'}
+        onClose={closeSheet}
+      />
+      <CancelSessionSheet
+        session={session}
+        visible={openSheet === 'cancellation'}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ClassTemplate } from '../../api/generated';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getDisciplineTone, radius, spacing, useTheme } from '../../theme';
+import type { LocalDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/joinDetails';
+import { Column, ListRow, Row, StatusPill, type StatusPillProps, Text } from '../ui';
+
+interface TemplateRowProps {
+  template: ClassTemplate;
+  /** The current date at the gym. */
+  today: LocalDate;
+}
+
+export function TemplateRow({ template, today }: TemplateRowProps) {
+  const { t } = useTranslation('templates');
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { formatDiscipline, formatMinutes, formatTime } = useFormatters();
+  const barColor = colors[getDisciplineTone(template.discipline)];
+
+  return (
+    <ListRow
+      title={formatDiscipline(template.discipline)}
+      subtitle={joinDetails(template.title, template.instructor_name)}
+      leading={
+        <>
+          <Column style={styles.time}>
+            <Text variant="row" maxFontSizeMultiplier={1.3}>
+              {formatTime(template.start_time)}
+            </Text>
+            <Text variant="caption" maxFontSizeMultiplier={1.3}>
+              {formatMinutes(template.duration_min)}
+            </Text>
+          </Column>
+          <View style={[styles.bar, { backgroundColor: barColor }]} />
+        </>
+      }
+      onPress={() => navigation.navigate('EditClassTemplate', { template })}
+    >
+      <Text variant="caption">
+        {joinDetails(t('list.capacity', { count: template.capacity }), template.room)}
+      </Text>
+      <TemplatePills template={template} today={today} />
+    </ListRow>
+  );
+}
+
+function TemplatePills({ template, today }: TemplateRowProps) {
+  const { t } = useTranslation('templates');
+  const { formatDate } = useFormatters();
+  const { instructor_id, first_date, last_date } = template;
+
+  const pills: StatusPillProps[] = [];
+  if (!instructor_id) pills.push({ tone: 'warning', label: t('list.noInstructor') });
+  if (first_date && first_date > today) {
+    pills.push({
+      tone: 'primary',
+      label: t('list.from', { date: formatDate(first_date, 'short') }),
+    });
+  }
+  if (last_date) {
+    const date = formatDate(last_date, 'short');
+    pills.push({
+      label: last_date < today ? t('list.ended', { date }) : t('list.until', { date }),
+    });
+  }
+
+  if (pills.length === 0) return null;
+  return (
+    <Row wrap gap="xs" style={styles.pills}>
+      {pills.map((pill) => (
+        <StatusPill key={pill.label} {...pill} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { minWidth: 48 },
+  bar: { width: 3, alignSelf: 'stretch', borderRadius: radius.round },
+  pills: { marginTop: spacing.xs },
+});

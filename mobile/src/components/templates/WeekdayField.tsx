@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { Chip, Field, Row, useIsNarrowLayout } from '../ui';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+interface WeekdayFieldProps {
+  value: number[];
+  onChange: (weekdays: number[]) => void;
+  error: string | undefined;
+  isMultiple: boolean;
+}
+
+export function WeekdayField({ value, onChange, error, isMultiple }: WeekdayFieldProps) {
+  const { t } = useTranslation('templates');
+  const { formatWeekday } = useFormatters();
+  const isNarrow = useIsNarrowLayout();
+  const label = isMultiple ? t('fields.weekdays') : t('fields.weekday');
+
+  function toggleWeekday(weekday: number): void {
+    const otherWeekdays = value.filter((selected) => selected !== weekday);
+    onChange(value.includes(weekday) ? otherWeekdays : [...value, weekday].sort());
+  }
+
+  return (
+    <Field label={label} error={error && t('fields.weekdayRequired')}>
+      <Row
+        role={isMultiple ? 'group' : 'radiogroup'}
+        aria-label={label}
+        gap={isNarrow ? 'xs' : 'sm'}
+      >
+        {WEEKDAYS.map((weekday) => (
+          <Chip
+            key={weekday}
+            shape="circle"
+            role={isMultiple ? 'checkbox' : 'radio'}
+            label={formatWeekday(weekday, 'weekdayNarrow')}
+            aria-label={formatWeekday(weekday)}
+            selected={value.includes(weekday)}
+            onPress={() => (isMultiple ? toggleWeekday(weekday) : onChange([weekday]))}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}

@@ -1,0 +1,100 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  getTemplatePreviewOptions,
+  type TemplatePreview,
+  useDeleteClassTemplate,
+  useUpdateClassTemplate,
+} from '../../api/classTemplates';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
+import { DeleteTemplateButton } from '../../components/templates/DeleteTemplateButton';
+import { LiveTemplatePreview } from '../../components/templates/LiveTemplatePreview';
+import { TemplateEffectBanner } from '../../components/templates/TemplateEffectBanner';
+import { TemplateFields } from '../../components/templates/TemplateFields';
+import { ConfirmSheet, IconButton, Screen } from '../../components/ui';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import type { RootScreenProps } from '../../navigation/types';
+import { showSuccessToast } from '../../services/feedback';
+import {
+  getTemplateChanges,
+  getTemplateFormValues,
+  requiresConfirmation,
+  type TemplateFormOutput,
+  templateFormSchema,
+} from '../../utils/classForms';
+
+export function EditClassTemplateScreen({
+  navigation,
+  route,
+}: RootScreenProps<'EditClassTemplate'>) {
+  const { template } = route.params;
+  const gymId = template.gym_id;
+  const { t } = useTranslation(['templates', 'common']);
+  const queryClient = useQueryClient();
+  const update = useUpdateClassTemplate(template);
+  const deletion = useDeleteClassTemplate(template);
+  const [previewToConfirm, setPreviewToConfirm] = useState<TemplatePreview>();
+
+  async function saveTemplate(values: TemplateFormOutput): Promise<void> {
+    const changes = getTemplateChanges(template, values);
+    // The confirmation sheet submits the form a second time.
+    if (!previewToConfirm) {
+      const preview = await queryClient.fetchQuery(getTemplatePreviewOptions(template.id, changes));
+      if (requiresConfirmation(preview.effect)) return setPreviewToConfirm(preview);
+    }
+    await update.mutateAsync(changes, { onSettled: () => setPreviewToConfirm(undefined) });
+    showSuccessToast(t('edit.done'));
+    navigation.goBack();
+  }
+
+  const form = useSchemaForm({
+    schema: templateFormSchema,
+    defaultValues: getTemplateFormValues(template),
+    onSubmit: saveTemplate,
+  });
+
+  return (
+    <Screen
+      layout="form"
+      title={t('edit.title')}
+      actions={
+        <>
+          <IconButton
+            icon="copy-outline"
+            label={t('edit.duplicate')}
+            onPress={() =>
+              navigation.replace('CreateClassTemplate', { gymId, sourceTemplate: template })
+            }
+          />
+          <DeleteTemplateButton
+            template={template}
+            deletion={deletion}
+            onDeleted={navigation.goBack}
+          />
+        </>
+      }
+      footer={<SubmitButton form={form} label={t('common:actions.saveChanges')} />}
+    >
+      <TemplateFields form={form} gymId={gymId} instructorName={template.instructor_name} />
+      <LiveTemplatePreview form={form} template={template} />
+      <ConfirmSheet
+        visible={previewToConfirm !== undefined}
+        title={t('edit.confirmTitle')}
+        confirmLabel={t('edit.confirm')}
+        cancelLabel={t('common:unsavedChanges.keepEditing')}
+        pending={form.isSubmitting}
+        onConfirm={form.submit}
+        onClose={() => setPreviewToConfirm(undefined)}
+      >
+        {previewToConfirm && <TemplateEffectBanner {...previewToConfirm} />}
+      </ConfirmSheet>
+      <UnsavedChangesGuard
+        form={form}
+        isSaved={update.isSuccess || deletion.isPending || deletion.isSuccess}
+      />
+    </Screen>
+  );
+}
