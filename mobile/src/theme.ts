@@ -36,7 +36,7 @@ const darkTones = {
   success: '#4cd964',
   warning: '#ffb340',
   danger: '#ff6b61',
-  neutral: '#b0b0b0',
+  neutral: '#c2c2c2',
   blue: '#4facfe',
   purple: '#b794f6',
   orange: '#ff8a65',
