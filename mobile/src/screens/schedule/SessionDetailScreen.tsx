@@ -89,6 +89,7 @@ function SessionContent({ session, isOpen, isMember }: SessionContentProps) {
       {isOpen && <OverlapNotes session={session} />}
       <SessionFacts session={session} />
       {!isCancelled && <SessionCapacity session={session} isMember={isMember} />}
+      {isOpen && isMember && <SessionOptions session={session} />}
       <AttendanceLink session={session} />
       <SessionStaffActions session={session} />
     </>
