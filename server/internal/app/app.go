@@ -83,7 +83,10 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	})
 	services.Attendance = attendance.NewService(pool, clock, publisher)
 	services.Progress = progress.NewService(pool, clock)
-	services.Accounts = account.NewService(pool, photos)
+	services.Accounts = account.NewService(pool, clock, account.Dependencies{
+		Auth: services.Auth, Uploads: photos, Notifications: services.Notifications,
+		Memberships: services.Memberships, Events: services.Events,
+	})
 
 	hub := realtime.NewHub(pool, clock, logger, func(ctx context.Context, token string) (realtime.Identity, error) {
 		principal, err := services.Auth.Authenticate(ctx, token)

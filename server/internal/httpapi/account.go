@@ -20,3 +20,12 @@ func (h *Handler) UploadUserPhoto(ctx context.Context, request UploadUserPhotoRe
 func (h *Handler) DeleteUserPhoto(ctx context.Context, _ DeleteUserPhotoRequestObject) (DeleteUserPhotoResponseObject, error) {
 	return DeleteUserPhoto204Response{}, h.Accounts.DeletePhoto(ctx, getPrincipal(ctx).UserID)
 }
+
+func (h *Handler) ExportAccountData(ctx context.Context, _ ExportAccountDataRequestObject) (ExportAccountDataResponseObject, error) {
+	export, err := h.Accounts.ExportData(ctx, getPrincipal(ctx).UserID)
+	return ExportAccountData200JSONResponse(export), err
+}
+
+func (h *Handler) DeleteAccount(ctx context.Context, _ DeleteAccountRequestObject) (DeleteAccountResponseObject, error) {
+	return DeleteAccount204Response{}, h.Accounts.DeleteAccount(ctx, getPrincipal(ctx).UserID)
+}
