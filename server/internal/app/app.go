@@ -120,6 +120,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		jobs: slices.Concat(
 			limiter.Jobs(),
 			services.Auth.Jobs(),
+			services.Accounts.Jobs(),
 			services.Bookings.Jobs(),
 			services.Schedule.Jobs(),
 			services.Attendance.Jobs(),
