@@ -27,7 +27,7 @@ export function useEnablePush(): UseMutationResult<void, Error, void> {
       const isBlocked = (await notifications.getPermission()) === 'blocked';
       await (isBlocked ? notifications.openSystemSettings() : notifications.requestPermission());
     },
-    onError: showErrorToast,
+    onError: (error) => showErrorToast(error),
     onSettled: () => queryClient.invalidateQueries({ queryKey: PERMISSION_KEY }),
   });
 }
