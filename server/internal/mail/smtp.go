@@ -2,6 +2,7 @@ package mail
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -87,7 +88,12 @@ func (m *SMTPMailer) Send(ctx context.Context, message Message) error {
 	if err != nil {
 		return fmt.Errorf("configure SMTP client for host %q: %w", m.host, err)
 	}
-	if err := client.DialAndSendWithContext(ctx, email); err != nil {
+	err = client.DialAndSendWithContext(ctx, email)
+	// The text of a SendError contains the recipient's address, which must stay out of the logs.
+	if refusal, isRefusal := errors.AsType[*gomail.SendError](err); isRefusal {
+		return fmt.Errorf("send email through %s: %s: SMTP status %d", m.host, refusal.Reason, refusal.ErrorCode())
+	}
+	if err != nil {
 		return fmt.Errorf("send email through %s: %w", m.host, err)
 	}
 	return nil

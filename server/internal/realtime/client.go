@@ -34,15 +34,6 @@ func newClient(connection *websocket.Conn, identity Identity) *client {
 	}
 }
 
-// sendMessage never blocks: it disconnects a client whose send buffer is full.
-func (c *client) sendMessage(message *Message) {
-	select {
-	case c.sendBuffer <- message:
-	default:
-		c.requestClose(websocket.CloseTryAgainLater)
-	}
-}
-
 func (c *client) requestClose(code int) {
 	c.closeOnce.Do(func() { c.closeCode <- code })
 }

@@ -99,7 +99,7 @@ func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 	}
 	// Otherwise the listener sends the ready message when it has connected.
 	if h.isListening.Load() {
-		subscriber.sendMessage(readyMessage)
+		h.sendMessage(subscriber, readyMessage)
 	}
 }
 
@@ -136,6 +136,15 @@ func (h *Hub) refreshClients(ctx context.Context, db postgres.Querier, clients [
 		}
 	}
 	return nil
+}
+
+// sendMessage never blocks: it disconnects a subscriber whose send buffer is full.
+func (h *Hub) sendMessage(subscriber *client, message *Message) {
+	select {
+	case subscriber.sendBuffer <- message:
+	default:
+		h.disconnectClient(subscriber, websocket.CloseTryAgainLater)
+	}
 }
 
 func (h *Hub) disconnectClient(subscriber *client, closeCode int) {

@@ -30,7 +30,9 @@ func (h *Hub) Run(ctx context.Context) {
 }
 
 func (h *Hub) listenForPayloads(ctx context.Context) error {
-	connection, err := pgx.ConnectConfig(ctx, h.pool.Config().ConnConfig)
+	config := h.pool.Config().ConnConfig
+	config.RuntimeParams["application_name"] = notifyChannel
+	connection, err := pgx.ConnectConfig(ctx, config)
 	if err != nil {
 		return fmt.Errorf("connect to database: %w", err)
 	}
@@ -47,7 +49,7 @@ func (h *Hub) listenForPayloads(ctx context.Context) error {
 		return err
 	}
 	for _, subscriber := range clients {
-		subscriber.sendMessage(readyMessage)
+		h.sendMessage(subscriber, readyMessage)
 	}
 
 	for {
@@ -103,7 +105,7 @@ func (h *Hub) dispatchPayload(ctx context.Context, connection *pgx.Conn, payload
 			continue
 		}
 		for _, subscriber := range h.registry.listSubscribers(item.Topic) {
-			subscriber.sendMessage(item.Message)
+			h.sendMessage(subscriber, item.Message)
 		}
 	}
 	return nil
