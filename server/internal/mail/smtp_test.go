@@ -4,72 +4,34 @@ import (
 	"io"
 	"mime"
 	"mime/quotedprintable"
-	"net"
 	netmail "net/mail"
 	"strings"
 	"testing"
 
-	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"matspot/server/internal/mail"
+	"matspot/server/test/smtpserver"
 )
 
-type receivedEmail struct {
-	recipients []string
-	data       string
-}
-
-// smtpSession sends each accepted email to received.
-type smtpSession struct {
-	received   chan<- receivedEmail
-	recipients []string
-}
-
-func (*smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
-func (*smtpSession) Logout() error                        { return nil }
-func (s *smtpSession) Reset()                             { s.recipients = nil }
-
-func (s *smtpSession) Rcpt(address string, _ *smtp.RcptOptions) error {
-	if address == "unknown@example.com" {
-		return &smtp.SMTPError{Code: 550, Message: "no such user"}
-	}
-	s.recipients = append(s.recipients, address)
-	return nil
-}
-
-func (s *smtpSession) Data(reader io.Reader) error {
-	data, err := io.ReadAll(reader)
-	s.received <- receivedEmail{recipients: s.recipients, data: string(data)}
-	return err
-}
-
 // startSMTPServer returns a mailer for a local SMTP server without TLS, and the server's emails.
-func startSMTPServer(t *testing.T, security string) (*mail.SMTPMailer, <-chan receivedEmail) {
+func startSMTPServer(t *testing.T, security string) (*mail.SMTPMailer, <-chan smtpserver.Email) {
 	t.Helper()
-	received := make(chan receivedEmail, 1)
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &smtpSession{received: received}, nil
-	}))
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	go func() { _ = server.Serve(listener) }()
-	t.Cleanup(func() { _ = server.Close() })
-
+	server := smtpserver.Start(t)
 	mailer, err := mail.NewSMTPMailer(mail.SMTPConfig{
-		Host:     "127.0.0.1",
-		Port:     listener.Addr().(*net.TCPAddr).Port,
+		Host:     smtpserver.Host,
+		Port:     server.Port,
 		From:     "Matspot <hello@example.com>",
 		Security: security,
 	})
 	require.NoError(t, err)
-	return mailer, received
+	return mailer, server.Emails
 }
 
-func parseEmail(t *testing.T, email receivedEmail) *netmail.Message {
+func parseEmail(t *testing.T, email smtpserver.Email) *netmail.Message {
 	t.Helper()
-	message, err := netmail.ReadMessage(strings.NewReader(email.data))
+	message, err := netmail.ReadMessage(strings.NewReader(email.Data))
 	require.NoError(t, err)
 	return message
 }
@@ -87,7 +49,7 @@ func TestSendDeliversSubjectAndTextWithAccents(t *testing.T) {
 	require.NoError(t, err)
 	text, err := io.ReadAll(quotedprintable.NewReader(message.Body))
 	require.NoError(t, err)
-	assert.Equal(t, []string{"joao@example.com"}, email.recipients)
+	assert.Equal(t, []string{"joao@example.com"}, email.Recipients)
 	assert.Equal(t, "Graduação · sáb.", subject)
 	assert.Equal(t, "Você está na lista.", strings.TrimSpace(string(text)))
 }
@@ -106,10 +68,10 @@ func TestRejectedRecipientIsReportedWithoutTheAddress(t *testing.T) {
 	t.Parallel()
 	mailer, _ := startSMTPServer(t, mail.SecurityNone)
 
-	err := mailer.Send(t.Context(), mail.Message{To: "unknown@example.com"})
+	err := mailer.Send(t.Context(), mail.Message{To: smtpserver.UnknownAddress})
 
 	require.ErrorContains(t, err, "550")
-	assert.NotContains(t, err.Error(), "unknown@example.com")
+	assert.NotContains(t, err.Error(), smtpserver.UnknownAddress)
 }
 
 func TestSTARTTLSModeRefusesServerWithoutTLS(t *testing.T) {

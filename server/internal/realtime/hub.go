@@ -2,6 +2,7 @@ package realtime
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -14,6 +15,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"matspot/server/api"
+	"matspot/server/internal/apperror"
 	"matspot/server/internal/clock"
 	"matspot/server/internal/postgres"
 )
@@ -77,10 +79,16 @@ func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 	if err != nil {
 		return // Upgrade has written the error response.
 	}
-	identity, err := h.authenticateConnection(request.Context(), connection)
+	token, err := readToken(connection)
 	if err != nil {
-		h.logger.Debug("reject WebSocket connection", "error", err)
-		closeConnection(connection, websocket.ClosePolicyViolation)
+		closeConnection(connection, websocket.CloseProtocolError)
+		return
+	}
+	ctx, cancel := context.WithTimeout(request.Context(), databaseTimeout)
+	defer cancel()
+	identity, err := h.authenticateToken(ctx, token)
+	if err != nil {
+		closeConnection(connection, getCloseCode(err))
 		return
 	}
 
@@ -92,7 +100,7 @@ func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 		h.disconnectClient(subscriber, websocket.CloseNormalClosure)
 	}()
 
-	if err := h.refreshClients(request.Context(), h.pool, []*client{subscriber}); err != nil {
+	if err := h.refreshClients(ctx, h.pool, []*client{subscriber}); err != nil {
 		h.logger.Warn("subscribe WebSocket client", "user_id", identity.UserID, "error", err)
 		h.disconnectClient(subscriber, websocket.CloseTryAgainLater)
 		return
@@ -103,16 +111,24 @@ func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 	}
 }
 
-func (h *Hub) authenticateConnection(ctx context.Context, connection *websocket.Conn) (Identity, error) {
+// getCloseCode distinguishes a refused token from a failure to verify it.
+func getCloseCode(authenticationErr error) int {
+	if _, isRefusal := errors.AsType[*apperror.Error](authenticationErr); isRefusal {
+		return websocket.ClosePolicyViolation
+	}
+	return websocket.CloseTryAgainLater
+}
+
+func readToken(connection *websocket.Conn) (string, error) {
 	connection.SetReadLimit(maxFrameBytes)
 	if err := connection.SetReadDeadline(time.Now().Add(authenticationTimeout)); err != nil {
-		return Identity{}, fmt.Errorf("set authentication deadline: %w", err)
+		return "", fmt.Errorf("set authentication deadline: %w", err)
 	}
 	var authentication api.RealtimeAuthentication
 	if err := connection.ReadJSON(&authentication); err != nil {
-		return Identity{}, fmt.Errorf("read authentication frame: %w", err)
+		return "", fmt.Errorf("read authentication frame: %w", err)
 	}
-	return h.authenticateToken(ctx, authentication.Token)
+	return authentication.Token, nil
 }
 
 // refreshClients reloads the topics of clients, and disconnects those without a valid auth token.

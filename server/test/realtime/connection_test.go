@@ -106,7 +106,7 @@ func TestRolledBackTransactionPublishesNothing(t *testing.T) {
 func hasOpenSocketCount(server *testserver.Server, expectedCount int) bool {
 	response := httptest.NewRecorder()
 	server.App.MetricsHandler.ServeHTTP(response, httptest.NewRequest(http.MethodGet, "/metrics", nil))
-	return strings.Contains(response.Body.String(), fmt.Sprintf("METRIC %d\n", expectedCount))
+	return strings.Contains(response.Body.String(), fmt.Sprintf("\nmatspot_websocket_connections %d\n", expectedCount))
 }
 
 func TestStalledReaderIsDisconnectedWithoutAffectingOthers(t *testing.T) {
