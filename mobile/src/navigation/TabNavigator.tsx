@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { useGymOverview } from '../api/gyms';
 import { useSelectedGym } from '../api/memberships';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
 import { EventsScreen } from '../screens/events/EventsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { ManageScreen } from '../screens/manage/ManageScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { TabBar } from './TabBar';
@@ -14,7 +16,8 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 /** For an admin of the selected gym, Manage replaces Discover. */
 export function TabNavigator(): ReactNode {
-  const { isAdmin } = useSelectedGym();
+  const { gym, isAdmin } = useSelectedGym();
+  const { data: overview } = useGymOverview(isAdmin ? gym?.id : undefined);
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
@@ -22,7 +25,13 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen name="Events" component={EventsScreen} />
       <Tab.Screen name="Progress" component={ProgressScreen} />
       {!isAdmin && <Tab.Screen name="Discover" component={DiscoverScreen} />}
-      {isAdmin && null}
+      {isAdmin && (
+        <Tab.Screen
+          name="Manage"
+          component={ManageScreen}
+          options={{ tabBarBadge: overview?.pending_request_count }}
+        />
+      )}
     </Tab.Navigator>
   );
 }

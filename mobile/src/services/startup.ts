@@ -2,6 +2,7 @@ import { getAccount } from '../api/generated';
 import { configureApiClient } from '../api/httpClient';
 import { deletePersistedQueries } from '../api/queryPersistence';
 import { clearCredentials, setCredentials, useAuthStore } from '../store/authStore';
+import { useChecklistStore } from '../store/checklistStore';
 import { useClockStore } from '../store/clockStore';
 import { useDiscoveryStore } from '../store/discoveryStore';
 import { useSelectedGymStore } from '../store/selectedGymStore';
@@ -13,6 +14,7 @@ const PERSISTED_STORES = [
   useAuthStore,
   useClockStore,
   useDiscoveryStore,
+  useChecklistStore,
   useSelectedGymStore,
   useSettingsStore,
 ];

@@ -1,14 +1,36 @@
+import { ChooseSuccessorScreen } from '../../screens/gyms/ChooseSuccessorScreen';
+import { CreateGymScreen } from '../../screens/gyms/CreateGymScreen';
+import { JoinWithCodeScreen } from '../../screens/gyms/JoinWithCodeScreen';
+import { MyGymsScreen } from '../../screens/gyms/MyGymsScreen';
+import { EditGymScreen } from '../../screens/manage/EditGymScreen';
+import { InviteCodesScreen } from '../../screens/manage/InviteCodesScreen';
+import { JoinRequestsScreen } from '../../screens/manage/JoinRequestsScreen';
+import { MemberDetailScreen } from '../../screens/manage/MemberDetailScreen';
+import { MembersScreen } from '../../screens/manage/MembersScreen';
 import { Stack } from '../stack';
 
 export type GymParamList = {
   JoinWithCode: { code?: string } | undefined;
   CreateGym: undefined;
+  MyGyms: undefined;
+  ChooseSuccessor: { gymId: string };
   EditGym: { gymId: string };
   JoinRequests: { gymId: string };
   Members: { gymId: string };
   MemberDetail: { membershipId: string };
   InviteCodes: { gymId: string };
-  MyGyms: undefined;
 };
 
-export const gymRoutes = <Stack.Group>{null}</Stack.Group>;
+export const gymRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="JoinWithCode" component={JoinWithCodeScreen} />
+    <Stack.Screen name="CreateGym" component={CreateGymScreen} />
+    <Stack.Screen name="MyGyms" component={MyGymsScreen} />
+    <Stack.Screen name="ChooseSuccessor" component={ChooseSuccessorScreen} />
+    <Stack.Screen name="EditGym" component={EditGymScreen} />
+    <Stack.Screen name="JoinRequests" component={JoinRequestsScreen} />
+    <Stack.Screen name="Members" component={MembersScreen} />
+    <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
+    <Stack.Screen name="InviteCodes" component={InviteCodesScreen} />
+  </Stack.Group>
+);

@@ -5,6 +5,8 @@ import { useMyBookings } from '../../api/bookings';
 import { useMyMemberships, useSelectedGym } from '../../api/memberships';
 import { TeachingSection } from '../../components/attendance/TeachingSection';
 import { MyEventsSection } from '../../components/events/MyEventsSection';
+import { NoGymState } from '../../components/gyms/NoGymState';
+import { PendingRequests } from '../../components/gyms/PendingRequests';
 import { BookableSessions } from '../../components/home/BookableSessions';
 import { GymSwitcher } from '../../components/home/GymSwitcher';
 import { SettingsButton } from '../../components/home/SettingsButton';
@@ -56,15 +58,18 @@ export function HomeScreen() {
       <TeachingSection />
       <QueryState hideStaleBanner query={membershipsQuery} skeleton={skeleton}>
         {() =>
-          gym && (
+          gym ? (
             <QueryState hideStaleBanner query={bookingsQuery} skeleton={skeleton}>
               {(sessions) => (
                 <>
                   <UpcomingBookings sessions={sessions} />
                   <BookableSessions gym={gym} />
+                  <PendingRequests hasHeading />
                 </>
               )}
             </QueryState>
+          ) : (
+            <NoGymState />
           )
         }
       </QueryState>

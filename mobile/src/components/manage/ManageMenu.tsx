@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { GymOverview } from '../../api/generated';
+import { IconTile, ListRow, RowGroup, SectionHeader, StatusPill } from '../ui';
+
+interface MenuGroupProps {
+  gymId: string;
+  /** The rows work without their counts, so they do not wait for the overview. */
+  overview: GymOverview | undefined;
+}
+
+export function PeopleMenu({ gymId, overview }: MenuGroupProps): ReactNode {
+  const { t } = useTranslation('manage');
+  const navigation = useNavigation();
+  const requestCount = overview?.pending_request_count ?? 0;
+
+  return (
+    <>
+      <SectionHeader variant="overline" title={t('menu.people')} />
+      <RowGroup>
+        <ListRow
+          chevron
+          leading={<IconTile icon="person-add" tone="warning" />}
+          title={t('requests.title')}
+          status={
+            requestCount > 0 && (
+              <StatusPill tone="warning" label={t('menu.waiting', { count: requestCount })} />
+            )
+          }
+          onPress={() => navigation.navigate('JoinRequests', { gymId })}
+        />
+        <ListRow
+          leading={<IconTile icon="people" />}
+          title={t('members.title')}
+          subtitle={overview && t('menu.active', { count: overview.active_member_count })}
+          onPress={() => navigation.navigate('Members', { gymId })}
+        />
+        <ListRow
+          leading={<IconTile icon="key" tone="teal" />}
+          title={t('codes.title')}
+          subtitle={overview && t('menu.active', { count: overview.active_invite_code_count })}
+          onPress={() => navigation.navigate('InviteCodes', { gymId })}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+export function TrainingMenu({ gymId, overview }: MenuGroupProps): ReactNode {
+  const { t } = useTranslation('manage');
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <SectionHeader variant="overline" title={t('menu.training')} />
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="repeat" tone="orange" />}
+          title={t('menu.templates')}
+          subtitle={overview && t('menu.weeklyClasses', { count: overview.class_template_count })}
+          onPress={() => navigation.navigate('ClassTemplates', { gymId })}
+        />
+        <ListRow
+          leading={<IconTile icon="trophy" tone="purple" />}
+          title={t('menu.events')}
+          subtitle={overview && t('menu.upcoming', { count: overview.upcoming_event_count })}
+          onPress={() => navigation.navigate('ManageEvents', { gymId })}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+export function GymMenu({ gymId }: Pick<MenuGroupProps, 'gymId'>): ReactNode {
+  const { t } = useTranslation('manage');
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <SectionHeader variant="overline" title={t('menu.gym')} />
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="eye" tone="indigo" />}
+          title={t('menu.viewProfile')}
+          onPress={() => navigation.navigate('GymProfile', { gymId })}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import type { Member } from '../../api/generated';
+import { Avatar, ListRow, Text } from '../ui';
+import { RolePill } from './RolePill';
+
+export function MemberRow({ member, onPress }: { member: Member; onPress: () => void }): ReactNode {
+  return (
+    <ListRow
+      chevron
+      leading={<Avatar name={member.display_name} photoUrl={member.photo_url} />}
+      title={member.display_name}
+      status={member.role !== 'student' && <RolePill role={member.role} />}
+      onPress={onPress}
+    >
+      {member.email !== undefined && (
+        <Text variant="caption" numberOfLines={1}>
+          {member.email}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Member } from '../../api/generated';
+import { useMembers } from '../../api/members';
+import { getPaginationProps } from '../../api/pagination';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { QueryState } from '../query/QueryState';
+import { EmptyState, List, SearchField } from '../ui';
+import { MemberRow } from './MemberRow';
+
+const MAX_SEARCH_LENGTH = 100;
+
+interface MemberSearchListProps {
+  gymId: string;
+  excludedMembershipId?: string;
+  onSelect: (member: Member) => void;
+}
+
+/** A search field above the gym's active members, for a Screen in the list layout. */
+export function MemberSearchList({
+  gymId,
+  excludedMembershipId,
+  onSelect,
+}: MemberSearchListProps): ReactNode {
+  const { t } = useTranslation('manage');
+  const navigation = useNavigation();
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const query = useMembers(gymId, { search });
+  const emptyReason = search ? 'noMatch' : 'noOthers';
+
+  return (
+    <>
+      <SearchField
+        placeholder={t('members.search')}
+        maxLength={MAX_SEARCH_LENGTH}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <QueryState query={query}>
+        {(members) => (
+          <List
+            {...getPaginationProps(query)}
+            data={members.filter(({ id }) => id !== excludedMembershipId)}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <MemberRow member={item} onPress={() => onSelect(item)} />}
+            empty={
+              <EmptyState
+                icon={search ? 'search' : 'people'}
+                title={t(`members.${emptyReason}.title`)}
+                message={t(`members.${emptyReason}.message`)}
+                action={{
+                  label: t('members.invite'),
+                  onPress: () => navigation.navigate('InviteCodes', { gymId }),
+                }}
+              />
+            }
+          />
+        )}
+      </QueryState>
+    </>
+  );
+}

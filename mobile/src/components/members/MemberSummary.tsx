@@ -1,0 +1,49 @@
+import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Member } from '../../api/generated';
+import { useFormatters } from '../../hooks/useFormatters';
+import { showErrorToast } from '../../services/feedback';
+import { toDeviceTimestamp } from '../../utils/dates';
+import { Avatar, Column, IconTile, ListRow, Row, RowGroup, Text } from '../ui';
+import { RolePill } from './RolePill';
+
+function composeEmail(address: string): void {
+  openURL(`mailto:${encodeURIComponent(address).replace('%40', '@')}`).catch(showErrorToast);
+}
+
+export function MemberSummary({ member }: { member: Member }): ReactNode {
+  const { t } = useTranslation('manage');
+  const { formatDate } = useFormatters();
+  const { display_name: name, email } = member;
+
+  return (
+    <>
+      <Row gap="lg">
+        <Avatar size={72} name={name} photoUrl={member.photo_url} />
+        <Column flex gap="xs" align="flex-start">
+          <Text role="heading" variant="heading">
+            {name}
+          </Text>
+          <RolePill role={member.role} />
+        </Column>
+      </Row>
+      <RowGroup>
+        {email !== undefined && (
+          <ListRow
+            leading={<IconTile icon="mail" />}
+            title={t('member.sendEmail')}
+            subtitle={email}
+            onPress={() => composeEmail(email)}
+          />
+        )}
+        <ListRow
+          leading={<IconTile icon="calendar" />}
+          title={t('member.since')}
+          subtitle={formatDate(toDeviceTimestamp(member.joined_at), 'withYear')}
+        />
+      </RowGroup>
+    </>
+  );
+}

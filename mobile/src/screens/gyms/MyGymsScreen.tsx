@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMyMemberships } from '../../api/memberships';
+import { MembershipCard } from '../../components/gyms/MembershipCard';
+import { NoGymState } from '../../components/gyms/NoGymState';
+import { PendingRequests } from '../../components/gyms/PendingRequests';
+import { QueryState } from '../../components/query/QueryState';
+import { IconTile, ListRow, RowGroup, Screen, SectionHeader } from '../../components/ui';
+import { useNavigation } from '@react-navigation/native';
+
+export function MyGymsScreen(): ReactNode {
+  const { t } = useTranslation('gyms');
+  const query = useMyMemberships();
+
+  return (
+    <Screen title={t('myGyms.title')} onRefresh={query.refetch}>
+      <QueryState query={query}>
+        {(memberships) => {
+          const activeMemberships = memberships.filter(({ state }) => state === 'active');
+          if (activeMemberships.length === 0) return <NoGymState />;
+          return (
+            <>
+              {activeMemberships.map((membership) => (
+                <MembershipCard key={membership.id} membership={membership} />
+              ))}
+              <PendingRequests hasHeading />
+              <AddGymSection />
+            </>
+          );
+        }}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function AddGymSection(): ReactNode {
+  const { t } = useTranslation('gyms');
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <SectionHeader title={t('myGyms.add')} />
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="key" tone="teal" />}
+          title={t('join.title')}
+          onPress={() => navigation.navigate('JoinWithCode')}
+        />
+        <ListRow
+          leading={<IconTile icon="compass" />}
+          title={t('noGym.discover')}
+          onPress={() => navigation.navigate('DiscoverGyms')}
+        />
+        <ListRow
+          leading={<IconTile icon="storefront" tone="orange" />}
+          title={t('create.title')}
+          onPress={() => navigation.navigate('CreateGym')}
+        />
+      </RowGroup>
+    </>
+  );
+}
