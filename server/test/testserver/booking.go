@@ -58,6 +58,14 @@ func (u *User) ListBookings(params api.ListMyBookingsParams) api.SessionPage {
 	return Decode[api.SessionPage](u.ReadResponse(u.Client.ListMyBookings(u.T.Context(), &params)))
 }
 
+// DescribeBookings formats the user's upcoming bookings as "01-05 booked" or "01-12 waitlisted #1".
+func (u *User) DescribeBookings() []string {
+	u.T.Helper()
+	return MapSessions(u.ListBookings(api.ListMyBookingsParams{}).Items, func(session api.Session) string {
+		return session.StartsAt.Format("01-02 ") + FormatBookingStatus(session)
+	})
+}
+
 // ListSessionBookings returns the booked members and the waitlist of sessionID.
 func (u *User) ListSessionBookings(sessionID uuid.UUID) []api.SessionBooking {
 	u.T.Helper()

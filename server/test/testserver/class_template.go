@@ -95,3 +95,15 @@ func (u *User) TryCreateClassTemplate(gymID uuid.UUID, request api.CreateClassTe
 func (u *User) TryUpdateClassTemplate(templateID uuid.UUID, request api.UpdateClassTemplateRequest) *Response {
 	return u.ReadResponse(u.Client.UpdateClassTemplate(u.T.Context(), templateID, request))
 }
+
+// DescribeTemplateSessions formats ListTemplateSessions as "01-05 18:00" or "01-12 18:00 cancelled".
+func (g *Gym) DescribeTemplateSessions(templateID uuid.UUID) []string {
+	g.T.Helper()
+	return MapSessions(g.ListTemplateSessions(templateID), func(session api.Session) string {
+		description := session.StartsAt.Format("01-02 15:04")
+		if session.State == api.SessionStateCancelled {
+			return description + " cancelled"
+		}
+		return description
+	})
+}

@@ -38,6 +38,16 @@ func (u *User) ListNotifications(types ...api.NotificationType) []api.Notificati
 	})
 }
 
+// ListNotificationBodies returns the body of each of ListNotifications.
+func (u *User) ListNotificationBodies(types ...api.NotificationType) []string {
+	u.T.Helper()
+	var bodies []string
+	for _, notification := range u.ListNotifications(types...) {
+		bodies = append(bodies, notification.Body)
+	}
+	return bodies
+}
+
 // MarkNotificationsRead marks the notifications in request as read.
 func (u *User) MarkNotificationsRead(request api.MarkNotificationsReadRequest) {
 	u.T.Helper()
