@@ -25,9 +25,7 @@ var phonePattern = regexp.MustCompile(`^([+()./\p{Pd}\p{Zs}\p{Cf}]*\d){3,}[)\p{C
 func normalizeProfile(gym api.Gym) (api.Gym, error) {
 	gym.CountryCode = strings.ToUpper(gym.CountryCode)
 	gym.Disciplines = normalizeDisciplines(gym.Disciplines)
-	if gym.Website != "" && !strings.Contains(gym.Website, "://") {
-		gym.Website = "https://" + gym.Website
-	}
+	gym.Website = normalizeWebsite(gym.Website)
 
 	var fieldErrors []api.FieldError
 	addFieldError := func(field, detail string) {
@@ -49,6 +47,17 @@ func normalizeProfile(gym api.Gym) (api.Gym, error) {
 		return gym, apperror.NewValidationError(fieldErrors)
 	}
 	return gym, nil
+}
+
+// normalizeWebsite gives website a lower-case scheme, which Android needs to open it.
+func normalizeWebsite(website string) string {
+	if website == "" {
+		return ""
+	}
+	if scheme, remainder, hasScheme := strings.Cut(website, "://"); hasScheme {
+		return strings.ToLower(scheme) + "://" + remainder
+	}
+	return "https://" + website
 }
 
 func isWebAddress(text string) bool {

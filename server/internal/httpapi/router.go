@@ -52,6 +52,7 @@ func NewRouter(config RouterConfig) (http.Handler, error) {
 
 	engine.GET(webSocketRoute, gin.WrapH(config.RealtimeHub))
 	engine.GET(upload.URLPrefix+":name", gin.WrapH(config.Photos))
+	engine.GET(joinPagePrefix+":code", serveJoinPage)
 	handler.registerDeletionPages(engine)
 	registerOperations(engine.Group("", handler.prepareRequests(operations), compressResponses()), handler)
 	return engine, nil
