@@ -1,22 +1,31 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { setCredentials, setCurrentUser, useAuthStore } from '../store/authStore';
+import type { PickedPhoto } from '../services/imagePicker';
+import {
+  setCredentials,
+  setCurrentUser,
+  updateCurrentUser,
+  useAuthStore,
+} from '../store/authStore';
 import {
   changePassword,
   confirmEmailChange,
+  deleteUserPhoto,
   getAccount,
   renewAuthToken,
   updateAccount,
+  uploadUserPhoto,
   type ChangePasswordRequest,
   type EmailCodeRequest,
   type UpdateAccountRequest,
   type User,
 } from './generated';
+import { getPhotoUploadOptions } from './photoUpload';
 
 export const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
 /** Reloads the signed-in user into the auth store, which is where screens read it. */
-export async function refreshAccount(): Promise<User> {
+async function refreshAccount(): Promise<User> {
   const { data } = await getAccount();
   setCurrentUser(data);
   return data;
@@ -48,7 +57,18 @@ export async function saveNewEmail(body: EmailCodeRequest): Promise<void> {
   setCurrentUser(data);
 }
 
-export async function saveNewPassword(user: User, body: ChangePasswordRequest): Promise<void> {
+export async function saveNewPassword(userId: string, body: ChangePasswordRequest): Promise<void> {
   await changePassword({ body });
-  setCurrentUser({ ...user, has_password: true });
+  updateCurrentUser({ id: userId, has_password: true });
+}
+
+/** Replaces the photo of userId, or deletes it when photo is null. */
+export async function saveAccountPhoto(userId: string, photo: PickedPhoto | null): Promise<void> {
+  if (photo) {
+    const { data } = await uploadUserPhoto(getPhotoUploadOptions(photo));
+    updateCurrentUser({ id: userId, photo_url: data.photo_url });
+  } else {
+    await deleteUserPhoto();
+    updateCurrentUser({ id: userId, photo_url: undefined });
+  }
 }

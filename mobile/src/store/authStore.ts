@@ -59,6 +59,12 @@ export function setCurrentUser(user: User): void {
   if (useAuthStore.getState().user?.id === user.id) useAuthStore.setState({ user });
 }
 
+/** Like setCurrentUser, for a response that contains only some fields. */
+export function updateCurrentUser(changes: Pick<User, 'id'> & Partial<User>): void {
+  const { user } = useAuthStore.getState();
+  if (user) setCurrentUser({ ...user, ...changes });
+}
+
 export function setPasswordPromptReason(passwordPromptReason: PasswordPromptReason | null): void {
   useAuthStore.setState({ passwordPromptReason });
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { saveNewPassword } from '../../api/account';
+import { hasErrorCode } from '../../api/apiError';
 import { zLogInRequest, zPassword } from '../../api/generated/zod.gen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showSuccessToast } from '../../services/feedback';
@@ -15,11 +16,13 @@ interface NewPasswordFormProps {
   /** False within 10 minutes of entering a login code, which replaces the current password. */
   requiresCurrentPassword: boolean;
   onSaved: () => void;
+  onCodeExpired: () => void;
 }
 
 export function NewPasswordForm({
   requiresCurrentPassword,
   onSaved,
+  onCodeExpired,
 }: NewPasswordFormProps): ReactNode {
   const { t } = useTranslation('auth');
   const user = useCurrentUser();
@@ -31,7 +34,12 @@ export function NewPasswordForm({
     defaultValues: { current_password: requiresCurrentPassword ? '' : undefined, new_password: '' },
     fieldsByErrorCode: { incorrect_password: 'current_password' },
     onSubmit: async (body) => {
-      await saveNewPassword(user, body);
+      try {
+        await saveNewPassword(user.id, body);
+      } catch (error) {
+        if (!requiresCurrentPassword && hasErrorCode(error, 'incorrect_password')) onCodeExpired();
+        throw error;
+      }
       showSuccessToast(t('password.saved'));
       onSaved();
     },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountCodeForm } from '../../components/auth/AccountCodeForm';
 import { AuthLayout } from '../../components/auth/AuthLayout';
+import { Button } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 import { showSuccessToast } from '../../services/feedback';
 import { useCurrentUser } from '../../store/authStore';
@@ -19,6 +20,11 @@ export function ConfirmEmailScreen({ navigation }: RootScreenProps<'ConfirmEmail
   return (
     <AuthLayout icon="mail" title={t('confirmEmail.title')} message={t('code.message', { email })}>
       <AccountCodeForm onVerified={finishConfirmation} />
+      <Button
+        variant="link"
+        label={t('confirmEmail.changeEmail')}
+        onPress={() => navigation.replace('ChangeEmail')}
+      />
     </AuthLayout>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AuthLayout } from '../../components/auth/AuthLayout';
-import { NewPasswordForm } from '../../components/auth/NewPasswordForm';
+import { PasswordChange } from '../../components/auth/PasswordChange';
 import { Button } from '../../components/ui';
 import { setPasswordPromptReason, useAuthStore } from '../../store/authStore';
 
@@ -21,7 +21,7 @@ export function PasswordPromptScreen(): ReactNode {
       title={t('passwordPrompt.title')}
       message={t(`passwordPrompt.${reason}`)}
     >
-      <NewPasswordForm requiresCurrentPassword={false} onSaved={closePrompt} />
+      <PasswordChange initialStep="newPassword" onSaved={closePrompt} />
       <Button variant="link" label={t('common:actions.notNow')} onPress={closePrompt} />
     </AuthLayout>
   );

@@ -1,0 +1,90 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { hasErrorCode } from '../../api/apiError';
+import { deleteAccount } from '../../api/generated';
+import { useMyMemberships } from '../../api/memberships';
+import { LastAdminChoices } from '../../components/gyms/LastAdminChoices';
+import {
+  Button,
+  ConfirmSheet,
+  IconTile,
+  ListRow,
+  RowGroup,
+  Screen,
+  SectionHeader,
+} from '../../components/ui';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { showInfoToast } from '../../services/feedback';
+import { deleteAttendanceQueue } from '../../store/attendanceQueueStore';
+import { clearCredentials, useCurrentUser } from '../../store/authStore';
+
+const EFFECTS = [
+  { id: 'bookings', icon: 'calendar', tone: 'warning' },
+  { id: 'profile', icon: 'person-remove', tone: 'danger' },
+  { id: 'attendance', icon: 'stats-chart', tone: 'neutral' },
+] as const;
+
+export function DeleteAccountScreen(): ReactNode {
+  const { t } = useTranslation('settings');
+  const user = useCurrentUser();
+  const { data: memberships = [], refetch: refetchMemberships } = useMyMemberships();
+  const lastAdminMemberships = memberships.filter((membership) => membership.is_last_admin);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useMutation({
+    mutationFn: () => deleteAccount(),
+    onSuccess: async () => {
+      clearCredentials();
+      showInfoToast(t('deletion.deleted'));
+      await deleteAttendanceQueue(user.id);
+    },
+    onError: (error) => {
+      if (hasErrorCode(error, 'last_admin')) void refetchMemberships();
+    },
+  });
+
+  return (
+    <Screen
+      title={t('deletion.title')}
+      footer={
+        <Button
+          variant="dangerTonal"
+          label={t('deletion.title')}
+          disabled={lastAdminMemberships.length > 0}
+          onPress={() => setIsConfirming(true)}
+        />
+      }
+    >
+      {lastAdminMemberships.map((membership) => (
+        <LastAdminChoices key={membership.id} membership={membership} />
+      ))}
+      <SectionHeader variant="overline" title={t('deletion.effectsTitle')} />
+      <RowGroup>
+        {EFFECTS.map(({ id, icon, tone }) => (
+          <ListRow
+            key={id}
+            title={t(`deletion.effects.${id}.title`)}
+            subtitle={t(`deletion.effects.${id}.detail`)}
+            leading={<IconTile icon={icon} tone={tone} />}
+          />
+        ))}
+      </RowGroup>
+      <ConfirmSheet
+        destructive
+        visible={isConfirming}
+        title={t('deletion.confirmTitle')}
+        message={t('deletion.confirmMessage', { email: user.email })}
+        confirmLabel={t('deletion.confirm')}
+        cancelLabel={t('deletion.cancel')}
+        pending={deletion.isPending}
+        error={deletion.isError ? getErrorMessage(deletion.error) : undefined}
+        onConfirm={() => deletion.mutate()}
+        onClose={() => {
+          setIsConfirming(false);
+          deletion.reset();
+        }}
+      />
+    </Screen>
+  );
+}

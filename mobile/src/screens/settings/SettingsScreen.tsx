@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountRows } from '../../components/settings/AccountRows';
+import { PreferenceRows } from '../../components/settings/PreferenceRows';
+import { SignOutButton } from '../../components/settings/SignOutButton';
+import { Avatar, IconTile, ListRow, RowGroup, Screen, SectionHeader } from '../../components/ui';
+import type { RootScreenProps } from '../../navigation/types';
+import { useCurrentUser } from '../../store/authStore';
+
+export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactNode {
+  const { t } = useTranslation('settings');
+  const user = useCurrentUser();
+
+  return (
+    <Screen title={t('title')}>
+      <RowGroup>
+        <ListRow
+          title={user.display_name}
+          subtitle={user.email}
+          leading={<Avatar name={user.display_name} photoUrl={user.photo_url} size={56} />}
+          accessibilityHint={t('profile.title')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      </RowGroup>
+      <SectionHeader variant="overline" title={t('sections.training')} />
+      <RowGroup>
+        <ListRow
+          title={t('myGyms')}
+          leading={<IconTile icon="business" tone="orange" />}
+          onPress={() => navigation.navigate('MyGyms')}
+        />
+      </RowGroup>
+      <SectionHeader variant="overline" title={t('sections.preferences')} />
+      <PreferenceRows />
+      <SectionHeader variant="overline" title={t('sections.account')} />
+      <AccountRows />
+      <RowGroup>
+        <ListRow
+          title={t('about.title')}
+          leading={<IconTile icon="information-circle" tone="neutral" />}
+          onPress={() => navigation.navigate('About')}
+        />
+        <ListRow
+          title={t('deletion.title')}
+          titleColor="danger"
+          leading={<IconTile icon="trash" tone="danger" />}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </RowGroup>
+      <SignOutButton />
+    </Screen>
+  );
+}
