@@ -10,7 +10,7 @@ interface RealtimeOptions {
 }
 
 /** Returns an exponential delay with jitter, so that clients spread out after a server restart. */
-function getReconnectDelayMs(failureCount: number): number {
+export function getReconnectDelayMs(failureCount: number): number {
   const delayMs = Math.min(INITIAL_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
   return delayMs * (0.5 + Math.random() / 2);
 }
