@@ -5,6 +5,7 @@ import { clearCredentials, setCredentials, useAuthStore } from '../store/authSto
 import { useChecklistStore } from '../store/checklistStore';
 import { useClockStore } from '../store/clockStore';
 import { useDiscoveryStore } from '../store/discoveryStore';
+import { useLinkStore } from '../store/linkStore';
 import { useSelectedGymStore } from '../store/selectedGymStore';
 import { useSettingsStore } from '../store/settingsStore';
 import type { DeviceServices } from './deviceServices';
@@ -15,6 +16,7 @@ const PERSISTED_STORES = [
   useClockStore,
   useDiscoveryStore,
   useChecklistStore,
+  useLinkStore,
   useSelectedGymStore,
   useSettingsStore,
 ];

@@ -16,6 +16,7 @@ import { NoticeBanner } from '../../components/notifications/NoticeBanner';
 import { ProgressSummarySection } from '../../components/progress/ProgressSummarySection';
 import { QueryState } from '../../components/query/QueryState';
 import { StaleDataBanner } from '../../components/query/StaleDataBanner';
+import { ConfirmEmailBanner } from '../../components/settings/ConfirmEmailBanner';
 import { Screen, Skeleton, SkeletonBlock, SkeletonRows } from '../../components/ui';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -54,7 +55,7 @@ export function HomeScreen() {
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <StaleDataBanner query={bookingsQuery} />
-      <NoticeBanner />
+      <NoticeBanner fallback={<ConfirmEmailBanner />} />
       <TeachingSection />
       <QueryState hideStaleBanner query={membershipsQuery} skeleton={skeleton}>
         {() =>
