@@ -93,7 +93,7 @@ describe('list', () => {
 
     await pressButton('Type a city');
     await fillFields({ 'Search cities': 'münchen' });
-    await pressButton(/Munich.*Germany/);
+    await pressButton('Munich');
 
     await expectListedGyms(['Isar Academy']);
   });

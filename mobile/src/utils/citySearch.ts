@@ -34,16 +34,19 @@ export function createCitySearch(table: CityTable): (query: string) => City[] {
 
     const namePrefix = `;${name}`;
     const wordPrefix = ` ${name}`;
-    const candidates = entries.filter(
-      ({ names }) => names.includes(namePrefix) || names.includes(wordPrefix),
-    );
-    const rankedEntries = new Set([
-      ...candidates.filter(({ names }) => names.includes(`;${name};`)),
-      ...candidates.filter(({ names }) => normalizeSearchText(names).startsWith(namePrefix)),
-      ...candidates,
-    ]);
-    return [...rankedEntries].slice(0, MAX_RESULT_COUNT).map(({ row }) => parseCityRow(row, table));
+    return entries
+      .filter(({ names }) => names.includes(namePrefix) || names.includes(wordPrefix))
+      .map(({ row, names }) => ({ row, rank: getMatchRank(normalizeSearchText(names), name) }))
+      .sort((first, second) => first.rank - second.rank)
+      .slice(0, MAX_RESULT_COUNT)
+      .map(({ row }) => parseCityRow(row, table));
   };
+}
+
+/** Lower is better. An exact alias ranks with the prefixes, since many aliases are obscure. */
+function getMatchRank(names: string, name: string): number {
+  if (names.startsWith(`;${name};`)) return 0;
+  return names.startsWith(`;${name}`) || names.includes(`;${name};`) ? 1 : 2;
 }
 
 function parseCityRow(row: string, { areas }: CityTable): City {

@@ -67,7 +67,10 @@ var otherGymDefinitions = []gymDefinition{
 	{"Fernleaf Karate", "6 Gully Street", auckland, -36.7882, 174.7714, []string{"Karate"}},
 }
 
-const otherGymPastDayCount = 7
+const (
+	otherGymPastDayCount = 7
+	otherGymStudentCount = 14
+)
 
 func (s *seeder) seedOtherGyms(context.Context) error {
 	s.otherGyms = make(map[string]seededGym, len(otherGymDefinitions))
@@ -81,11 +84,29 @@ func (s *seeder) seedOtherGyms(context.Context) error {
 			return err
 		}
 		s.otherGyms[definition.name] = gym
-		if _, err := s.addTimetable(gym, buildWeekdayTimetable(definition.disciplines, ownerName), otherGymPastDayCount); err != nil {
+		sessions, err := s.addTimetable(gym, buildWeekdayTimetable(definition.disciplines, ownerName), otherGymPastDayCount)
+		if err != nil {
 			return err
 		}
+		s.addOtherGymStudents(gym, sessions)
 	}
 	return nil
+}
+
+// addOtherGymStudents gives gym a few members and books some of them into each session.
+func (s *seeder) addOtherGymStudents(gym seededGym, sessions []seededSession) {
+	studentIndexes := s.random.Perm(len(homeStudentNames))[:otherGymStudentCount]
+	for _, studentIndex := range studentIndexes {
+		s.addMembership(gym, homeStudentNames[studentIndex], "student", "active", historyDayCount)
+	}
+	for _, session := range sessions {
+		if !s.isWithinBookingHorizon(session) {
+			continue
+		}
+		for bookingIndex, studentIndex := range studentIndexes[:s.random.IntN(otherGymStudentCount)] {
+			s.addBooking(session, homeStudentNames[studentIndex], bookingIndex)
+		}
+	}
 }
 
 // buildWeekdayTimetable returns two evening templates per weekday, alternating between disciplines.

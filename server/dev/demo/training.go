@@ -66,7 +66,7 @@ func (s *seeder) seedTraining(context.Context) error {
 		studentOrders[template] = s.random.Perm(len(homeStudentNames))
 	}
 	for _, session := range s.homeSessions {
-		if session.startsAt.After(s.now.AddDate(0, 0, bookingHorizonDays)) {
+		if !s.isWithinBookingHorizon(session) {
 			continue
 		}
 		names := s.insertStudentLogin(session, s.selectRegulars(session, studentOrders[session.template]))
@@ -78,6 +78,10 @@ func (s *seeder) seedTraining(context.Context) error {
 		}
 	}
 	return nil
+}
+
+func (s *seeder) isWithinBookingHorizon(session seededSession) bool {
+	return !session.startsAt.After(s.now.AddDate(0, 0, bookingHorizonDays))
 }
 
 // selectRegulars returns the names of the students who book session, in booking order.

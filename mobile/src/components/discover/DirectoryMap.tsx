@@ -89,7 +89,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.card,
-    backgroundColor: colors.card,
     overflow: 'hidden',
   },
   overlay: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.xxl },
