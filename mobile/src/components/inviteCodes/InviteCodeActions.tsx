@@ -1,8 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
-import { openURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
 import type { InviteCode } from '../../api/generated';
 import { useRevokeInviteCode } from '../../api/inviteCodes';
@@ -53,7 +52,7 @@ export function InviteCodeActions({ inviteCode }: { inviteCode: InviteCode }): R
         icon="qr-code-outline"
         size={22}
         label={t('codes.printLabel', { code })}
-        onPress={() => void openURL(pageUrl).catch(showErrorToast)}
+        onPress={() => void Linking.openURL(pageUrl).catch(showErrorToast)}
       />
       <IconButton
         icon="ban-outline"

@@ -1,6 +1,6 @@
-import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
 import type { Member } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -10,7 +10,9 @@ import { Avatar, Column, IconTile, ListRow, Row, RowGroup, Text } from '../ui';
 import { RolePill } from './RolePill';
 
 function composeEmail(address: string): void {
-  openURL(`mailto:${encodeURIComponent(address).replace('%40', '@')}`).catch(showErrorToast);
+  Linking.openURL(`mailto:${encodeURIComponent(address).replace('%40', '@')}`).catch(
+    showErrorToast,
+  );
 }
 
 export function MemberSummary({ member }: { member: Member }): ReactNode {
