@@ -6,6 +6,10 @@ info:
     Session and event times carry their gym's UTC offset. Optional text is an empty string, and
     other absent values are omitted. Every response has an `X-Server-Time` header (RFC 3339).
 
+    A guardian acts for a child profile by sending its id in the `X-Profile-Id` header. Any other
+    user's id gets 403 `invalid_profile`. Operations tagged auth, account, family and
+    notifications always apply to the account.
+
     `GET /ws` upgrades to a WebSocket. The client's first frame is a `RealtimeAuthentication`;
     every server frame is a `RealtimeMessage`.
 security:
@@ -226,6 +230,82 @@ paths:
           description: OK
           content:
             application/json: { schema: { $ref: '#/components/schemas/AccountExport' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /me/children:
+    get:
+      operationId: listChildProfiles
+      tags: [family]
+      summary: Lists the caller's child profiles.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/ChildProfileList' } }
+        default: { $ref: '#/components/responses/Failure' }
+    post:
+      operationId: createChildProfile
+      tags: [family]
+      summary: Adds a child profile, at most 10. Requires a verified email.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/ChildProfileRequest' } }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/ChildProfile' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /children/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    patch:
+      operationId: updateChildProfile
+      tags: [family]
+      summary: Renames a child profile. Guardian only.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/ChildProfileRequest' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/ChildProfile' } }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteChildProfile
+      tags: [family]
+      summary: Disables a child profile at once and schedules its erasure. Guardian only.
+      responses:
+        '204': { description: No Content }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /children/{id}/photo:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: uploadChildPhoto
+      tags: [family]
+      summary: Replaces a child profile's photo. Guardian only.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data: { schema: { $ref: '#/components/schemas/PhotoUpload' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/Photo' } }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteChildPhoto
+      tags: [family]
+      summary: Deletes a child profile's photo. Guardian only.
+      responses:
+        '204': { description: No Content }
         default: { $ref: '#/components/responses/Failure' }
 
   /me/push-token:
@@ -1209,6 +1289,9 @@ components:
         - photo_too_large
         - gym_limit_reached
         - template_limit_reached
+        - child_limit_reached
+        - child_must_be_student
+        - invalid_profile
         - full
         - not_full
         - already_booked
@@ -1243,6 +1326,7 @@ components:
     DurationMinutes: { type: integer, minimum: 5, maximum: 720 }
     SessionCapacity: { type: integer, minimum: 1, maximum: 500 }
     PhotoPath: { type: string, description: A path relative to the API address. }
+    GuardianName: { type: string, description: Present for a child profile only. }
     Language:
       type: string
       enum: [en, de, pt-BR]
@@ -1353,6 +1437,27 @@ components:
         current_password: { type: string, format: password, maxLength: 1000 }
         new_password: { $ref: '#/components/schemas/Password' }
     AccountExport: { type: object, additionalProperties: true }
+
+    # Families
+
+    ChildProfile:
+      type: object
+      required: [id, display_name]
+      properties:
+        id: { type: string, format: uuid }
+        display_name: { type: string }
+        photo_url: { $ref: '#/components/schemas/PhotoPath' }
+    ChildProfileList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ChildProfile' } }
+    ChildProfileRequest:
+      type: object
+      additionalProperties: false
+      required: [display_name]
+      properties:
+        display_name: { $ref: '#/components/schemas/Name' }
 
     # Gyms
 
@@ -1505,6 +1610,7 @@ components:
         state: { $ref: '#/components/schemas/MembershipState' }
         joined_at: { type: string, format: date-time }
         display_name: { type: string }
+        guardian_name: { $ref: '#/components/schemas/GuardianName' }
         photo_url: { $ref: '#/components/schemas/PhotoPath' }
         email:
           type: string
@@ -1799,6 +1905,7 @@ components:
         id: { type: string, format: uuid }
         user_id: { type: string, format: uuid }
         display_name: { type: string }
+        guardian_name: { $ref: '#/components/schemas/GuardianName' }
         photo_url: { $ref: '#/components/schemas/PhotoPath' }
         state: { $ref: '#/components/schemas/BookingState' }
         waitlist_number: { type: integer }
@@ -1905,6 +2012,7 @@ components:
       properties:
         user_id: { type: string, format: uuid }
         display_name: { type: string }
+        guardian_name: { $ref: '#/components/schemas/GuardianName' }
         photo_url: { $ref: '#/components/schemas/PhotoPath' }
         is_walk_in: { type: boolean }
         previous_attendance_count:
@@ -2103,6 +2211,7 @@ components:
       properties:
         user_id: { type: string, format: uuid }
         display_name: { type: string }
+        guardian_name: { $ref: '#/components/schemas/GuardianName' }
         photo_url: { $ref: '#/components/schemas/PhotoPath' }
         is_guest:
           type: boolean
@@ -2191,6 +2300,7 @@ components:
         - event_changed
         - gym_changed
         - membership_changed
+        - family_changed
         - notification_created
     RealtimeMessage:
       type: object

@@ -47,6 +47,7 @@ func SeedDatabase(ctx context.Context, pool *pgxpool.Pool, now time.Time) error 
 			s.seedHomeGym,
 			s.seedOtherGyms,
 			s.seedTraining,
+			s.seedChildProfiles,
 			s.seedEvents,
 		}
 		for _, runStep := range steps {

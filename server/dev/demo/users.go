@@ -18,6 +18,7 @@ const emailDomain = "matspot.test"
 const (
 	visitorName        = "Robin Fischer"
 	studentName        = "Alex Kim"
+	parentName         = "Julia Brandt"
 	trainerName        = "Nina Berg"
 	adminName          = "Rafael Costa"
 	boxingTrainerName  = "Omar Said"
@@ -28,6 +29,7 @@ const (
 var logins = []struct{ email, displayName string }{
 	{"visitor@" + emailDomain, visitorName},
 	{"student@" + emailDomain, studentName},
+	{"parent@" + emailDomain, parentName},
 	{"trainer@" + emailDomain, trainerName},
 	{"admin@" + emailDomain, adminName},
 }
@@ -68,7 +70,7 @@ func (s *seeder) seedUsers(context.Context) error {
 		return fmt.Errorf("hash demo password: %w", err)
 	}
 	displayNames := slices.Concat(
-		[]string{visitorName, studentName, adminName},
+		[]string{visitorName, studentName, parentName, adminName},
 		homeTrainerNames, homeStudentNames, applicantNames, otherGymOwnerNames,
 	)
 	s.userIDs = make(map[string]uuid.UUID, len(displayNames))

@@ -16,6 +16,7 @@ import (
 	"matspot/server/internal/clock"
 	"matspot/server/internal/config"
 	"matspot/server/internal/event"
+	"matspot/server/internal/family"
 	"matspot/server/internal/gym"
 	"matspot/server/internal/httpapi"
 	"matspot/server/internal/jobs"
@@ -87,6 +88,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		Auth: services.Auth, Uploads: photos, Notifications: services.Notifications,
 		Memberships: services.Memberships, Events: services.Events,
 	})
+	services.Families = family.NewService(pool, clock, publisher, services.Accounts)
 
 	hub := realtime.NewHub(pool, clock, logger, func(ctx context.Context, token string) (realtime.Identity, error) {
 		principal, err := services.Auth.Authenticate(ctx, token)

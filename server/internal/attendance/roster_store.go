@@ -27,7 +27,7 @@ func getSessionDate(session api.Session) time.Time {
 
 func selectRosterEntries(ctx context.Context, db postgres.Querier, session api.Session) ([]api.RosterEntry, error) {
 	entries, err := postgres.QueryRows(ctx, db, scanRosterEntry, `
-		SELECT u.id, u.display_name, u.photo_url, booked.user_id IS NULL AS is_walk_in,
+		SELECT u.id, u.display_name, u.photo_url, guardian.display_name, booked.user_id IS NULL AS is_walk_in,
 		       marked.status, marked.marked_at, marked.client_op_id,
 		       (SELECT count(*)
 		        FROM attendance previous
@@ -38,6 +38,7 @@ func selectRosterEntries(ctx context.Context, db postgres.Querier, session api.S
 		FROM (SELECT user_id FROM bookings WHERE session_id = $1 AND state = 'booked') booked
 		FULL JOIN (SELECT * FROM attendance WHERE session_id = $1) marked USING (user_id)
 		JOIN users u ON u.id = user_id AND u.deletion_requested_at IS NULL
+		LEFT JOIN users guardian ON guardian.id = u.guardian_id
 		WHERE booked.user_id IS NOT NULL OR marked.status = 'present'
 		ORDER BY is_walk_in, lower(unaccent(u.display_name)), u.id`,
 		session.ID, session.GymID, getSessionDate(session), session.StartsAt)
@@ -49,7 +50,7 @@ func selectRosterEntries(ctx context.Context, db postgres.Querier, session api.S
 
 func scanRosterEntry(row pgx.CollectableRow) (api.RosterEntry, error) {
 	var entry api.RosterEntry
-	err := row.Scan(&entry.UserID, &entry.DisplayName, &entry.PhotoURL, &entry.IsWalkIn,
+	err := row.Scan(&entry.UserID, &entry.DisplayName, &entry.PhotoURL, &entry.GuardianName, &entry.IsWalkIn,
 		&entry.Status, &entry.MarkedAt, &entry.ClientOpID, &entry.PreviousAttendanceCount)
 	return entry, err
 }

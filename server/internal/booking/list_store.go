@@ -72,9 +72,11 @@ func listBookedSessionPage(
 
 func listSessionBookings(ctx context.Context, db postgres.Querier, sessionID uuid.UUID) ([]api.SessionBooking, error) {
 	bookings, err := postgres.QueryRows(ctx, db, pgx.RowToStructByName[api.SessionBooking], `
-		SELECT b.id, b.user_id, u.display_name, u.photo_url, b.state,
+		SELECT b.id, b.user_id, u.display_name, u.photo_url, guardian.display_name AS guardian_name, b.state,
 			CASE WHEN b.state = 'waitlisted' THEN rank() OVER (PARTITION BY b.state ORDER BY b.wait_position) END AS waitlist_number
-		FROM bookings b JOIN users u ON u.id = b.user_id
+		FROM bookings b
+		JOIN users u ON u.id = b.user_id
+		LEFT JOIN users guardian ON guardian.id = u.guardian_id
 		WHERE b.session_id = $1 AND b.state <> 'cancelled' AND u.deletion_requested_at IS NULL
 		ORDER BY b.wait_position NULLS FIRST, lower(unaccent(u.display_name)), b.id`, sessionID)
 	if err != nil {

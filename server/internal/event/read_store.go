@@ -119,9 +119,10 @@ func listAttendees(ctx context.Context, db postgres.Querier, key eventKey, page 
 		return api.EventAttendeePage{}, err
 	}
 	attendees, err := postgres.QueryRows(ctx, db, pgx.RowToStructByName[api.EventAttendee], `
-		SELECT u.id AS user_id, u.display_name, u.photo_url, m.id IS NULL AS is_guest
+		SELECT u.id AS user_id, u.display_name, u.photo_url, guardian.display_name AS guardian_name, m.id IS NULL AS is_guest
 		FROM event_signups s
 		JOIN users u ON u.id = s.user_id AND u.deletion_requested_at IS NULL
+		LEFT JOIN users guardian ON guardian.id = u.guardian_id
 		LEFT JOIN memberships m ON m.user_id = u.id AND m.gym_id = $2 AND m.state = 'active'
 		WHERE s.event_id = $1 AND s.state = 'signed_up'
 			AND (lower(unaccent(u.display_name)), u.id) > (lower(unaccent($3)), $4)

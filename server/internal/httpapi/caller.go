@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 
 	"matspot/server/internal/auth"
+	"matspot/server/internal/family"
 )
 
 // ipv6SubscriberPrefixBits is the size of the network that one IPv6 subscriber controls.
@@ -36,6 +37,24 @@ func (h *Handler) authenticateRequest(c *gin.Context, operation *operation) erro
 		return err
 	}
 	c.Set(callerKey, caller{principal: principal, profileID: principal.UserID})
+	return nil
+}
+
+// resolveProfile makes an authenticated request act for the profile in its X-Profile-Id header.
+func (h *Handler) resolveProfile(c *gin.Context, operation *operation) error {
+	header := c.GetHeader("X-Profile-Id")
+	if header == "" || !operation.requiresToken {
+		return nil
+	}
+	profileID, err := uuid.Parse(header)
+	if err != nil {
+		return family.ErrInvalidProfile
+	}
+	principal := getPrincipal(c)
+	if err := h.Families.AuthorizeProfile(c.Request.Context(), principal.UserID, profileID); err != nil {
+		return err
+	}
+	c.Set(callerKey, caller{principal: principal, profileID: profileID})
 	return nil
 }
 

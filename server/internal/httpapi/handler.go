@@ -13,6 +13,7 @@ import (
 	"matspot/server/internal/auth"
 	"matspot/server/internal/booking"
 	"matspot/server/internal/event"
+	"matspot/server/internal/family"
 	"matspot/server/internal/gym"
 	"matspot/server/internal/membership"
 	"matspot/server/internal/notification"
@@ -30,6 +31,7 @@ type Services struct {
 	Auth              *auth.Service
 	Bookings          *booking.Service
 	Events            *event.Service
+	Families          *family.Service
 	Gyms              *gym.Service
 	Memberships       *membership.Service
 	Notifications     *notification.Service

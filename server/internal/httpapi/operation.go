@@ -86,7 +86,7 @@ func newOperation(contract *openapi3.T, pathItem *openapi3.PathItem, definition 
 // prepareRequests applies the operation's rules. Authentication precedes
 // validation, so that the body of an unauthenticated request is never read.
 func (h *Handler) prepareRequests(operations map[routeKey]*operation) gin.HandlerFunc {
-	steps := []func(*gin.Context, *operation) error{h.authenticateRequest, validateParameters, validateJSONBody}
+	steps := []func(*gin.Context, *operation) error{h.authenticateRequest, h.resolveProfile, validateParameters, validateJSONBody}
 	return func(c *gin.Context) {
 		operation := operations[routeKey{c.Request.Method, c.FullPath()}]
 		ctx, cancel := context.WithTimeout(c.Request.Context(), operation.timeout)

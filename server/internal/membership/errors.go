@@ -20,5 +20,6 @@ var (
 	ErrRequestPending         = apperror.New(apperror.KindConflict, api.ErrorCodeRequestPending, "a join request to the gym is already pending")
 	ErrLastAdmin              = apperror.New(apperror.KindConflict, api.ErrorCodeLastAdmin, "the gym must keep at least one admin")
 	ErrStateConflict          = apperror.New(apperror.KindConflict, api.ErrorCodeMembershipStateConflict, "the membership's state does not permit this change")
+	ErrChildMustBeStudent     = apperror.New(apperror.KindConflict, api.ErrorCodeChildMustBeStudent, "a child profile can only have role student")
 	ErrMemberEmailNotVerified = apperror.New(apperror.KindConflict, api.ErrorCodeMemberEmailNotVerified, "role admin requires a verified email")
 )

@@ -72,6 +72,9 @@ func (s *Service) checkRoleChange(ctx context.Context, tx *postgres.Tx, member a
 	if member.State != api.MembershipStateActive {
 		return ErrStateConflict
 	}
+	if member.GuardianName != nil {
+		return ErrChildMustBeStudent
+	}
 	if newRole != api.RoleAdmin {
 		return s.checkNotLastAdmin(ctx, tx, member)
 	}
