@@ -6,11 +6,16 @@ import { clearPendingLink, openDeepLink, useLinkStore } from '../store/linkStore
 import { getLinkAction } from './deepLinks';
 import type { RootStackParamList } from './types';
 
+/** A URL that names no screen, such as Expo Go's own address, must not replace a pending link. */
+function receiveUrl(url: string | null): void {
+  if (url && getLinkAction(url)) openDeepLink(url);
+}
+
 /** Stores the URL that launched the app and each later one, also while nobody is signed in. */
 export function useIncomingLinks(): void {
   useEffect(() => {
-    void getInitialURL().then((url) => url && openDeepLink(url));
-    const subscription = addEventListener('url', ({ url }) => openDeepLink(url));
+    void getInitialURL().then(receiveUrl);
+    const subscription = addEventListener('url', ({ url }) => receiveUrl(url));
     return () => subscription.remove();
   }, []);
 }
