@@ -3,6 +3,7 @@ package bookingmodel_test
 import (
 	"net/http"
 	"slices"
+	"sync/atomic"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -45,7 +46,7 @@ func createSystemUnderTest(server *testserver.Server) *systemUnderTest {
 
 // runConcurrently sends commands at the same time. A deadlock would surface as a 5xx status.
 func (s *systemUnderTest) runConcurrently(t *rapid.T, commands []command) []outcome {
-	responses := testserver.RunConcurrently(len(commands), func(index int) *testserver.Response { return s.sendCommand(commands[index]) })
+	responses := s.sendOverlapping(commands)
 	outcomes := make([]outcome, len(responses))
 	for index, response := range responses {
 		require.NoError(t, response.Err)
@@ -60,6 +61,25 @@ func (s *systemUnderTest) runConcurrently(t *rapid.T, commands []command) []outc
 		}
 	}
 	return outcomes
+}
+
+// sendOverlapping holds the first command's session lock until every request has either finished or waits for a lock.
+func (s *systemUnderTest) sendOverlapping(commands []command) []*testserver.Response {
+	server := s.gym.Server
+	var finishedCount atomic.Int64
+	responses := make(chan []*testserver.Response, 1)
+	server.RunWithRowLock("sessions", s.sessionIDs[commands[0].SessionIndex], func(tx *postgres.Tx) {
+		go func() {
+			responses <- testserver.RunConcurrently(len(commands), func(index int) *testserver.Response {
+				defer finishedCount.Add(1)
+				return s.sendCommand(commands[index])
+			})
+		}()
+		server.WaitUntil("every request has finished or waits for a lock", func() bool {
+			return int(finishedCount.Load())+server.CountLockWaiters(tx) >= len(commands)
+		})
+	})
+	return <-responses
 }
 
 func (s *systemUnderTest) sendCommand(c command) *testserver.Response {

@@ -22,18 +22,24 @@ func (s *Server) RunWithRowLock(table string, rowID uuid.UUID, operation func(tx
 	}))
 }
 
-// WaitForLockWaiters waits until at least expectedCount connections wait for a
-// lock. It polls through tx, because the waiting requests can exhaust the pool.
+// WaitForLockWaiters waits until CountLockWaiters is at least expectedCount.
 func (s *Server) WaitForLockWaiters(tx *postgres.Tx, expectedCount int) {
 	s.T.Helper()
 	s.WaitUntil(fmt.Sprintf("%d connections wait for a lock", expectedCount), func() bool {
-		// Within a transaction, pg_stat_activity is cached until its snapshot is cleared.
-		_, err := tx.Exec(s.T.Context(), `SELECT pg_stat_clear_snapshot()`)
-		require.NoError(s.T, err)
-		var waiterCount int
-		require.NoError(s.T, tx.QueryRow(s.T.Context(),
-			`SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-		).Scan(&waiterCount))
-		return waiterCount >= expectedCount
+		return s.CountLockWaiters(tx) >= expectedCount
 	})
+}
+
+// CountLockWaiters counts the connections that wait for a lock. It reads
+// through tx, because the waiting requests can exhaust the pool.
+func (s *Server) CountLockWaiters(tx *postgres.Tx) int {
+	s.T.Helper()
+	// Within a transaction, pg_stat_activity is cached until its snapshot is cleared.
+	_, err := tx.Exec(s.T.Context(), `SELECT pg_stat_clear_snapshot()`)
+	require.NoError(s.T, err)
+	var waiterCount int
+	require.NoError(s.T, tx.QueryRow(s.T.Context(),
+		`SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+	).Scan(&waiterCount))
+	return waiterCount
 }
