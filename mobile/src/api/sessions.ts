@@ -9,7 +9,13 @@ import {
 
 import { useProfileId } from '../store/authStore';
 import { addDaysToDate, type LocalDate } from '../utils/dates';
-import { getSchedule, getSession, type Schedule, type Session } from './generated';
+import {
+  getSchedule,
+  getSession,
+  getSuggestedSession,
+  type Schedule,
+  type Session,
+} from './generated';
 import { getProfileHeaders } from './httpClient';
 import { flattenPages } from './pagination';
 
@@ -52,6 +58,31 @@ export function getWeekQueryOptions(profileId: string, gymId: string, weekStartD
 
 export function useWeekSchedule(gymId: string, weekStartDate: LocalDate): UseQueryResult<Schedule> {
   return useQuery(getWeekQueryOptions(useProfileId(), gymId, weekStartDate));
+}
+
+/** Returns at most one item. The list shape lets `cacheSession` and `useSession` find it. */
+export function useSuggestedSession({
+  enabled,
+}: {
+  enabled: boolean;
+}): UseQueryResult<SessionItems> {
+  const profileId = useProfileId();
+  return useQuery({
+    queryKey: [...sessionKeys.lists(profileId), 'suggested'],
+    queryFn: async () => {
+      const { data } = await getSuggestedSession({ headers: getProfileHeaders(profileId) });
+      return { items: data.session ? [data.session] : [] };
+    },
+    enabled,
+    meta: {
+      isPersisted: true,
+      invalidatedBy: [
+        { type: 'session_changed' },
+        { type: 'schedule_changed' },
+        { type: 'membership_changed' },
+      ],
+    },
+  });
 }
 
 export function getSessionQueryOptions(profileId: string, sessionId: string) {

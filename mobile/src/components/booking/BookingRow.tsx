@@ -17,8 +17,8 @@ interface BookingRowProps {
 
 export function BookingRow({ session }: BookingRowProps) {
   const navigation = useNavigation();
-  const { formatDate } = useFormatters();
-  const { formatSessionName, formatInstructor, formatStartTime } = useSessionFormatters();
+  const { formatDate, formatDiscipline } = useFormatters();
+  const { formatInstructor, formatStartTime } = useSessionFormatters();
   const { gym: selectedGym } = useSelectedGym();
   const startsAt = session.starts_at;
   const dayCount = countDaysFromToday(startsAt, useCurrentTime());
@@ -27,9 +27,10 @@ export function BookingRow({ session }: BookingRowProps) {
 
   return (
     <ListRow
-      title={formatSessionName(session)}
+      title={formatDiscipline(session.discipline)}
       subtitle={joinDetails(
         isWithinWeek ? time : `${formatDate(startsAt, 'weekdayShort')} ${time}`,
+        session.title,
         session.gym_id === selectedGym?.id ? formatInstructor(session) : session.gym_name,
       )}
       leading={

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Gym } from '../../api/generated';
-import { useWeekSchedule } from '../../api/sessions';
+import type { Gym, Session } from '../../api/generated';
+import { useSuggestedSession, useWeekSchedule } from '../../api/sessions';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { addDaysToDate, getDateAtOffset, getWeekStartDate } from '../../utils/dates';
 import { isOpenForBooking } from '../../utils/sessions';
@@ -17,28 +17,38 @@ interface BookableSessionsProps {
   gym: Gym;
 }
 
-/** The next sessions of `gym` that the user has not booked. It shares the Schedule tab's queries. */
+/** The user's usual session or, without one, the next unbooked sessions of `gym`. */
 export function BookableSessions({ gym }: BookableSessionsProps) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const currentTime = useCurrentTime();
-  const weekStartDate = getWeekStartDate(getDateAtOffset(currentTime, gym.utc_offset_min));
-  const { data: currentWeek } = useWeekSchedule(gym.id, weekStartDate);
-  const { data: nextWeek } = useWeekSchedule(gym.id, addDaysToDate(weekStartDate, 7));
-  // The session booked here stays listed, so that no other Book button moves under the finger.
-  const [submittedSessionId, setSubmittedSessionId] = useState<string>();
-  if (!currentWeek) return null;
+  // A session booked here stays listed until Home loses focus. Otherwise another session's Book
+  // button would take its position and receive the second tap of a double tap.
+  const [submittedIds, setSubmittedIds] = useState<string[]>([]);
+  useFocusEffect(useCallback(() => () => setSubmittedIds([]), []));
 
-  const sessions = [...currentWeek.items, ...(nextWeek?.items ?? [])]
-    .filter((session) => isOpenForBooking(session, currentTime))
-    .filter((session) => !session.my_booking || session.id === submittedSessionId)
-    .slice(0, MAX_SESSION_COUNT);
-  if (sessions.length === 0) return null;
+  const suggestionQuery = useSuggestedSession({ enabled: submittedIds.length === 0 });
+  const gymSessions = useTwoWeekSessions(gym);
+
+  const isListed = (session: Session) =>
+    isOpenForBooking(session, currentTime) &&
+    (!session.my_booking || submittedIds.includes(session.id));
+  const suggestion = suggestionQuery.data?.items.find(isListed);
+  const sessions = suggestion
+    ? [suggestion]
+    : gymSessions.filter(isListed).slice(0, MAX_SESSION_COUNT);
+  if (suggestionQuery.isLoading || sessions.length === 0) return null;
+
+  function getTitle(): string {
+    if (!suggestion) return t('bookable.title');
+    if (suggestion.gym_id === gym.id) return t('bookable.usual');
+    return t('bookable.usualAtGym', { gymName: suggestion.gym_name });
+  }
 
   return (
     <>
       <SectionHeader
-        title={t('bookable.title')}
+        title={getTitle()}
         action={{
           label: t('bookable.fullSchedule'),
           onPress: () => navigation.navigate('Tabs', { screen: 'Schedule' }),
@@ -50,9 +60,17 @@ export function BookableSessions({ gym }: BookableSessionsProps) {
           key={session.id}
           showsDay
           session={session}
-          onSubmit={() => setSubmittedSessionId(session.id)}
+          onSubmit={() => setSubmittedIds([...submittedIds, session.id])}
         />
       ))}
     </>
   );
+}
+
+/** Returns the sessions of this week and the next, from the queries that the Schedule tab uses. */
+function useTwoWeekSessions(gym: Gym): Session[] {
+  const weekStartDate = getWeekStartDate(getDateAtOffset(useCurrentTime(), gym.utc_offset_min));
+  const { data: currentWeek } = useWeekSchedule(gym.id, weekStartDate);
+  const { data: nextWeek } = useWeekSchedule(gym.id, addDaysToDate(weekStartDate, 7));
+  return currentWeek ? [...currentWeek.items, ...(nextWeek?.items ?? [])] : [];
 }

@@ -54,7 +54,7 @@ export function NextSessionCard({ session }: NextSessionCardProps) {
           {joinDetails(`${day} ${formatSessionTimeRange(session)}`, session.title)}
         </Text>
       </Column>
-      <Row wrap gap="xs" style={styles.facts}>
+      <Row wrap gap="xs">
         <Fact icon="person-outline" text={formatInstructor(session)} />
         {session.room !== '' && <Fact icon="location-outline" text={session.room} />}
         {session.gym_id !== selectedGym?.id && (
@@ -67,7 +67,7 @@ export function NextSessionCard({ session }: NextSessionCardProps) {
 
 function Fact({ icon, text }: { icon: IconName; text: string }) {
   return (
-    <Row gap="xs" style={styles.shrinking}>
+    <Row gap="xs" style={styles.fact}>
       <Icon name={icon} size={16} color="neutral" />
       <Text variant="label" color="neutral" style={styles.shrinking}>
         {text}
@@ -78,5 +78,5 @@ function Fact({ icon, text }: { icon: IconName; text: string }) {
 
 const styles = StyleSheet.create({
   shrinking: { flexShrink: 1 },
-  facts: { columnGap: spacing.lg },
+  fact: { flexShrink: 1, marginRight: spacing.md },
 });

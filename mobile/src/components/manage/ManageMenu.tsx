@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GymOverview } from '../../api/generated';
+import { RecurringShareRow } from '../recurring/RecurringShareRow';
 import { IconTile, ListRow, RowGroup, SectionHeader, StatusPill } from '../ui';
 
 interface MenuGroupProps {
@@ -62,6 +63,7 @@ export function TrainingMenu({ gymId, overview }: MenuGroupProps): ReactNode {
           subtitle={overview && t('menu.weeklyClasses', { count: overview.class_template_count })}
           onPress={() => navigation.navigate('ClassTemplates', { gymId })}
         />
+        <RecurringShareRow gymId={gymId} />
         <ListRow
           leading={<IconTile icon="trophy" tone="purple" />}
           title={t('menu.events')}

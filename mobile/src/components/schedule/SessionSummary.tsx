@@ -31,7 +31,7 @@ export function SessionSummary({ session, showsDay = false }: SessionSummaryProp
   const barColor = isMuted ? 'borderStrong' : getDisciplineTone(session.discipline);
 
   return (
-    <Row gap="md">
+    <Row>
       <Column style={showsDay ? styles.timeWithDay : styles.time}>
         <Text variant="row" color={textColor} maxFontSizeMultiplier={1.3}>
           {formatTime(session.starts_at)}
@@ -80,7 +80,7 @@ export function SessionSummary({ session, showsDay = false }: SessionSummaryProp
 const styles = StyleSheet.create({
   time: { minWidth: 48 },
   timeWithDay: { minWidth: 60 },
-  bar: { width: 3, alignSelf: 'stretch', borderRadius: radius.round },
+  bar: { width: 3, marginRight: 2, alignSelf: 'stretch', borderRadius: radius.round },
   cancelledName: { textDecorationLine: 'line-through' },
   note: { marginTop: 3 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useEvent } from '../../api/events';
 import type { Event } from '../../api/generated';
+import { AddToCalendarRow } from '../../components/calendar/AddToCalendarRow';
 import { EventCapacity } from '../../components/events/EventCapacity';
 import { EventFacts } from '../../components/events/EventFacts';
 import { EventSignupFooter } from '../../components/events/EventSignupFooter';
@@ -10,7 +11,7 @@ import { EventStaffActions } from '../../components/events/EventStaffActions';
 import { EventStatusPill } from '../../components/events/EventStatusPill';
 import { getAccessibleData, QueryState } from '../../components/query/QueryState';
 import { DetailSkeleton } from '../../components/session/DetailSkeleton';
-import { Banner, Card, Column, Row, Screen, Text } from '../../components/ui';
+import { Banner, Card, Column, Row, RowGroup, Screen, Text } from '../../components/ui';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { RootScreenProps } from '../../navigation/types';
 import { eventTypeTones, spacing } from '../../theme';
@@ -40,7 +41,8 @@ export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>) {
 
 function EventContent({ event }: { event: Event }) {
   const { t } = useTranslation('events');
-  const status = getEventStatus(event, useCurrentTime());
+  const currentTime = useCurrentTime();
+  const status = getEventStatus(event, currentTime);
   const audience = event.is_open ? t('detail.open') : t('detail.membersOnly');
 
   return (
@@ -63,6 +65,11 @@ function EventContent({ event }: { event: Event }) {
         <Card>
           <Text selectable>{event.description}</Text>
         </Card>
+      )}
+      {isOpenForSignup(event, currentTime) && (
+        <RowGroup>
+          <AddToCalendarRow subject={event} title={event.title} notes={event.description} />
+        </RowGroup>
       )}
       <EventStaffActions event={event} />
     </>

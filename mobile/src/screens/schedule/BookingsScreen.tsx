@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useMyBookings } from '../../api/bookings';
 import type { ListPeriod } from '../../api/generated';
 import { getPaginationProps } from '../../api/pagination';
+import { useRecurringBookings } from '../../api/recurringBookings';
 import { BookingRow } from '../../components/booking/BookingRow';
 import { QueryState } from '../../components/query/QueryState';
+import { RecurringBookingsSection } from '../../components/recurring/RecurringBookingsSection';
 import {
   EmptyState,
   List,
@@ -28,6 +30,8 @@ export function BookingsScreen({ navigation }: RootScreenProps<'Bookings'>) {
   const { t } = useTranslation('schedule');
   const [period, setPeriod] = useState<ListPeriod>('upcoming');
   const query = useMyBookings(period);
+  const { data: recurringBookings = [] } = useRecurringBookings();
+  const showsRecurringBookings = period === 'upcoming' && recurringBookings.length > 0;
 
   const emptyState = (
     <EmptyState
@@ -55,6 +59,11 @@ export function BookingsScreen({ navigation }: RootScreenProps<'Bookings'>) {
             data={sessions}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <BookingRow session={item} />}
+            header={
+              showsRecurringBookings && (
+                <RecurringBookingsSection recurringBookings={recurringBookings} />
+              )
+            }
             empty={emptyState}
             {...getPaginationProps(query)}
           />

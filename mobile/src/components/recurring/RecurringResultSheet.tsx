@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Session } from '../../api/generated';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSessionFormatters } from '../../hooks/useSessionFormatters';
+import { SessionStatusPill } from '../booking/SessionStatusPill';
+import { Button, ListRow, RowGroup, Sheet, StatusPill, Text } from '../ui';
+
+interface RecurringResultSheetProps {
+  visible: boolean;
+  sessions: Session[];
+  onClose: () => void;
+}
+
+/** The outcome of a new recurring booking for each date. */
+export function RecurringResultSheet({ visible, sessions, onClose }: RecurringResultSheetProps) {
+  const { t } = useTranslation('routine');
+  const { formatDate } = useFormatters();
+  const { formatStartTime } = useSessionFormatters();
+  return (
+    <Sheet
+      visible={visible}
+      title={t('recurring.result.title')}
+      message={t('recurring.result.message')}
+      footer={<Button label={t('recurring.result.done')} onPress={onClose} />}
+      onClose={onClose}
+    >
+      <RowGroup>
+        {sessions.map((session) => (
+          <ListRow
+            key={session.id}
+            accessible
+            title={formatDate(session.starts_at)}
+            subtitle={formatStartTime(session)}
+            trailing={
+              session.my_booking || session.state === 'cancelled' ? (
+                <SessionStatusPill session={session} />
+              ) : (
+                <StatusPill label={t('recurring.result.notBooked')} />
+              )
+            }
+          />
+        ))}
+      </RowGroup>
+      <Text variant="caption">{t('recurring.result.absenceRule')}</Text>
+    </Sheet>
+  );
+}
