@@ -50,8 +50,9 @@ export function PeopleMenu({ gymId, overview }: MenuGroupProps): ReactNode {
 }
 
 export function TrainingMenu({ gymId, overview }: MenuGroupProps): ReactNode {
-  const { t } = useTranslation('manage');
+  const { t } = useTranslation(['manage', 'templates', 'closures']);
   const navigation = useNavigation();
+  const unassignedCount = overview?.unassigned_session_count ?? 0;
 
   return (
     <>
@@ -62,6 +63,26 @@ export function TrainingMenu({ gymId, overview }: MenuGroupProps): ReactNode {
           title={t('menu.templates')}
           subtitle={overview && t('menu.weeklyClasses', { count: overview.class_template_count })}
           onPress={() => navigation.navigate('ClassTemplates', { gymId })}
+        />
+        {unassignedCount > 0 && (
+          <ListRow
+            chevron
+            leading={<IconTile icon="alert-circle" tone="warning" />}
+            title={t('templates:unassigned.title')}
+            trailing={<StatusPill tone="warning" label={String(unassignedCount)} />}
+            onPress={() => navigation.navigate('UnassignedSessions', { gymId })}
+          />
+        )}
+        <ListRow
+          leading={<IconTile icon="add-circle" tone="teal" />}
+          title={t('templates:session.add')}
+          onPress={() => navigation.navigate('CreateSession', { gymId })}
+        />
+        <ListRow
+          leading={<IconTile icon="moon" tone="indigo" />}
+          title={t('closures:list.title')}
+          subtitle={t('closures:list.summary')}
+          onPress={() => navigation.navigate('Closures', { gymId })}
         />
         <RecurringShareRow gymId={gymId} />
         <ListRow
