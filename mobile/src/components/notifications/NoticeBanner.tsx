@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useInbox, useMarkNotificationsRead } from '../../api/notifications';
 import { useOpenNotification } from '../../hooks/useOpenNotification';
 import { showErrorToast } from '../../services/feedback';
+import { findHomeNotice } from '../../utils/notices';
 import { Banner } from '../ui';
 import { getNotificationAppearance } from './notificationAppearance';
 
@@ -16,7 +17,7 @@ export function NoticeBanner({ fallback }: NoticeBannerProps) {
   const { data: inbox } = useInbox();
   const { mutate: markRead } = useMarkNotificationsRead();
   const openNotification = useOpenNotification();
-  const notice = inbox?.notifications.find(({ is_read }) => !is_read);
+  const notice = findHomeNotice(inbox?.notifications ?? []);
   if (!notice) return fallback;
 
   const { id, type, title, body } = notice;

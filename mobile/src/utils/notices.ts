@@ -1,0 +1,26 @@
+import type { Notification, NotificationType } from '../api/generated';
+
+/** Types that state whether the user has a spot. Each makes earlier ones about its subject obsolete. */
+const STATUS_TYPES: NotificationType[] = [
+  'waitlist_promotion',
+  'booking_created_by_admin',
+  'booking_cancelled_by_admin',
+  'session_cancelled',
+];
+
+function isSuperseded(notification: Notification, newerNotifications: Notification[]): boolean {
+  return (
+    STATUS_TYPES.includes(notification.type) &&
+    newerNotifications.some(
+      ({ type, link }) => STATUS_TYPES.includes(type) && link === notification.link,
+    )
+  );
+}
+
+/** Returns the notification that Home shows. notifications must be ordered newest first. */
+export function findHomeNotice(notifications: Notification[]): Notification | undefined {
+  return notifications.find(
+    (notification, index) =>
+      !notification.is_read && !isSuperseded(notification, notifications.slice(0, index)),
+  );
+}
