@@ -10,6 +10,7 @@ import (
 	"pgregory.net/rapid"
 
 	"matspot/server/api"
+	"matspot/server/internal/postgres"
 	"matspot/server/test/testserver"
 )
 
