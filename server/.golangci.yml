@@ -38,19 +38,19 @@ linters:
             - { pkg: matspot/server/internal/app$ }
             - { pkg: matspot/server/internal/httpapi$ }
         below-account:
-          files: ['**/internal/{auth,gym,membership,schedule,booking,event,notification}/*']
+          files: ['**/internal/{auth,gym,membership,schedule,recurring,booking,event,notification}/*']
           deny:
             - { pkg: matspot/server/internal/account$ }
         below-gym:
-          files: ['**/internal/{auth,membership,schedule,booking,event,notification}/*']
+          files: ['**/internal/{auth,membership,schedule,recurring,booking,event,notification}/*']
           deny:
             - { pkg: matspot/server/internal/gym$ }
         below-membership:
-          files: ['**/internal/{auth,schedule,booking,event,notification}/*']
+          files: ['**/internal/{auth,schedule,recurring,booking,event,notification}/*']
           deny:
             - { pkg: matspot/server/internal/membership$ }
         below-schedule:
-          files: ['**/internal/{auth,booking,event,notification}/*']
+          files: ['**/internal/{auth,recurring,booking,event,notification}/*']
           deny:
             - { pkg: matspot/server/internal/schedule$ }
         below-booking-and-event:

@@ -49,6 +49,8 @@ func SeedDatabase(ctx context.Context, pool *pgxpool.Pool, now time.Time) error 
 			s.seedTraining,
 			s.seedChildProfiles,
 			s.seedEvents,
+			s.seedRecurringBookings,
+			s.seedClosure,
 		}
 		for _, runStep := range steps {
 			if err := runStep(ctx); err != nil {
