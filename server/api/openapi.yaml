@@ -1202,6 +1202,73 @@ paths:
             application/json: { schema: { $ref: '#/components/schemas/EventAttendeePage' } }
         default: { $ref: '#/components/responses/Failure' }
 
+  /gyms/{id}/announcements:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listAnnouncements
+      tags: [announcements]
+      summary: Lists the announcements sent at a gym, newest first. Admin only.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/AnnouncementPage' } }
+        default: { $ref: '#/components/responses/Failure' }
+    post:
+      operationId: sendGymAnnouncement
+      tags: [announcements]
+      summary: Notifies the gym's active members. Admin only.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/AnnouncementRequest' } }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/Announcement' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /events/{id}/announcements:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: sendEventAnnouncement
+      tags: [announcements]
+      summary: Notifies the event's attendees. Admin only.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/AnnouncementRequest' } }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/Announcement' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /sessions/{id}/announcements:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: sendSessionAnnouncement
+      tags: [announcements]
+      summary: Notifies the booked and waitlisted members. Instructor or admin only.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/AnnouncementRequest' } }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/Announcement' } }
+        default: { $ref: '#/components/responses/Failure' }
+
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -1357,6 +1424,7 @@ components:
         - has_password
         - language
         - muted_notification_categories
+        - reminder_lead_min
         - created_at
       properties:
         id: { type: string, format: uuid }
@@ -1368,6 +1436,7 @@ components:
         is_email_verified: { type: boolean }
         has_password: { type: boolean }
         language: { $ref: '#/components/schemas/Language' }
+        reminder_lead_min: { $ref: '#/components/schemas/ReminderLeadMinutes' }
         muted_notification_categories:
           { type: array, items: { $ref: '#/components/schemas/NotificationCategory' } }
         created_at: { type: string, format: date-time }
@@ -1422,6 +1491,7 @@ components:
       properties:
         display_name: { $ref: '#/components/schemas/Name' }
         language: { $ref: '#/components/schemas/Language' }
+        reminder_lead_min: { $ref: '#/components/schemas/ReminderLeadMinutes' }
         muted_notification_categories:
           {
             type: array,
@@ -2223,11 +2293,50 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/EventAttendee' } }
         next_cursor: { type: string }
 
+    # Announcements
+
+    AnnouncementRequest:
+      type: object
+      description: A repeat with the same text and audience within 10 minutes is not sent again.
+      additionalProperties: false
+      required: [text]
+      properties:
+        text: { type: string, minLength: 1, maxLength: 500 }
+    Announcement:
+      type: object
+      description: Without event_title and session, it was sent to the whole gym.
+      required: [id, author_name, text, recipient_count, created_at]
+      properties:
+        id: { type: string, format: uuid }
+        author_name: { type: string }
+        text: { type: string }
+        recipient_count: { type: integer }
+        created_at: { type: string, format: date-time }
+        event_title: { type: string }
+        session: { $ref: '#/components/schemas/AnnouncementSession' }
+    AnnouncementSession:
+      type: object
+      required: [discipline, title, starts_at]
+      properties:
+        discipline: { type: string }
+        title: { type: string }
+        starts_at: { type: string, format: date-time }
+    AnnouncementPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Announcement' } }
+        next_cursor: { type: string }
+
     # Notifications and realtime
 
+    ReminderLeadMinutes:
+      type: integer
+      description: How long before a session or event its reminder is sent. 0 turns reminders off.
+      enum: [0, 60, 180, 1440]
     NotificationCategory:
       type: string
-      enum: [waitlist, sessions, events, memberships]
+      enum: [waitlist, sessions, events, announcements, memberships]
     NotificationType:
       type: string
       enum:
@@ -2245,6 +2354,10 @@ components:
         - join_request_approved
         - join_request_rejected
         - gym_closed
+        - session_reminder
+        - event_reminder
+        - attendance_reminder
+        - announcement
     Notification:
       type: object
       required: [id, type, title, body, link, is_read, created_at]

@@ -1,4 +1,4 @@
-import { listOpenEvents } from '@matspot/mobile/src/api/generated';
+import { listOpenEvents } from '../../../mobile/src/api/generated';
 
 import { cancelEvent, createEvent } from '../../testing/api/events';
 import { createGym } from '../../testing/api/gyms';

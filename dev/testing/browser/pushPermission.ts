@@ -1,4 +1,4 @@
-import type { PushPermission } from '@matspot/mobile/src/services/notifications';
+import type { PushPermission } from '../../../mobile/src/services/notifications';
 import type { Page } from '@playwright/test';
 
 import { PUSH_PERMISSION_KEY } from '../../preview/services/notifications';

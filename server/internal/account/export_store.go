@@ -13,7 +13,8 @@ import (
 )
 
 const exportProfileSQL = `
-	SELECT id, email, email_verified_at, display_name, photo_url, language, muted_notification_categories, created_at
+	SELECT id, email, email_verified_at, display_name, photo_url, language,
+		muted_notification_categories, reminder_lead_min, created_at
 	FROM users WHERE id = $1`
 
 // exportListSQL selects the rows of user $1 for each list in the export. Columns
@@ -46,6 +47,10 @@ var exportListSQL = map[string]string{
 	"notifications": `
 		SELECT type, params AS content, created_at, read_at
 		FROM notifications WHERE user_id = $1 ORDER BY created_at`,
+	"sent_announcements": `
+		SELECT g.name AS gym_name, a.text, a.recipient_count, a.created_at
+		FROM announcements a JOIN gyms g ON g.id = a.gym_id
+		WHERE a.author_id = $1 ORDER BY a.created_at`,
 	"created_gyms": `
 		SELECT name, created_at, closed_at FROM gyms WHERE created_by = $1 ORDER BY created_at`,
 	"taught_class_templates": `

@@ -18,9 +18,10 @@ func updateProfile(ctx context.Context, db postgres.Querier, userID uuid.UUID, r
 		UPDATE users SET
 			display_name = coalesce($2, display_name),
 			language = coalesce($3, language),
-			muted_notification_categories = coalesce($4, muted_notification_categories)
+			muted_notification_categories = coalesce($4, muted_notification_categories),
+			reminder_lead_min = coalesce($5, reminder_lead_min)
 		WHERE id = $1 AND deletion_requested_at IS NULL`,
-		userID, request.DisplayName, request.Language, request.MutedNotificationCategories)
+		userID, request.DisplayName, request.Language, request.MutedNotificationCategories, request.ReminderLeadMin)
 	if err != nil {
 		return fmt.Errorf("update profile of user %s: %w", userID, err)
 	}

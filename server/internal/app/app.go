@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"matspot/server/internal/account"
+	"matspot/server/internal/announcement"
 	"matspot/server/internal/attendance"
 	"matspot/server/internal/auth"
 	"matspot/server/internal/booking"
@@ -29,6 +30,7 @@ import (
 	"matspot/server/internal/ratelimit"
 	"matspot/server/internal/realtime"
 	"matspot/server/internal/recurring"
+	"matspot/server/internal/reminder"
 	"matspot/server/internal/schedule"
 	"matspot/server/internal/upload"
 )
@@ -74,6 +76,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	services.RecurringBookings = recurring.NewService(pool, clock, services.Notifications, services.Bookings)
 	services.Schedule = schedule.NewService(pool, clock, publisher, services.Notifications, services.Bookings, services.RecurringBookings)
 	services.Events = event.NewService(pool, clock, publisher, services.Notifications)
+	services.Announcements = announcement.NewService(pool, clock, limiter, services.Notifications, services.Events)
 	services.Memberships = membership.NewService(pool, clock, membership.Dependencies{
 		Limiter: limiter, Publisher: publisher, Notifications: services.Notifications,
 		Schedule: services.Schedule, Events: services.Events,
@@ -126,6 +129,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 			services.Bookings.Jobs(),
 			services.Schedule.Jobs(),
 			services.Attendance.Jobs(),
+			reminder.NewService(pool, clock, services.Notifications).Jobs(),
 		),
 	}, nil
 }

@@ -17,7 +17,7 @@ import (
 func (s *Service) ListTeachingSessions(ctx context.Context, userID uuid.UUID, params api.ListTeachingSessionsParams) (api.SessionPage, error) {
 	return sessionview.ListSessionPage(ctx, s.pool, userID, sessionview.PageQuery{
 		Condition: teachingSessionCondition,
-		Args:      pgx.NamedArgs{"min_ends_at": s.clock.Now().Add(-markingGracePeriod)},
+		Args:      pgx.NamedArgs{"min_ends_at": s.clock.Now().Add(-MarkingGracePeriod)},
 		Cursor:    params.Cursor,
 		Limit:     params.Limit,
 	})

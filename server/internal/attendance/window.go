@@ -3,8 +3,9 @@ package attendance
 import "time"
 
 const (
-	markingLeadTime    = 30 * time.Minute
-	markingGracePeriod = 24 * time.Hour
+	markingLeadTime = 30 * time.Minute
+	// MarkingGracePeriod is how long after ends_at a session accepts marks.
+	MarkingGracePeriod = 24 * time.Hour
 	// maxClockSkew is how far marked_at may be ahead of the server's clock.
 	maxClockSkew = 5 * time.Minute
 	// maxDeliveryDelay is how long after marked_at a queued mark may arrive.
@@ -18,7 +19,7 @@ type markingWindow struct {
 }
 
 func newMarkingWindow(startsAt, endsAt time.Time) markingWindow {
-	return markingWindow{opensAt: startsAt.Add(-markingLeadTime), closesAt: endsAt.Add(markingGracePeriod)}
+	return markingWindow{opensAt: startsAt.Add(-markingLeadTime), closesAt: endsAt.Add(MarkingGracePeriod)}
 }
 
 func (w markingWindow) contains(markedAt time.Time) bool {

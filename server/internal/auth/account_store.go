@@ -16,7 +16,7 @@ import (
 const (
 	emailIndexName = "users_email_key"
 	accountColumns = `id, email, display_name, photo_url, email_verified_at IS NOT NULL, language,
-		muted_notification_categories, created_at, coalesce(password_hash, '')`
+		muted_notification_categories, reminder_lead_min, created_at, coalesce(password_hash, '')`
 	selectAccountByIDSQL    = `SELECT ` + accountColumns + ` FROM users WHERE id = $1 AND email IS NOT NULL`
 	selectAccountByEmailSQL = `SELECT ` + accountColumns + ` FROM users WHERE lower(email) = $1`
 )
@@ -62,7 +62,7 @@ func insertAccount(ctx context.Context, tx *postgres.Tx, user api.User, password
 func scanAccount(row pgx.Row, noRowError error) (account, error) {
 	var result account
 	err := row.Scan(&result.ID, &result.Email, &result.DisplayName, &result.PhotoURL, &result.IsEmailVerified,
-		&result.Language, &result.MutedNotificationCategories, &result.CreatedAt, &result.passwordHash)
+		&result.Language, &result.MutedNotificationCategories, &result.ReminderLeadMin, &result.CreatedAt, &result.passwordHash)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return account{}, noRowError
 	}

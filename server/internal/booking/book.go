@@ -45,7 +45,7 @@ func (s *Service) BookSessionForMember(ctx context.Context, adminID, sessionID, 
 			return api.Session{}, err
 		}
 		if view.MyBooking == nil && memberID != adminID {
-			draft := notification.BookingCreatedByAdmin{Session: newSessionInfo(session)}
+			draft := notification.BookingCreatedByAdmin{Session: notification.NewSessionInfo(session)}
 			if err := s.notifications.CreateNotifications(ctx, tx, draft, []uuid.UUID{memberID}); err != nil {
 				return api.Session{}, err
 			}

@@ -41,7 +41,7 @@ func (s *Service) CancelBooking(ctx context.Context, userID, bookingID uuid.UUID
 		if err != nil || isOwner {
 			return session, err
 		}
-		draft := notification.BookingCancelledByAdmin{Session: newSessionInfo(session)}
+		draft := notification.BookingCancelledByAdmin{Session: notification.NewSessionInfo(session)}
 		if err := s.notifications.CreateNotifications(ctx, tx, draft, []uuid.UUID{booking.UserID}); err != nil {
 			return api.Session{}, err
 		}
@@ -94,7 +94,7 @@ func (s *Service) cancelViewerBooking(
 	if err != nil {
 		return api.Session{}, err
 	}
-	draft := notification.WaitlistPromotion{Session: newSessionInfo(session)}
+	draft := notification.WaitlistPromotion{Session: notification.NewSessionInfo(session)}
 	if err := s.notifications.CreateNotifications(ctx, tx, draft, promotedUserIDs); err != nil {
 		return api.Session{}, err
 	}

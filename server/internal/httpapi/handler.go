@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"matspot/server/internal/account"
+	"matspot/server/internal/announcement"
 	"matspot/server/internal/attendance"
 	"matspot/server/internal/auth"
 	"matspot/server/internal/booking"
@@ -27,6 +28,7 @@ import (
 // Services holds the feature services that handlers call.
 type Services struct {
 	Accounts          *account.Service
+	Announcements     *announcement.Service
 	Attendance        *attendance.Service
 	Auth              *auth.Service
 	Bookings          *booking.Service

@@ -13,7 +13,7 @@ type WaitlistPromotion struct {
 }
 
 func (d WaitlistPromotion) getHeader() header {
-	return d.Session.buildHeader(api.NotificationTypeWaitlistPromotion)
+	return d.Session.buildBookingHeader(api.NotificationTypeWaitlistPromotion)
 }
 
 func (d WaitlistPromotion) renderContent(localizer *translation.Localizer) content {
@@ -30,7 +30,7 @@ type BookingCreatedByAdmin struct {
 }
 
 func (d BookingCreatedByAdmin) getHeader() header {
-	return d.Session.buildHeader(api.NotificationTypeBookingCreatedByAdmin)
+	return d.Session.buildBookingHeader(api.NotificationTypeBookingCreatedByAdmin)
 }
 
 func (d BookingCreatedByAdmin) renderContent(localizer *translation.Localizer) content {

@@ -50,12 +50,8 @@ func calculateRetryDelay(attemptCount int) time.Duration {
 	return delay
 }
 
-// sendNotification skips a notification whose category is muted or whose retries have expired.
+// sendNotification skips a notification whose category is muted, and an obsolete retry.
 func (s *Service) sendNotification(ctx context.Context, channel *deliveryChannel, claimed claimedNotification) error {
-	isExpiredRetry := claimed.AttemptCount > 1 && !claimed.ClaimedAt.Before(claimed.RetryUntil)
-	if isExpiredRetry {
-		return nil
-	}
 	rendered, err := claimed.renderDraft()
 	if err != nil {
 		return err
@@ -63,9 +59,25 @@ func (s *Service) sendNotification(ctx context.Context, channel *deliveryChannel
 	if slices.Contains(claimed.MutedCategories, rendered.category) {
 		return nil
 	}
+	if isObsolete, err := s.isObsoleteRetry(ctx, claimed, rendered.header); isObsolete || err != nil {
+		return err
+	}
 	ctx, cancel := context.WithTimeout(ctx, channel.timeout)
 	defer cancel()
 	return channel.deliverNotification(ctx, claimed, rendered)
+}
+
+func (s *Service) isObsoleteRetry(ctx context.Context, claimed claimedNotification, header header) (bool, error) {
+	switch {
+	case claimed.AttemptCount == 1:
+		return false, nil
+	case !claimed.ClaimedAt.Before(claimed.RetryUntil):
+		return true, nil
+	case header.ReservedSubjectID == nil:
+		return false, nil
+	}
+	isReserved, err := hasReservation(ctx, s.pool, claimed.ProfileID, *header.ReservedSubjectID)
+	return !isReserved, err
 }
 
 func (s *Service) deliverPush(ctx context.Context, claimed claimedNotification, rendered renderedDraft) error {

@@ -15,8 +15,10 @@ import (
 // claimedNotification is a notification that one worker has leased for one delivery attempt.
 type claimedNotification struct {
 	storedDraft
-	ID              uuid.UUID
-	UserID          uuid.UUID
+	ID     uuid.UUID
+	UserID uuid.UUID
+	// ProfileID is the affected child profile, or else UserID.
+	ProfileID       uuid.UUID
 	Link            string
 	AttemptCount    int
 	ClaimedAt       time.Time
@@ -46,6 +48,7 @@ func claimDueNotifications(ctx context.Context, db postgres.Querier, query claim
 			LIMIT $5
 			FOR UPDATE SKIP LOCKED))
 		RETURNING n.id, n.user_id, n.type, n.params, n.link, n.attempt_count, $2::timestamptz AS claimed_at, n.retry_until,
+			coalesce(n.child_profile_id, n.user_id) AS profile_id,
 			u.language, u.muted_notification_categories AS muted_categories,
 			coalesce((SELECT display_name FROM users WHERE id = n.child_profile_id), '') AS child_name,
 			CASE WHEN u.email_verified_at IS NOT NULL THEN u.email END AS verified_email`,
@@ -76,4 +79,20 @@ func countUndelivered(ctx context.Context, db postgres.Querier) (int, error) {
 		return 0, fmt.Errorf("count undelivered notifications: %w", err)
 	}
 	return undeliveredCount, nil
+}
+
+// hasReservation reports whether userID is booked for the session subjectID, or signed up for the
+// scheduled event subjectID.
+func hasReservation(ctx context.Context, db postgres.Querier, userID, subjectID uuid.UUID) (bool, error) {
+	var isReserved bool
+	err := db.QueryRow(ctx, `
+		SELECT EXISTS (SELECT FROM bookings WHERE user_id = $1 AND session_id = $2 AND state = 'booked')
+			OR EXISTS (
+				SELECT FROM event_signups s JOIN events e ON e.id = s.event_id
+				WHERE s.user_id = $1 AND e.id = $2 AND s.state = 'signed_up' AND e.state = 'scheduled')`,
+		userID, subjectID).Scan(&isReserved)
+	if err != nil {
+		return false, fmt.Errorf("check reservation of user %s for %s: %w", userID, subjectID, err)
+	}
+	return isReserved, nil
 }

@@ -25,6 +25,9 @@ type header struct {
 	StartsAt time.Time
 	// SubjectUserID is the user whom the draft names, if any. The notification is deleted with that user.
 	SubjectUserID *uuid.UUID
+	// ReservedSubjectID is the session or event in which the draft says that the recipient has a
+	// booking or signup, if any. Retries end when that is no longer true.
+	ReservedSubjectID *uuid.UUID
 }
 
 type content struct {

@@ -2,7 +2,6 @@ package notification
 
 import (
 	"context"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -10,12 +9,9 @@ import (
 	"matspot/server/internal/pagination"
 )
 
-// newestKey sorts after every notification.
-var newestKey = pagination.TimeKey{Time: time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC)}
-
 // ListNotifications returns one page of the inbox of userID, newest first.
 func (s *Service) ListNotifications(ctx context.Context, userID uuid.UUID, page pagination.Request) (api.NotificationPage, error) {
-	beforeKey, err := pagination.DecodeCursor(page, newestKey)
+	beforeKey, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
 	if err != nil {
 		return api.NotificationPage{}, err
 	}

@@ -21,6 +21,9 @@ const (
 	pushOnly          = false
 )
 
+// noCategory is for reminders, which reminder_lead_min turns off instead.
+const noCategory api.NotificationCategory = ""
+
 var typeDefinitions = map[api.NotificationType]typeDefinition{
 	api.NotificationTypeWaitlistPromotion:       defineType[WaitlistPromotion](api.NotificationCategoryWaitlist, withEmailFallback),
 	api.NotificationTypeBookingCreatedByAdmin:   defineType[BookingCreatedByAdmin](api.NotificationCategorySessions, pushOnly),
@@ -36,6 +39,10 @@ var typeDefinitions = map[api.NotificationType]typeDefinition{
 	api.NotificationTypeJoinRequestApproved:     defineType[JoinRequestApproved](api.NotificationCategoryMemberships, withEmailFallback),
 	api.NotificationTypeJoinRequestRejected:     defineType[JoinRequestRejected](api.NotificationCategoryMemberships, withEmailFallback),
 	api.NotificationTypeGymClosed:               defineType[GymClosed](api.NotificationCategoryMemberships, withEmailFallback),
+	api.NotificationTypeSessionReminder:         defineType[SessionReminder](noCategory, pushOnly),
+	api.NotificationTypeEventReminder:           defineType[EventReminder](noCategory, pushOnly),
+	api.NotificationTypeAttendanceReminder:      defineType[AttendanceReminder](api.NotificationCategorySessions, pushOnly),
+	api.NotificationTypeAnnouncement:            defineType[Announcement](api.NotificationCategoryAnnouncements, withEmailFallback),
 }
 
 func defineType[D Draft](category api.NotificationCategory, hasEmailFallback bool) typeDefinition {
@@ -67,6 +74,7 @@ type storedDraft struct {
 // renderedDraft is a storedDraft in its recipient's language.
 type renderedDraft struct {
 	content
+	header           header
 	category         api.NotificationCategory
 	hasEmailFallback bool
 }
@@ -82,6 +90,7 @@ func (stored storedDraft) renderDraft() (renderedDraft, error) {
 	}
 	rendered := renderedDraft{
 		content:          draft.renderContent(translation.NewLocalizer(stored.Language)),
+		header:           draft.getHeader(),
 		category:         definition.category,
 		hasEmailFallback: definition.hasEmailFallback,
 	}

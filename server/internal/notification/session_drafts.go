@@ -19,16 +19,37 @@ type SessionInfo struct {
 	StartsAt   time.Time `json:"starts_at"`
 }
 
+// NewSessionInfo returns the SessionInfo of session.
+func NewSessionInfo(session api.Session) SessionInfo {
+	return SessionInfo{
+		ID:         session.ID,
+		GymName:    session.GymName,
+		Discipline: session.Discipline,
+		Title:      session.Title,
+		StartsAt:   session.StartsAt,
+	}
+}
+
+func (s SessionInfo) formatName(localizer *translation.Localizer) string {
+	return strings.TrimSpace(localizer.TranslateDiscipline(s.Discipline) + " " + s.Title)
+}
+
 func (s SessionInfo) buildHeader(notificationType api.NotificationType) header {
 	return header{Type: notificationType, Link: buildLink("sessions", s.ID.String()), StartsAt: s.StartsAt}
 }
 
+// buildBookingHeader is buildHeader for a draft that says that the recipient is booked.
+func (s SessionInfo) buildBookingHeader(notificationType api.NotificationType) header {
+	result := s.buildHeader(notificationType)
+	result.ReservedSubjectID = &s.ID
+	return result
+}
+
 // buildContent uses the gym and day as the title. The body is messageID followed by extraSentences.
 func (s SessionInfo) buildContent(localizer *translation.Localizer, messageID string, extraSentences ...string) content {
-	discipline := localizer.TranslateDiscipline(s.Discipline)
 	firstSentence := localizer.Translate(messageID, translation.Params{
-		"Discipline": discipline,
-		"Class":      strings.TrimSpace(discipline + " " + s.Title),
+		"Discipline": localizer.TranslateDiscipline(s.Discipline),
+		"Class":      s.formatName(localizer),
 		"Time":       localizer.FormatTime(s.StartsAt),
 	})
 	return content{

@@ -28,6 +28,9 @@ type TimeKey struct {
 	ID   uuid.UUID `json:"id"`
 }
 
+// MaxTimeKey sorts after every row. It is the first page key of a list in descending order.
+var MaxTimeKey = TimeKey{Time: time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC)}
+
 // TextKey is the sort key of a list ordered by a text and an id.
 type TextKey struct {
 	Text string    `json:"text"`

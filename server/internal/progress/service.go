@@ -3,7 +3,6 @@ package progress
 
 import (
 	"context"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -12,8 +11,6 @@ import (
 	"matspot/server/internal/clock"
 	"matspot/server/internal/pagination"
 )
-
-var firstHistoryPageKey = pagination.TimeKey{Time: time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC)}
 
 // Service reads progress. It stores nothing.
 type Service struct {
@@ -37,7 +34,7 @@ func (s *Service) GetProgress(ctx context.Context, userID uuid.UUID) (api.Progre
 
 // ListAttendedSessions returns one page of the sessions at which userID was present, newest first.
 func (s *Service) ListAttendedSessions(ctx context.Context, userID uuid.UUID, page pagination.Request) (api.AttendedSessionPage, error) {
-	afterKey, err := pagination.DecodeCursor(page, firstHistoryPageKey)
+	afterKey, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
 	if err != nil {
 		return api.AttendedSessionPage{}, err
 	}

@@ -3,11 +3,24 @@ package fakes
 
 import (
 	"context"
+	"errors"
 	"sync"
+	"sync/atomic"
 )
 
 // Interceptor runs at the start of each Send. Send fails, and records nothing, when it returns an error.
 type Interceptor func(ctx context.Context) error
+
+// FailOnce returns an Interceptor that fails its first call only.
+func FailOnce() Interceptor {
+	var hasFailed atomic.Bool
+	return func(context.Context) error {
+		if hasFailed.CompareAndSwap(false, true) {
+			return errors.New("simulated delivery failure")
+		}
+		return nil
+	}
+}
 
 // recorder is a list of sent items that is safe for concurrent use.
 type recorder[Item any] struct {

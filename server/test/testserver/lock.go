@@ -43,3 +43,15 @@ func (s *Server) CountLockWaiters(tx *postgres.Tx) int {
 	).Scan(&waiterCount))
 	return waiterCount
 }
+
+// SendWhileLocked is RunConcurrently with a guaranteed overlap: it holds the lock on the row of
+// table with rowID until two requests wait.
+func (s *Server) SendWhileLocked(table string, rowID uuid.UUID, requestCount int, sendRequest func(index int) *Response) []*Response {
+	s.T.Helper()
+	responses := make(chan []*Response, 1)
+	s.RunWithRowLock(table, rowID, func(tx *postgres.Tx) {
+		go func() { responses <- RunConcurrently(requestCount, sendRequest) }()
+		s.WaitForLockWaiters(tx, 2)
+	})
+	return <-responses
+}

@@ -2,6 +2,7 @@ package testserver
 
 import (
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -59,6 +60,14 @@ func (s *Server) WaitForDelivery() {
 	s.T.Helper()
 	s.WaitUntil("all notifications are delivered", func() bool {
 		return s.CountRows("notifications WHERE next_attempt_at IS NOT NULL") == 0
+	})
+}
+
+// WaitForFailedDelivery waits until the first retry of a notification has been scheduled.
+func (s *Server) WaitForFailedDelivery() {
+	s.T.Helper()
+	s.WaitUntil("a retry is due in 2 seconds", func() bool {
+		return s.CountRows("notifications WHERE next_attempt_at = $1", s.Clock.Now().Add(2*time.Second)) > 0
 	})
 }
 

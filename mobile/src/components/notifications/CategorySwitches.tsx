@@ -10,6 +10,7 @@ const CATEGORY_TILES: Record<NotificationCategory, { icon: IconName; tone: Tone 
   waitlist: { icon: 'hourglass', tone: 'success' },
   sessions: { icon: 'calendar', tone: 'orange' },
   events: { icon: 'trophy', tone: 'purple' },
+  announcements: { icon: 'megaphone', tone: 'pink' },
   memberships: { icon: 'people', tone: 'blue' },
 };
 
