@@ -1,4 +1,9 @@
-import { clearCredentials, setCredentials, setPasswordPromptReason } from '../store/authStore';
+import {
+  clearCredentials,
+  selectProfile,
+  setCredentials,
+  setPasswordPromptReason,
+} from '../store/authStore';
 import { hasErrorCode } from './apiError';
 import {
   logIn,
@@ -38,6 +43,8 @@ export async function signInWithCode(
 
 /** Revokes the auth token and signs out. Without a connection it signs out on the device only. */
 export async function signOut(): Promise<void> {
+  // The server refuses every request that acts for a child profile which has since been deleted.
+  selectProfile();
   try {
     await logOut({ timeout: SIGN_OUT_TIMEOUT_MS });
   } catch (error) {

@@ -23,6 +23,7 @@ function isRefusalCode(code: string | undefined): code is keyof typeof alternati
 }
 
 export interface SessionBooking {
+  profileId: string;
   /** The action on offer, or undefined when the session is cancelled or has started. */
   action: BookingAction | undefined;
   isPending: boolean;
@@ -40,11 +41,12 @@ interface SessionBookingOptions {
 /** Returns the booking action that `session` offers, and the state of its submission. */
 export function useSessionBooking(
   session: Session,
-  { profileId, onSubmit }: SessionBookingOptions = {},
+  options: SessionBookingOptions = {},
 ): SessionBooking {
   const { t } = useTranslation('schedule');
   const actingProfileId = useProfileId();
-  const mutation = useBookingMutation(profileId ?? actingProfileId, session);
+  const profileId = options.profileId ?? actingProfileId;
+  const mutation = useBookingMutation(profileId, session);
   const action = getBookingAction(session, useCurrentTime());
 
   function getFailure(): SessionBooking['failure'] {
@@ -59,7 +61,7 @@ export function useSessionBooking(
   }
 
   function submitAction(submittedAction: BookingAction, onSuccess?: () => void): void {
-    onSubmit?.();
+    options.onSubmit?.();
     mutation.mutate(submittedAction, {
       onSuccess: (updatedSession) => {
         playSuccessHaptic();
@@ -73,5 +75,5 @@ export function useSessionBooking(
     });
   }
 
-  return { action, isPending: mutation.isPending, failure: getFailure(), submitAction };
+  return { profileId, action, isPending: mutation.isPending, failure: getFailure(), submitAction };
 }

@@ -25,6 +25,11 @@ const screens: PathConfigMap<RootStackParamList> = {
   Settings: 'settings',
 };
 
+/** Returns the child profile that a notification's url concerns. */
+export function getLinkProfileId(url: string): string | undefined {
+  return /[?&]profile_id=([\da-f-]{36})/.exec(url)?.[1];
+}
+
 /** Returns the navigation action for url, or undefined when url names no screen. */
 export function getLinkAction(url: string): NavigationAction | undefined {
   // createURL gives the prefix of the running host, such as exp://…/--/ in Expo Go.

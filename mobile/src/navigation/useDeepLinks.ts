@@ -2,8 +2,9 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
 
+import { selectProfile } from '../store/authStore';
 import { clearPendingLink, openDeepLink, useLinkStore } from '../store/linkStore';
-import { getLinkAction } from './deepLinks';
+import { getLinkAction, getLinkProfileId } from './deepLinks';
 import type { RootStackParamList } from './types';
 
 /** A URL that names no screen, such as Expo Go's own address, must not replace a pending link. */
@@ -31,6 +32,8 @@ export function usePendingLinkNavigation(
     if (!isEnabled || pendingUrl === null) return;
     clearPendingLink();
     const action = getLinkAction(pendingUrl);
-    if (action) navigation.dispatch(action);
+    if (!action) return;
+    selectProfile(getLinkProfileId(pendingUrl));
+    navigation.dispatch(action);
   }, [isEnabled, navigation, pendingUrl]);
 }

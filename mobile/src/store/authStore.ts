@@ -65,6 +65,17 @@ export function updateCurrentUser(changes: Pick<User, 'id'> & Partial<User>): vo
   if (user) setCurrentUser({ ...user, ...changes });
 }
 
+/** Makes profileId act. Without it, or with the account holder's id, the account holder acts. */
+export function selectProfile(profileId?: string): void {
+  const isChild = profileId !== undefined && profileId !== useAuthStore.getState().user?.id;
+  useAuthStore.setState({ childProfileId: isChild ? profileId : null });
+}
+
+/** Returns to the account holder if childId is the acting profile. */
+export function deselectChildProfile(childId: string): void {
+  if (useAuthStore.getState().childProfileId === childId) selectProfile();
+}
+
 export function setPasswordPromptReason(passwordPromptReason: PasswordPromptReason | null): void {
   useAuthStore.setState({ passwordPromptReason });
 }
@@ -89,4 +100,8 @@ export function useCurrentUser(): User {
 export function useProfileId(): string {
   const { id: userId } = useCurrentUser();
   return useAuthStore((state) => state.childProfileId) ?? userId;
+}
+
+export function useIsActingForChild(): boolean {
+  return useAuthStore((state) => state.childProfileId !== null);
 }

@@ -1,4 +1,5 @@
 import { useAccountSync } from '../../hooks/useAccountSync';
+import { useActingProfileCheck } from '../../hooks/useActingProfileCheck';
 import { useAttendancePrefetch } from '../../hooks/useAttendancePrefetch';
 import { useAttendanceSync } from '../../hooks/useAttendanceSync';
 import { usePushNotifications } from '../../hooks/usePushNotifications';
@@ -8,6 +9,7 @@ import { PushPermissionPrompt } from '../notifications/PushPermissionPrompt';
 /** Runs the background work of a signed-in user, whichever screen is open. */
 export function SignedInEffects() {
   useAccountSync();
+  useActingProfileCheck();
   useAttendancePrefetch();
   useAttendanceSync();
   usePushNotifications();

@@ -5,6 +5,7 @@ import type { AttendanceStatus } from '../../api/generated';
 import type { MarkHandler } from '../../hooks/useRosterMarking';
 import { createThemedStyles, radius, sizes } from '../../theme';
 import type { RosterMember } from '../../utils/roster';
+import { GuardianName } from '../family/GuardianName';
 import { Avatar, Icon, ListRow, Touchable, useIsNarrowLayout } from '../ui';
 
 const STATUSES: AttendanceStatus[] = ['absent', 'present'];
@@ -62,7 +63,9 @@ export const RosterRow = memo(function RosterRow({
           </Touchable>
         );
       })}
-    />
+    >
+      <GuardianName name={member.guardian_name} />
+    </ListRow>
   );
 });
 

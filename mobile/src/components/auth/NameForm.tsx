@@ -14,11 +14,18 @@ const schema = z.object({ display_name: createTrimmedSchema(zName) });
 
 interface NameFormProps {
   defaultName?: string;
+  /** False turns off autofill, which would offer the phone owner's name. */
+  isOwnName?: boolean;
   submitLabel: string;
   onSubmit: (values: z.output<typeof schema>) => Promise<unknown>;
 }
 
-export function NameForm({ defaultName = '', submitLabel, onSubmit }: NameFormProps): ReactNode {
+export function NameForm({
+  defaultName = '',
+  isOwnName = true,
+  submitLabel,
+  onSubmit,
+}: NameFormProps): ReactNode {
   const { t } = useTranslation('auth');
   const form = useSchemaForm({ schema, defaultValues: { display_name: defaultName }, onSubmit });
 
@@ -29,6 +36,7 @@ export function NameForm({ defaultName = '', submitLabel, onSubmit }: NameFormPr
         control={form.control}
         name="display_name"
         label={t('fields.name')}
+        autoComplete={isOwnName ? 'name' : 'off'}
         autoFocus={defaultName === ''}
         returnKeyType="done"
         onSubmitEditing={form.submit}

@@ -23,10 +23,17 @@ interface BookingButtonProps {
   session: Session;
   booking: SessionBooking;
   compact?: boolean;
+  /** Names the family member in the accessible label, where a screen books for several. */
+  profileName?: string;
 }
 
 /** The button for `booking.action`. Only cancelling asks for confirmation. */
-export function BookingButton({ session, booking, compact = false }: BookingButtonProps) {
+export function BookingButton({
+  session,
+  booking,
+  compact = false,
+  profileName,
+}: BookingButtonProps) {
   const { t } = useTranslation('schedule');
   const { formatSessionName, formatStartPhrase } = useSessionFormatters();
   const currentTime = useCurrentTime();
@@ -34,10 +41,12 @@ export function BookingButton({ session, booking, compact = false }: BookingButt
   const { action } = booking;
   if (!action) return null;
 
+  const label = t(`actions.${action}`);
   return (
     <>
       <Button
-        label={t(`actions.${action}`)}
+        label={label}
+        aria-label={profileName ? `${profileName}: ${label}` : label}
         accessibilityHint={`${formatSessionName(session)}, ${formatStartPhrase(session.starts_at, currentTime)}`}
         variant={(compact ? compactVariants : variants)[action]}
         compact={compact}

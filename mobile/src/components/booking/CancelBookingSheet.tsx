@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useChildProfile } from '../../api/family';
 import type { Session } from '../../api/generated';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { SessionBooking } from '../../hooks/useSessionBooking';
@@ -22,7 +23,10 @@ export function CancelBookingSheet({
   const { t } = useTranslation('schedule');
   const { formatSessionName, formatStartPhrase } = useSessionFormatters();
   const currentTime = useCurrentTime();
+  const childName = useChildProfile(booking.profileId)?.display_name;
+  const context = childName === undefined ? undefined : 'child';
   const message = t(session.waitlist_count > 0 ? 'cancel.waitlistMessage' : 'cancel.message', {
+    context,
     name: formatSessionName(session),
     start: formatStartPhrase(session.starts_at, currentTime),
   });
@@ -30,10 +34,10 @@ export function CancelBookingSheet({
     <ConfirmSheet
       destructive
       visible={visible}
-      title={t('cancel.title')}
+      title={t('cancel.title', { context, childName })}
       message={message}
       confirmLabel={t('actions.cancel')}
-      cancelLabel={t('cancel.keep')}
+      cancelLabel={t('cancel.keep', { context })}
       pending={booking.isPending}
       error={booking.failure?.tone === 'danger' ? booking.failure.message : undefined}
       onConfirm={() => booking.submitAction('cancel', onClose)}

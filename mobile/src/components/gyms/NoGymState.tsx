@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsActingForChild } from '../../store/authStore';
 import { Button, EmptyState, Row, Text } from '../ui';
 import { PendingRequests } from './PendingRequests';
 
@@ -9,6 +10,7 @@ import { PendingRequests } from './PendingRequests';
 export function NoGymState(): ReactNode {
   const { t } = useTranslation('gyms');
   const navigation = useNavigation();
+  const isActingForChild = useIsActingForChild();
 
   return (
     <>
@@ -26,16 +28,18 @@ export function NoGymState(): ReactNode {
         />
       </EmptyState>
       <PendingRequests />
-      <Row wrap justify="center" gap="xs">
-        <Text variant="label" color="textSecondary">
-          {t('noGym.ownerQuestion')}
-        </Text>
-        <Button
-          variant="link"
-          label={t('noGym.ownerAction')}
-          onPress={() => navigation.navigate('CreateGym')}
-        />
-      </Row>
+      {!isActingForChild && (
+        <Row wrap justify="center" gap="xs">
+          <Text variant="label" color="textSecondary">
+            {t('noGym.ownerQuestion')}
+          </Text>
+          <Button
+            variant="link"
+            label={t('noGym.ownerAction')}
+            onPress={() => navigation.navigate('CreateGym')}
+          />
+        </Row>
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Gym } from '../../api/generated';
 import { useMyMemberships } from '../../api/memberships';
+import { useIsActingForChild } from '../../store/authStore';
 import { selectGym } from '../../store/selectedGymStore';
 import { radius, spacing } from '../../theme';
 import { Dropdown, type DropdownAction, Icon, Row, Text, Touchable } from '../ui';
@@ -20,6 +21,7 @@ interface GymSwitcherProps {
 export function GymSwitcher({ gym, caption, title }: GymSwitcherProps) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const isActingForChild = useIsActingForChild();
   const { data: memberships = [] } = useMyMemberships();
 
   const options = memberships
@@ -36,12 +38,14 @@ export function GymSwitcher({ gym, caption, title }: GymSwitcherProps) {
       icon: 'compass-outline',
       onPress: () => navigation.navigate('DiscoverGyms'),
     },
-    {
+  ];
+  if (!isActingForChild) {
+    actions.push({
       label: t('gymSwitcher.create'),
       icon: 'add-circle-outline',
       onPress: () => navigation.navigate('CreateGym'),
-    },
-  ];
+    });
+  }
 
   return (
     <Dropdown

@@ -7,6 +7,7 @@ import { useUpdateMember } from '../../api/members';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { showErrorToast, showSuccessToast } from '../../services/feedback';
+import { GuardianName } from '../family/GuardianName';
 import { Avatar, Button, Card, Column, Row, Text } from '../ui';
 
 type Answer = 'active' | 'rejected';
@@ -35,6 +36,7 @@ export function JoinRequestCard({ member }: { member: Member }): ReactNode {
         <Avatar size={48} name={name} photoUrl={member.photo_url} />
         <Column flex>
           <Text variant="row">{name}</Text>
+          <GuardianName name={member.guardian_name} />
           {member.email !== undefined && <Text variant="caption">{member.email}</Text>}
           <Text variant="caption">
             {t('requests.requestedAt', { time: formatRecentTime(member.joined_at, currentTime) })}

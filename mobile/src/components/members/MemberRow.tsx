@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Member } from '../../api/generated';
+import { GuardianName } from '../family/GuardianName';
 import { Avatar, ListRow, Text } from '../ui';
 import { RolePill } from './RolePill';
 
@@ -13,6 +14,7 @@ export function MemberRow({ member, onPress }: { member: Member; onPress: () => 
       status={member.role !== 'student' && <RolePill role={member.role} />}
       onPress={onPress}
     >
+      <GuardianName name={member.guardian_name} />
       {member.email !== undefined && (
         <Text variant="caption" numberOfLines={1}>
           {member.email}

@@ -6,6 +6,7 @@ import type { Member } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { showErrorToast } from '../../services/feedback';
 import { toDeviceTimestamp } from '../../utils/dates';
+import { GuardianName } from '../family/GuardianName';
 import { Avatar, Column, IconTile, ListRow, Row, RowGroup, Text } from '../ui';
 import { RolePill } from './RolePill';
 
@@ -28,6 +29,7 @@ export function MemberSummary({ member }: { member: Member }): ReactNode {
           <Text role="heading" variant="heading">
             {name}
           </Text>
+          <GuardianName name={member.guardian_name} />
           <RolePill role={member.role} />
         </Column>
       </Row>

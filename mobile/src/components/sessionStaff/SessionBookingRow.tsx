@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { SessionBooking } from '../../api/generated';
+import { GuardianName } from '../family/GuardianName';
 import { Avatar, IconButton, ListRow } from '../ui';
 
 interface SessionBookingRowProps {
@@ -29,6 +30,8 @@ export function SessionBookingRow({ booking, onRemove }: SessionBookingRowProps)
           />
         )
       }
-    />
+    >
+      <GuardianName name={booking.guardian_name} />
+    </ListRow>
   );
 }

@@ -8,6 +8,7 @@ import { GymAboutSection } from '../../components/discover/GymAboutSection';
 import { GymMembershipFooter } from '../../components/discover/GymMembershipFooter';
 import { GymProfileHeader } from '../../components/discover/GymProfileHeader';
 import { GymOpenEvents } from '../../components/events/GymOpenEvents';
+import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
 import { getAccessibleData, QueryState } from '../../components/query/QueryState';
 import { ReadOnlySchedule } from '../../components/schedule/ReadOnlySchedule';
 import { DetailSkeleton } from '../../components/session/DetailSkeleton';
@@ -24,6 +25,7 @@ export function GymProfileScreen({ route }: RootScreenProps<'GymProfile'>): Reac
 
   return (
     <Screen
+      titleContent={<ActingProfileMenu purpose="viewing" />}
       gradient={loadedGym && getMonogramTone(loadedGym.name)}
       footer={loadedGym && <GymMembershipFooter gymId={gymId} />}
       onRefresh={() => invalidateGym(queryClient, gymId)}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useEvent, useEventAttendees } from '../../api/events';
 import { getPaginationProps } from '../../api/pagination';
+import { GuardianName } from '../../components/family/GuardianName';
 import { QueryState } from '../../components/query/QueryState';
 import { Avatar, EmptyState, List, ListRow, Screen, StatusPill } from '../../components/ui';
 import { useEventFormatters } from '../../hooks/useEventFormatters';
@@ -33,7 +34,9 @@ export function EventAttendeesScreen({ route }: RootScreenProps<'EventAttendees'
                 title={item.display_name}
                 leading={<Avatar name={item.display_name} photoUrl={item.photo_url} />}
                 trailing={item.is_guest && <StatusPill tone="teal" label={t('attendees.guest')} />}
-              />
+              >
+                <GuardianName name={item.guardian_name} />
+              </ListRow>
             )}
             empty={
               <EmptyState

@@ -9,6 +9,7 @@ import { EventFacts } from '../../components/events/EventFacts';
 import { EventSignupFooter } from '../../components/events/EventSignupFooter';
 import { EventStaffActions } from '../../components/events/EventStaffActions';
 import { EventStatusPill } from '../../components/events/EventStatusPill';
+import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
 import { getAccessibleData, QueryState } from '../../components/query/QueryState';
 import { DetailSkeleton } from '../../components/session/DetailSkeleton';
 import { Banner, Card, Column, Row, RowGroup, Screen, Text } from '../../components/ui';
@@ -25,6 +26,7 @@ export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>) {
 
   return (
     <Screen
+      titleContent={<ActingProfileMenu purpose="booking" />}
       gradient={event && eventTypeTones[event.type]}
       footer={
         event &&

@@ -6,6 +6,7 @@ import { useMyMemberships, useSelectedGym } from '../../api/memberships';
 import { GymEventList } from '../../components/events/GymEventList';
 import { OpenEventList } from '../../components/events/OpenEventList';
 import { SignedUpEventList } from '../../components/events/SignedUpEventList';
+import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
 import {
   Chip,
   ChipRow,
@@ -70,6 +71,7 @@ export function EventsScreen({ navigation, route }: TabScreenProps<'Events'>) {
         )
       }
     >
+      <ActingProfileMenu purpose="viewing" />
       <SegmentedControl
         options={SCOPES.map((value) => ({ value, label: t(`scopes.${value}`) }))}
         value={scope}

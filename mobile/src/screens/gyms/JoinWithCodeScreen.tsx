@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import { useRedeemInviteCode } from '../../api/memberships';
 import { AuthLayout } from '../../components/auth/AuthLayout';
+import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
 import { FormTextField } from '../../components/form/FormTextField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { IconButton } from '../../components/ui';
@@ -33,6 +34,7 @@ export function JoinWithCodeScreen({ route }: RootScreenProps<'JoinWithCode'>): 
       title={t('join.title')}
       message={t(linkedCode ? 'join.linkMessage' : 'join.message')}
     >
+      <ActingProfileMenu purpose="joining" />
       <InviteCodeForm key={linkedCode} initialText={getFieldText(linkedCode)} />
     </AuthLayout>
   );

@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMyMemberships } from '../../api/memberships';
+import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
 import { MembershipCard } from '../../components/gyms/MembershipCard';
 import { NoGymState } from '../../components/gyms/NoGymState';
 import { PendingRequests } from '../../components/gyms/PendingRequests';
 import { QueryState } from '../../components/query/QueryState';
 import { IconTile, ListRow, RowGroup, Screen, SectionHeader } from '../../components/ui';
+import { useIsActingForChild } from '../../store/authStore';
 import { useNavigation } from '@react-navigation/native';
 
 export function MyGymsScreen(): ReactNode {
@@ -15,6 +17,7 @@ export function MyGymsScreen(): ReactNode {
 
   return (
     <Screen title={t('myGyms.title')} onRefresh={query.refetch}>
+      <ActingProfileMenu purpose="viewing" />
       <QueryState query={query}>
         {(memberships) => {
           const activeMemberships = memberships.filter(({ state }) => state === 'active');
@@ -37,6 +40,7 @@ export function MyGymsScreen(): ReactNode {
 function AddGymSection(): ReactNode {
   const { t } = useTranslation('gyms');
   const navigation = useNavigation();
+  const isActingForChild = useIsActingForChild();
 
   return (
     <>
@@ -52,11 +56,13 @@ function AddGymSection(): ReactNode {
           title={t('noGym.discover')}
           onPress={() => navigation.navigate('DiscoverGyms')}
         />
-        <ListRow
-          leading={<IconTile icon="storefront" tone="orange" />}
-          title={t('create.title')}
-          onPress={() => navigation.navigate('CreateGym')}
-        />
+        {!isActingForChild && (
+          <ListRow
+            leading={<IconTile icon="storefront" tone="orange" />}
+            title={t('create.title')}
+            onPress={() => navigation.navigate('CreateGym')}
+          />
+        )}
       </RowGroup>
     </>
   );

@@ -5,6 +5,7 @@ import { useMyBookings } from '../../api/bookings';
 import { useMyMemberships, useSelectedGym } from '../../api/memberships';
 import { TeachingSection } from '../../components/attendance/TeachingSection';
 import { MyEventsSection } from '../../components/events/MyEventsSection';
+import { ProfileSwitcher } from '../../components/family/ProfileSwitcher';
 import { NoGymState } from '../../components/gyms/NoGymState';
 import { PendingRequests } from '../../components/gyms/PendingRequests';
 import { BookableSessions } from '../../components/home/BookableSessions';
@@ -23,6 +24,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useCurrentUser } from '../../store/authStore';
 import { radius } from '../../theme';
 import { toLocalDate } from '../../utils/dates';
+import { getFirstName } from '../../utils/familyNames';
 
 const skeleton = (
   <Skeleton>
@@ -37,7 +39,7 @@ export function HomeScreen() {
   const queryClient = useQueryClient();
   const { formatDate } = useFormatters();
   const today = toLocalDate(useCurrentTime());
-  const [firstName] = useCurrentUser().display_name.split(' ');
+  const firstName = getFirstName(useCurrentUser().display_name);
   const membershipsQuery = useMyMemberships();
   const bookingsQuery = useMyBookings('upcoming');
   const { gym } = useSelectedGym();
@@ -54,6 +56,7 @@ export function HomeScreen() {
       }
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
+      <ProfileSwitcher />
       <StaleDataBanner query={bookingsQuery} />
       <NoticeBanner fallback={<ConfirmEmailBanner />} />
       <TeachingSection />

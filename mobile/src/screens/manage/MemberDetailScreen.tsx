@@ -31,11 +31,12 @@ export function MemberDetailScreen({ route }: RootScreenProps<'MemberDetail'>): 
 function MemberDetails({ member }: { member: Member }): ReactNode {
   const ownMembership = useGymMembership(member.gym_id);
   const isAdmin = ownMembership?.role === 'admin';
+  const isChild = member.guardian_name !== undefined;
 
   return (
     <>
       <MemberSummary member={member} />
-      {isAdmin && <RoleSection member={member} />}
+      {isAdmin && !isChild && <RoleSection member={member} />}
       {isAdmin && ownMembership.id !== member.id && <RemoveMemberButton member={member} />}
     </>
   );

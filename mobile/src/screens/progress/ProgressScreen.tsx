@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getPaginationProps } from '../../api/pagination';
 import { useAttendedSessions, useProgress } from '../../api/progress';
+import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
 import { AttendedSessionRow } from '../../components/progress/AttendedSessionRow';
 import { ProgressFigures } from '../../components/progress/ProgressFigures';
 import { QueryState } from '../../components/query/QueryState';
@@ -39,6 +40,7 @@ export function ProgressScreen({ navigation }: TabScreenProps<'Progress'>): Reac
 
   return (
     <Screen layout="list" title={t('title')}>
+      <ActingProfileMenu purpose="viewing" />
       <QueryState query={progressQuery} skeleton={<ProgressSkeleton />}>
         {(progress) => (
           <List

@@ -6,6 +6,7 @@ import type { ListPeriod } from '../../api/generated';
 import { getPaginationProps } from '../../api/pagination';
 import { useRecurringBookings } from '../../api/recurringBookings';
 import { BookingRow } from '../../components/booking/BookingRow';
+import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
 import { QueryState } from '../../components/query/QueryState';
 import { RecurringBookingsSection } from '../../components/recurring/RecurringBookingsSection';
 import {
@@ -47,6 +48,7 @@ export function BookingsScreen({ navigation }: RootScreenProps<'Bookings'>) {
 
   return (
     <Screen layout="list" title={t('bookings.title')}>
+      <ActingProfileMenu purpose="viewing" />
       <SegmentedControl
         options={periods.map((value) => ({ value, label: t(`bookings.${value}.label`) }))}
         value={period}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Gym } from '../../api/generated';
 import { useMyMemberships, useSelectedGym } from '../../api/memberships';
+import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
 import { GymSwitcher } from '../../components/home/GymSwitcher';
 import { QueryState } from '../../components/query/QueryState';
 import { DaySchedule } from '../../components/schedule/DaySchedule';
@@ -33,7 +34,12 @@ function GymSchedule({ gym }: { gym: Gym }) {
           onChange={setDiscipline}
         />
       }
-      toolbar={<WeekPicker week={week} />}
+      toolbar={
+        <>
+          <ActingProfileMenu purpose="booking" />
+          <WeekPicker week={week} />
+        </>
+      }
       onRefresh={week.query.refetch}
     >
       <DaySchedule week={week} discipline={discipline} />
@@ -53,6 +59,7 @@ function ScheduleWithoutGym() {
   );
   return (
     <Screen title={t('common:tabs.Schedule')} onRefresh={membershipsQuery.refetch}>
+      <ActingProfileMenu purpose="booking" />
       <QueryState query={membershipsQuery} skeleton={skeleton}>
         {() => (
           <EmptyState icon="calendar" title={t('noGym.title')} message={t('noGym.message')}>

@@ -6,6 +6,8 @@ import { useMyMemberships } from '../../api/memberships';
 import { useSession } from '../../api/sessions';
 import { AttendanceLink } from '../../components/attendance/AttendanceLink';
 import { SessionStatusPill } from '../../components/booking/SessionStatusPill';
+import { ActingProfileNote } from '../../components/family/ActingProfileNote';
+import { FamilyBookings } from '../../components/family/FamilyBookings';
 import { getAccessibleData, QueryState } from '../../components/query/QueryState';
 import { BookingFooter } from '../../components/session/BookingFooter';
 import { DetailSkeleton } from '../../components/session/DetailSkeleton';
@@ -48,6 +50,7 @@ export function SessionDetailScreen({ navigation, route }: RootScreenProps<'Sess
 
   return (
     <Screen
+      titleContent={<ActingProfileNote purpose="booking" />}
       gradient={session && getDisciplineTone(session.discipline)}
       footer={renderFooter()}
       onRefresh={query.refetch}
@@ -89,6 +92,7 @@ function SessionContent({ session, isOpen, isMember }: SessionContentProps) {
       {isOpen && <OverlapNotes session={session} />}
       <SessionFacts session={session} />
       {!isCancelled && <SessionCapacity session={session} isMember={isMember} />}
+      {isOpen && <FamilyBookings session={session} />}
       {isOpen && isMember && <SessionOptions session={session} />}
       <AttendanceLink session={session} />
       <SessionStaffActions session={session} />

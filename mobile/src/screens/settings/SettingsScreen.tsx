@@ -6,11 +6,17 @@ import { PreferenceRows } from '../../components/settings/PreferenceRows';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { Avatar, IconTile, ListRow, RowGroup, Screen, SectionHeader } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
-import { useCurrentUser } from '../../store/authStore';
+import { selectProfile, useCurrentUser } from '../../store/authStore';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactNode {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'family']);
   const user = useCurrentUser();
+
+  function openAccountDeletion(): void {
+    // The last-admin choices on that screen need the account holder's roles.
+    selectProfile(user.id);
+    navigation.navigate('DeleteAccount');
+  }
 
   return (
     <Screen title={t('title')}>
@@ -30,6 +36,11 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           leading={<IconTile icon="business" tone="orange" />}
           onPress={() => navigation.navigate('MyGyms')}
         />
+        <ListRow
+          title={t('family:title')}
+          leading={<IconTile icon="people" tone="pink" />}
+          onPress={() => navigation.navigate('Family')}
+        />
       </RowGroup>
       <SectionHeader variant="overline" title={t('sections.preferences')} />
       <PreferenceRows />
@@ -45,7 +56,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           title={t('deletion.title')}
           titleColor="danger"
           leading={<IconTile icon="trash" tone="danger" />}
-          onPress={() => navigation.navigate('DeleteAccount')}
+          onPress={openAccountDeletion}
         />
       </RowGroup>
       <SignOutButton />

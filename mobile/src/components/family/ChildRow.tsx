@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ChildProfile } from '../../api/generated';
+import { getMembershipsQueryOptions } from '../../api/memberships';
+import { joinDetails } from '../../utils/joinDetails';
+import { Avatar, ListRow } from '../ui';
+
+interface ChildRowProps {
+  child: ChildProfile;
+  onPress: () => void;
+}
+
+export function ChildRow({ child, onPress }: ChildRowProps): ReactNode {
+  const { t } = useTranslation('family');
+  const { data: memberships } = useQuery(getMembershipsQueryOptions(child.id));
+  const gymNames = memberships
+    ?.filter(({ state }) => state === 'active')
+    .map(({ gym }) => gym.name);
+
+  return (
+    <ListRow
+      title={child.display_name}
+      subtitle={gymNames && (joinDetails(...gymNames) || t('noGym'))}
+      leading={<Avatar name={child.display_name} photoUrl={child.photo_url} size={48} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { FamilyProfile } from '../../api/family';
+import type { Session } from '../../api/generated';
+import { getSessionQueryOptions } from '../../api/sessions';
+import { useSessionBooking } from '../../hooks/useSessionBooking';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { radius, sizes, spacing } from '../../theme';
+import { BookingButton } from '../booking/BookingButton';
+import { SessionStatusPill } from '../booking/SessionStatusPill';
+import { Avatar, Button, ListRow, Row, SkeletonBlock, useAnnouncement } from '../ui';
+
+interface FamilyBookingRowProps {
+  profile: FamilyProfile;
+  sessionId: string;
+}
+
+function getRowIdentity({ display_name: name, photo_url: photoUrl }: FamilyProfile) {
+  return { title: name, leading: <Avatar name={name} photoUrl={photoUrl} /> };
+}
+
+export function FamilyBookingRow({ profile, sessionId }: FamilyBookingRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { data: session, error, refetch } = useQuery(getSessionQueryOptions(profile.id, sessionId));
+  if (session) return <LoadedRow profile={profile} session={session} />;
+
+  return error ? (
+    <ListRow
+      {...getRowIdentity(profile)}
+      subtitle={getErrorMessage(error)}
+      actions={
+        <Button
+          compact
+          variant="tonal"
+          label={t('actions.tryAgain')}
+          onPress={() => void refetch()}
+        />
+      }
+    />
+  ) : (
+    <ListRow
+      {...getRowIdentity(profile)}
+      actions={
+        <SkeletonBlock width={76} height={sizes.touchTarget} borderRadius={radius.control} />
+      }
+    />
+  );
+}
+
+interface LoadedRowProps {
+  profile: FamilyProfile;
+  /** The session as profile sees it. */
+  session: Session;
+}
+
+function LoadedRow({ profile, session }: LoadedRowProps): ReactNode {
+  const booking = useSessionBooking(session, { profileId: profile.id });
+  useAnnouncement(booking.failure?.message);
+
+  return (
+    <ListRow
+      {...getRowIdentity(profile)}
+      subtitle={booking.failure?.message}
+      subtitleColor={booking.failure?.tone}
+      actions={
+        <BookingButton
+          compact
+          session={session}
+          booking={booking}
+          profileName={profile.display_name}
+        />
+      }
+    >
+      {session.my_booking && (
+        <Row style={styles.status}>
+          <SessionStatusPill session={session} />
+        </Row>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { marginTop: spacing.xs },
+});
