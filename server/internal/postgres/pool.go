@@ -38,6 +38,7 @@ func OpenPool(ctx context.Context, databaseURL string, maxConnections int32) (*p
 		return nil, fmt.Errorf("parse database URL: %w", err)
 	}
 	config.MaxConns = maxConnections
+	config.PingTimeout = connectTimeout
 	config.ConnConfig.ConnectTimeout = connectTimeout
 	maps.Copy(config.ConnConfig.RuntimeParams, sessionParameters)
 	config.AfterConnect = registerTypes

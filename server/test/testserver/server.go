@@ -37,6 +37,8 @@ type Options struct {
 	StartTime time.Time
 	// Logger defaults to writing warnings and errors to the test's output.
 	Logger *slog.Logger
+	// DisableWorkers leaves realtime and notification delivery to other replicas.
+	DisableWorkers bool
 	// Configure can change the settings before the server starts.
 	Configure func(settings *config.Config)
 }
@@ -90,7 +92,10 @@ func NewWithOptions(t testing.TB, options Options) *Server {
 		Mailer:      fakes.NewFakeMailer(),
 		PushGateway: fakes.NewFakePushGateway(push.NewTokenStore(pool, clock)),
 	}
-	server.start(cmp.Or(options.Logger, slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))))
+	server.startHTTPServer(cmp.Or(options.Logger, slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))))
+	if !options.DisableWorkers {
+		server.RunInBackground(server.App.RunWorkers)
+	}
 	return server
 }
 
@@ -115,7 +120,14 @@ func (s *Server) CountRows(source string, args ...any) int {
 	return rowCount
 }
 
-func (s *Server) start(logger *slog.Logger) {
+// RunInBackground runs worker in a goroutine, and cancels and awaits it when the test ends.
+func (s *Server) RunInBackground(worker func(ctx context.Context)) {
+	var goroutines sync.WaitGroup
+	goroutines.Go(func() { worker(s.T.Context()) })
+	s.T.Cleanup(goroutines.Wait)
+}
+
+func (s *Server) startHTTPServer(logger *slog.Logger) {
 	s.T.Helper()
 	var err error
 	s.App, err = app.New(s.Config, app.Dependencies{
@@ -123,14 +135,7 @@ func (s *Server) start(logger *slog.Logger) {
 	})
 	require.NoError(s.T, err)
 
-	workerCtx, stopWorkers := context.WithCancel(context.Background())
-	var workers sync.WaitGroup
-	workers.Go(func() { s.App.RunWorkers(workerCtx) })
 	httpServer := httptest.NewServer(s.App.Handler)
+	s.T.Cleanup(httpServer.Close)
 	s.URL = httpServer.URL
-	s.T.Cleanup(func() {
-		httpServer.Close()
-		stopWorkers()
-		workers.Wait()
-	})
 }
