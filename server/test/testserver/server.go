@@ -105,21 +105,6 @@ func (s *Server) RunJobs() {
 	require.NoError(s.T, s.App.RunJobs(s.T.Context()))
 }
 
-// ExecSQL runs sql on the server's database, for state that the API cannot create.
-func (s *Server) ExecSQL(sql string, args ...any) {
-	s.T.Helper()
-	_, err := s.Pool.Exec(s.T.Context(), sql, args...)
-	require.NoError(s.T, err)
-}
-
-// CountRows counts the rows of source, such as "bookings WHERE user_id = $1".
-func (s *Server) CountRows(source string, args ...any) int {
-	s.T.Helper()
-	var rowCount int
-	require.NoError(s.T, s.Pool.QueryRow(s.T.Context(), "SELECT count(*) FROM "+source, args...).Scan(&rowCount))
-	return rowCount
-}
-
 // RunInBackground runs worker in a goroutine, and cancels and awaits it when the test ends.
 func (s *Server) RunInBackground(worker func(ctx context.Context)) {
 	var goroutines sync.WaitGroup
