@@ -122,6 +122,10 @@ input {
   outline-offset: 2px;
 }
 
+input:focus-visible {
+  outline-offset: -1px;
+}
+
 .secondary {
   color: var(--secondary-text);
 }
