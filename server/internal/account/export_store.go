@@ -24,6 +24,8 @@ var exportListSQL = map[string]string{
 		SELECT t.created_at AS signed_in_at, t.expires_at, p.platform, p.token AS push_token
 		FROM auth_tokens t LEFT JOIN push_tokens p ON p.auth_token_id = t.id
 		WHERE t.user_id = $1 ORDER BY t.created_at`,
+	"pending_email_changes": `
+		SELECT email, expires_at FROM login_codes WHERE user_id = $1 ORDER BY expires_at`,
 	"memberships": `
 		SELECT g.name AS gym_name, m.role, m.state, m.joined_at, m.removed_by_admin_at
 		FROM memberships m JOIN gyms g ON g.id = m.gym_id
@@ -51,6 +53,8 @@ var exportListSQL = map[string]string{
 		SELECT g.name AS gym_name, a.text, a.recipient_count, a.created_at
 		FROM announcements a JOIN gyms g ON g.id = a.gym_id
 		WHERE a.author_id = $1 ORDER BY a.created_at`,
+	"mentions_in_notifications": `
+		SELECT DISTINCT type, created_at FROM notifications WHERE subject_user_id = $1 ORDER BY created_at`,
 	"created_gyms": `
 		SELECT name, created_at, closed_at FROM gyms WHERE created_by = $1 ORDER BY created_at`,
 	"taught_class_templates": `

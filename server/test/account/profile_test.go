@@ -49,9 +49,9 @@ func TestDisplayNameIsTrimmedAndComposed(t *testing.T) {
 func TestNewPhotoReplacesPreviousFile(t *testing.T) {
 	t.Parallel()
 	user := testserver.New(t).CreateUser()
-	previousURL := uploadPhoto(user, "/me/photo")
+	previousURL := user.UploadSamplePhoto("/me/photo")
 
-	photoURL := uploadPhoto(user, "/me/photo")
+	photoURL := user.UploadSamplePhoto("/me/photo")
 
 	assert.Equal(t, &photoURL, user.GetAccount().PhotoURL)
 	assert.Equal(t, http.StatusOK, getPhotoStatus(user, photoURL))
@@ -61,7 +61,7 @@ func TestNewPhotoReplacesPreviousFile(t *testing.T) {
 func TestDeletePhotoRemovesFile(t *testing.T) {
 	t.Parallel()
 	user := testserver.New(t).CreateUser()
-	photoURL := uploadPhoto(user, "/me/photo")
+	photoURL := user.UploadSamplePhoto("/me/photo")
 
 	user.ReadResponse(user.Client.DeleteUserPhoto(t.Context())).RequireSuccess()
 
@@ -74,7 +74,7 @@ func TestConcurrentPhotoUploadsLeaveOneFile(t *testing.T) {
 	server := testserver.New(t)
 	user := server.CreateUser()
 
-	testserver.RunConcurrently(8, func(int) *testserver.Response { return tryUploadPhoto(user, "/me/photo") })
+	testserver.RunConcurrently(8, func(int) *testserver.Response { return user.TryUploadSamplePhoto("/me/photo") })
 
 	assert.Len(t, listUploadedFiles(server), 1)
 	assert.Equal(t, http.StatusOK, getPhotoStatus(user, *user.GetAccount().PhotoURL))

@@ -10,14 +10,10 @@ import (
 	"matspot/server/test/testserver"
 )
 
-func tryRequestEmailChange(user *testserver.User, email string) *testserver.Response {
-	return user.ReadResponse(user.Client.RequestEmailChange(user.T.Context(), api.EmailChangeRequest{Email: email}))
-}
-
 // requestEmailChange returns the code that newEmail receives.
 func requestEmailChange(user *testserver.User) string {
 	user.T.Helper()
-	tryRequestEmailChange(user, newEmail).RequireSuccess()
+	user.TryRequestEmailChange(newEmail).RequireSuccess()
 	return user.Server.GetEmailedCode(newEmail)
 }
 
@@ -49,7 +45,7 @@ func TestEmailChangeRequestRefusesAddressOfAnotherAccount(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 
-	response := tryRequestEmailChange(server.CreateUser(), server.CreateUser().Email)
+	response := server.CreateUser().TryRequestEmailChange(server.CreateUser().Email)
 
 	response.AssertProblem(http.StatusConflict, api.ErrorCodeEmailTaken)
 }

@@ -11,7 +11,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
-	"matspot/server/test/fakes"
+	"matspot/server/test/smtpserver"
 	"matspot/server/test/testserver"
 )
 
@@ -21,13 +21,13 @@ type deployment struct {
 	*testserver.Server
 	gym        *testserver.Gym
 	relay      *fakeRelay
-	smtpServer *fakes.FakeSMTPServer
+	smtpServer smtpserver.Server
 }
 
 func newDeployment(t *testing.T) *deployment {
 	t.Helper()
 	server := testserver.NewWithOptions(t, testserver.Options{StartTime: time.Now(), DisableWorkers: true})
-	return &deployment{Server: server, gym: server.CreateGym(), relay: startFakeRelay(t), smtpServer: fakes.StartFakeSMTPServer(t)}
+	return &deployment{Server: server, gym: server.CreateGym(), relay: startFakeRelay(t), smtpServer: smtpserver.Start(t)}
 }
 
 func (d *deployment) buildEnvironment() []string {
@@ -41,7 +41,7 @@ func (d *deployment) buildEnvironment() []string {
 		"METRICS_ADDRESS=127.0.0.1:0",
 		"PUSH_RELAY_URL=" + d.relay.url,
 		"IOS_BUNDLE_ID=com.example.matspot",
-		"SMTP_HOST=127.0.0.1",
+		"SMTP_HOST=" + smtpserver.Host,
 		"SMTP_PORT=" + strconv.Itoa(d.smtpServer.Port),
 		"SMTP_SECURITY=none",
 		"SMTP_FROM=matspot@example.com",

@@ -24,7 +24,8 @@ func TestProductionBinaryHoldsNoTestLoginDevRouteOrStandIn(t *testing.T) {
 	require.True(t, bytes.Contains(binary, []byte("matspot/server/internal/auth")), "the binary lists no package paths")
 
 	for _, text := range []string{
-		"matspot/server/dev", "matspot/server/test", "/dev/emails", "/dev/pushes", "/dev/clock", "development-only", "DEMO_DOMAIN",
+		"matspot/server/dev", "matspot/server/test", "/dev/emails", "/dev/pushes", "/dev/clock",
+		"development-only", "matspot.test", "matspot-demo",
 	} {
 		assert.False(t, bytes.Contains(binary, []byte(text)), "the binary contains %q", text)
 	}
@@ -120,8 +121,7 @@ func (d *deployment) signInOverSMTP(target *replica, email string) (code string,
 	d.T.Helper()
 	anonymous := target.connectUser(d.NewAnonymousUser())
 	anonymous.TryRequestLoginCode(email).RequireSuccess()
-	emails := d.smtpServer.ListEmails()
-	require.Len(d.T, emails, 1)
-	code = regexp.MustCompile(`(?m)^\d{6}`).FindString(emails[0].Data)
+	receivedEmail := <-d.smtpServer.Emails
+	code = regexp.MustCompile(`(?m)^\d{6}`).FindString(receivedEmail.Data)
 	return code, testserver.Decode[api.AuthResult](anonymous.TryVerifyLoginCode(email, code))
 }

@@ -55,6 +55,11 @@ func (u *User) SignInWithCode(email string) api.AuthResult {
 	return Decode[api.AuthResult](u.TryVerifyLoginCode(email, u.RequestLoginCode(email)))
 }
 
+// TryRequestEmailChange sends POST /me/email/request.
+func (u *User) TryRequestEmailChange(email string) *Response {
+	return u.ReadResponse(u.Client.RequestEmailChange(u.T.Context(), api.EmailChangeRequest{Email: email}))
+}
+
 // GetEmailedCode returns the latest code that email received.
 func (s *Server) GetEmailedCode(email string) string {
 	s.T.Helper()

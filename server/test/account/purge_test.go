@@ -1,0 +1,80 @@
+package account_test
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"matspot/server/test/testserver"
+)
+
+func listTablesContaining(server *testserver.Server, text string) []string {
+	var tables []string
+	for table, content := range server.DumpTables() {
+		if strings.Contains(content, text) {
+			tables = append(tables, table)
+		}
+	}
+	return tables
+}
+
+func TestActiveUserAppearsInEveryUserReference(t *testing.T) {
+	t.Parallel()
+	user := createActiveUser(t)
+
+	for _, reference := range listUserReferences(user.Server) {
+		rowCount := user.Server.CountRows(reference.Table+" WHERE "+reference.Column+" IN ($1, $2)", user.ID, user.child.ID)
+
+		assert.Positive(t, rowCount, "createActiveUser must fill %v", reference)
+	}
+}
+
+func TestPurgeLeavesNoIDEmailOrNameInAnyTable(t *testing.T) {
+	t.Parallel()
+	user := createActiveUser(t)
+	identifiers := []string{user.ID.String(), user.Email, user.DisplayName, user.child.ID.String(), user.child.DisplayName}
+	for _, identifier := range identifiers {
+		assert.Contains(t, listTablesContaining(user.Server, identifier), "users")
+	}
+
+	user.DeleteAccount()
+	runPurge(user.Server)
+
+	for _, identifier := range identifiers {
+		assert.Empty(t, listTablesContaining(user.Server, identifier), identifier)
+	}
+}
+
+func TestPurgeDeletesOnlyTheFamilysPhotoFiles(t *testing.T) {
+	t.Parallel()
+	user := createActiveUser(t)
+	retainedURL := user.otherMember.UploadSamplePhoto("/me/photo")
+
+	user.DeleteAccount()
+	runPurge(user.Server)
+
+	if files := listUploadedFiles(user.Server); assert.Len(t, files, 1) {
+		assert.Contains(t, retainedURL, files[0].Name())
+	}
+}
+
+func TestPurgeKeepsGymsAttendanceCount(t *testing.T) {
+	t.Parallel()
+	user := createActiveUser(t)
+
+	user.DeleteAccount()
+	runPurge(user.Server)
+
+	assert.Equal(t, 3, user.Server.CountRows("attendance WHERE gym_id = $1 AND status = 'present'", user.gym.ID))
+}
+
+func TestPurgeKeepsProgressThatDeletedUserRecordedForOthers(t *testing.T) {
+	t.Parallel()
+	user := createActiveUser(t)
+
+	user.DeleteAccount()
+	runPurge(user.Server)
+
+	assert.Equal(t, 1, user.otherMember.GetProgress().TotalAttendanceCount)
+}

@@ -1,0 +1,155 @@
+package contract_test
+
+import (
+	"encoding/json"
+	"fmt"
+	"maps"
+	"net/http"
+	"slices"
+	"strings"
+	"testing"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+)
+
+// invalidRequest differs from a valid request in field only.
+type invalidRequest struct {
+	rawRequest
+	field string
+}
+
+func (r rawRequest) withProperty(name string, value any) rawRequest {
+	r.body = replaceProperty(r.body, name, value)
+	return r
+}
+
+func (r rawRequest) withQueryParameter(name string, value any) rawRequest {
+	if rawValue, ok := value.(json.RawMessage); ok {
+		value = string(rawValue)
+	}
+	r.query = maps.Clone(r.query)
+	r.query.Set(name, fmt.Sprint(value))
+	return r
+}
+
+func (r rawRequest) withoutField(name string) rawRequest {
+	r.body, r.query = maps.Clone(r.body), maps.Clone(r.query)
+	delete(r.body, name)
+	delete(r.query, name)
+	return r
+}
+
+func (o operation) listQueryParameters() []*openapi3.Parameter {
+	var parameters []*openapi3.Parameter
+	for _, parameter := range o.definition.Parameters {
+		if parameter.Value.In == openapi3.ParameterInQuery {
+			parameters = append(parameters, parameter.Value)
+		}
+	}
+	return parameters
+}
+
+func (o operation) hasFields() bool {
+	return o.hasJSONBody() || len(o.listQueryParameters()) > 0
+}
+
+func (o operation) listInvalidParameterRequests(valid rawRequest) []invalidRequest {
+	var requests []invalidRequest
+	if o.hasPathID() {
+		for _, id := range []string{"123", "\x00", "\xff"} {
+			requests = append(requests, invalidRequest{rawRequest{id: id, query: valid.query, body: valid.body}, "id"})
+		}
+	}
+	for _, parameter := range o.listQueryParameters() {
+		for _, value := range append(listConstraintViolations(parameter.Schema.Value), "\x00") {
+			requests = append(requests, invalidRequest{valid.withQueryParameter(parameter.Name, value), parameter.Name})
+		}
+		if parameter.Required {
+			requests = append(requests, invalidRequest{valid.withoutField(parameter.Name), parameter.Name})
+		}
+	}
+	return requests
+}
+
+func (o operation) listInvalidBodyRequests(valid rawRequest) []invalidRequest {
+	schema := o.getBodySchema("application/json")
+	if schema == nil {
+		return nil
+	}
+	var requests []invalidRequest
+	for name, property := range schema.Properties {
+		for _, value := range listInvalidValues(property.Value, valid.body[name]) {
+			requests = append(requests, invalidRequest{valid.withProperty(name, value), name})
+		}
+		upperCaseName := strings.ToUpper(name)
+		requests = append(requests, invalidRequest{valid.withProperty(upperCaseName, valid.body[name]), upperCaseName})
+	}
+	for _, name := range schema.Required {
+		requests = append(requests, invalidRequest{valid.withoutField(name), name})
+	}
+	return requests
+}
+
+func TestInvalidValueIsRefusedByFieldNameAndWritesNothing(t *testing.T) {
+	t.Parallel()
+	hasInput := func(o operation) bool { return o.hasFields() || o.hasPathID() }
+
+	runForOperations(t, hasInput, func(t *testing.T, operation operation) {
+		f := newAllowedFixture(t, operation)
+		valid := operation.buildValidRequest(f)
+		expectedTables := f.Server.DumpTables()
+
+		for _, invalid := range slices.Concat(operation.listInvalidParameterRequests(valid), operation.listInvalidBodyRequests(valid)) {
+			response := operation.sendRequest(f.caller, invalid.rawRequest)
+
+			assert.NotEmpty(t, response.GetFieldErrorCodes(), "%.40v: %s", invalid, response.Body)
+			for path := range response.GetFieldErrorCodes() {
+				field, _, _ := strings.Cut(path, ".")
+				assert.Equal(t, invalid.field, field)
+			}
+		}
+		assert.Equal(t, expectedTables, f.Server.DumpTables())
+	})
+}
+
+func TestExtremeValueCausesNoServerError(t *testing.T) {
+	t.Parallel()
+	runForOperations(t, operation.hasFields, func(t *testing.T, operation operation) {
+		f := newAllowedFixture(t, operation)
+		assertNoServerError := func(raw rawRequest) {
+			response := operation.sendRequest(f.caller, raw)
+			assert.NoError(t, response.Err)
+			assert.Less(t, response.Status, http.StatusInternalServerError, "%.40v", raw)
+		}
+
+		for _, parameter := range operation.listQueryParameters() {
+			for _, value := range listExtremeValues(parameter.Schema.Value, nil) {
+				assertNoServerError(operation.buildValidRequest(f).withQueryParameter(parameter.Name, value))
+			}
+		}
+		if schema := operation.getBodySchema("application/json"); schema != nil {
+			for name, property := range schema.Properties {
+				for _, value := range listExtremeValues(property.Value, operation.buildValidRequest(f).body[name]) {
+					assertNoServerError(operation.buildValidRequest(f).withProperty(name, value))
+				}
+			}
+		}
+		// The jobs read what the accepted requests have stored.
+		f.Server.RunJobs()
+	})
+}
+
+func TestUnknownIDIsRefused(t *testing.T) {
+	t.Parallel()
+	runForOperations(t, operation.hasPathID, func(t *testing.T, operation operation) {
+		f := newAllowedFixture(t, operation)
+		raw := operation.buildValidRequest(f)
+		raw.id = uuid.NewString()
+
+		response := operation.sendRequest(f.caller, raw)
+
+		assert.Contains(t, []int{http.StatusForbidden, http.StatusNotFound}, response.Status, "%s", response.Body)
+	})
+}

@@ -1,0 +1,130 @@
+package contract_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"matspot/server/api"
+	"matspot/server/test/testserver"
+)
+
+// actor is a caller's relation to the fixture's gym and its sessions.
+type actor string
+
+const (
+	anonymous     actor = "anonymous"
+	visitor       actor = "visitor"
+	pendingMember actor = "pending member"
+	removedAdmin  actor = "removed admin"
+	otherGymAdmin actor = "admin of another gym"
+	student       actor = "student"
+	otherTrainer  actor = "another trainer"
+	instructor    actor = "instructor"
+	admin         actor = "admin"
+)
+
+// Each list ends with admin, whose request can close the gym.
+var (
+	adminOnly         = []actor{admin}
+	instructorOrAdmin = []actor{instructor, admin}
+	staff             = []actor{otherTrainer, instructor, admin}
+	members           = []actor{student, otherTrainer, instructor, admin}
+	signedIn          = append([]actor{visitor, pendingMember, removedAdmin, otherGymAdmin}, members...)
+	everyone          = append([]actor{anonymous}, signedIn...)
+)
+
+// fixture is an unlisted gym, and the user who sends the request under test.
+type fixture struct {
+	*testserver.Gym
+	instructor *testserver.User
+	caller     *testserver.User
+}
+
+func newFixture(t *testing.T) *fixture {
+	t.Helper()
+	// Without workers, only a request can change the database.
+	gym := testserver.NewWithOptions(t, testserver.Options{DisableWorkers: true}).CreateGym()
+	return &fixture{Gym: gym, instructor: gym.AddTrainer(), caller: gym.Admin}
+}
+
+// newAllowedFixture returns a fixture whose caller is the most privileged actor that operation allows.
+func newAllowedFixture(t *testing.T, operation operation) *fixture {
+	t.Helper()
+	require.NotEmpty(t, operation.allowed, "the operation has no row")
+	f := newFixture(t)
+	f.caller = f.createActor(operation.allowed[len(operation.allowed)-1])
+	return f
+}
+
+func (f *fixture) createActor(kind actor) *testserver.User {
+	switch kind {
+	case anonymous:
+		return f.Server.NewAnonymousUser()
+	case visitor:
+		return f.Server.CreateUser()
+	case pendingMember:
+		return f.createPendingMember()
+	case removedAdmin:
+		user := f.AddAdmin()
+		f.RemoveMember(user)
+		return user
+	case otherGymAdmin:
+		return f.Server.CreateGym().Admin
+	case student:
+		return f.AddStudent()
+	case otherTrainer:
+		return f.AddTrainer()
+	case instructor:
+		return f.instructor
+	default:
+		return f.Admin
+	}
+}
+
+func (f *fixture) createPendingMember() *testserver.User {
+	user := f.Server.CreateUser()
+	f.Update(api.UpdateGymRequest{IsListed: new(true)})
+	user.CreateJoinRequest(f.ID)
+	f.Update(api.UpdateGymRequest{IsListed: new(false)})
+	return user
+}
+
+func (f *fixture) createInstructedSession() api.Session {
+	return f.CreateSession(testserver.SessionOptions{Instructor: f.instructor})
+}
+
+func (f *fixture) createInstructedTemplate() api.ClassTemplate {
+	return f.CreateClassTemplate(testserver.TemplateOptions{Instructor: f.instructor})
+}
+
+func buildGymRequest(f *fixture) request {
+	return request{id: f.ID}
+}
+
+func buildSessionRequest(f *fixture) request {
+	return request{id: f.createInstructedSession().ID}
+}
+
+func buildTemplateRequest(f *fixture) request {
+	return request{id: f.createInstructedTemplate().ID}
+}
+
+func buildEventRequest(f *fixture) request {
+	return request{id: f.CreateEvent(testserver.EventOptions{}).ID}
+}
+
+// buildMembershipRequest addresses the membership of a student who is not the caller.
+func buildMembershipRequest(f *fixture) request {
+	return request{id: f.AddStudent().GetMembership(f.ID).ID}
+}
+
+// withBody adds a constant body to the requests of buildRequest, which may be nil.
+func withBody(buildRequest func(*fixture) request, body any) func(*fixture) request {
+	return func(f *fixture) request {
+		if buildRequest == nil {
+			return request{body: body}
+		}
+		return request{id: buildRequest(f).id, body: body}
+	}
+}
