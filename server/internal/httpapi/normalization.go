@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"encoding/json"
 	"net/url"
 	"strconv"
 	"strings"
@@ -65,6 +66,10 @@ type bodyNormalizer struct {
 	fieldErrors []api.FieldError
 }
 
+func (n *bodyNormalizer) addFieldError(path string, code api.FieldErrorCode, detail string) {
+	n.fieldErrors = append(n.fieldErrors, api.FieldError{Field: path, Code: code, Detail: detail})
+}
+
 func (n *bodyNormalizer) normalizeObject(pathPrefix string, object map[string]any, schema *openapi3.Schema) {
 	for name, value := range object {
 		if property, isKnown := schema.Properties[name]; isKnown {
@@ -72,8 +77,7 @@ func (n *bodyNormalizer) normalizeObject(pathPrefix string, object map[string]an
 			continue
 		}
 		delete(object, name)
-		n.fieldErrors = append(n.fieldErrors,
-			api.FieldError{Field: pathPrefix + name, Code: api.FieldErrorCodeUnknownField, Detail: "property is not in the schema"})
+		n.addFieldError(pathPrefix+name, api.FieldErrorCodeUnknownField, "property is not in the schema")
 	}
 }
 
@@ -84,6 +88,13 @@ func (n *bodyNormalizer) normalizeValue(path string, value any, schema *openapi3
 		if schema.Format != "password" {
 			return normalizeText(typedValue)
 		}
+	case json.Number:
+		number, err := typedValue.Float64()
+		if err != nil {
+			n.addFieldError(path, api.FieldErrorCodeOutOfRange, "number overflows a 64-bit float")
+			return nil
+		}
+		return number
 	case map[string]any:
 		if schema.Type.Is(openapi3.TypeObject) {
 			n.normalizeObject(path+".", typedValue, schema)

@@ -78,9 +78,9 @@ func validateJSONBody(c *gin.Context, operation *operation) error {
 	if len(encodedBody) == 0 && !operation.requiresBody {
 		return nil
 	}
-	var body map[string]any
-	if err := json.Unmarshal(encodedBody, &body); err != nil || body == nil {
-		return errMalformedBody
+	body, err := decodeJSONObject(encodedBody)
+	if err != nil {
+		return err
 	}
 
 	fieldErrors := normalizeBody(body, operation.jsonBodySchema)
@@ -97,6 +97,17 @@ func validateJSONBody(c *gin.Context, operation *operation) error {
 	}
 	c.Request.Body = io.NopCloser(bytes.NewReader(normalizedBody))
 	return nil
+}
+
+// decodeJSONObject keeps numbers as json.Number, so that normalizeBody can report an overflow by field.
+func decodeJSONObject(encodedJSON []byte) (map[string]any, error) {
+	decoder := json.NewDecoder(bytes.NewReader(encodedJSON))
+	decoder.UseNumber()
+	var object map[string]any
+	if !json.Valid(encodedJSON) || decoder.Decode(&object) != nil || object == nil {
+		return nil, errMalformedBody
+	}
+	return object, nil
 }
 
 func convertParameterError(name string, err error) api.FieldError {

@@ -20,6 +20,10 @@ type invalidRequest struct {
 	field string
 }
 
+func (r rawRequest) String() string {
+	return fmt.Sprintf("id %q, query %.100q, body %.300s", r.id, r.query, fmt.Sprint(r.body))
+}
+
 func (r rawRequest) withProperty(name string, value any) rawRequest {
 	r.body = replaceProperty(r.body, name, value)
 	return r
@@ -99,18 +103,18 @@ func TestInvalidValueIsRefusedByFieldNameAndWritesNothing(t *testing.T) {
 	runForOperations(t, hasInput, func(t *testing.T, operation operation) {
 		f := newAllowedFixture(t, operation)
 		valid := operation.buildValidRequest(f)
-		expectedTables := f.Server.DumpTables()
+		expectedTables := f.dumpDomainTables()
 
 		for _, invalid := range slices.Concat(operation.listInvalidParameterRequests(valid), operation.listInvalidBodyRequests(valid)) {
 			response := operation.sendRequest(f.caller, invalid.rawRequest)
 
-			assert.NotEmpty(t, response.GetFieldErrorCodes(), "%.40v: %s", invalid, response.Body)
+			assert.NotEmpty(t, response.GetFieldErrorCodes(), "%s: %s", invalid, response.Body)
 			for path := range response.GetFieldErrorCodes() {
 				field, _, _ := strings.Cut(path, ".")
 				assert.Equal(t, invalid.field, field)
 			}
 		}
-		assert.Equal(t, expectedTables, f.Server.DumpTables())
+		assert.Equal(t, expectedTables, f.dumpDomainTables())
 	})
 }
 
@@ -121,7 +125,7 @@ func TestExtremeValueCausesNoServerError(t *testing.T) {
 		assertNoServerError := func(raw rawRequest) {
 			response := operation.sendRequest(f.caller, raw)
 			assert.NoError(t, response.Err)
-			assert.Less(t, response.Status, http.StatusInternalServerError, "%.40v", raw)
+			assert.Less(t, response.Status, http.StatusInternalServerError, "%s", raw)
 		}
 
 		for _, parameter := range operation.listQueryParameters() {
@@ -143,13 +147,19 @@ func TestExtremeValueCausesNoServerError(t *testing.T) {
 
 func TestUnknownIDIsRefused(t *testing.T) {
 	t.Parallel()
-	runForOperations(t, operation.hasPathID, func(t *testing.T, operation operation) {
-		f := newAllowedFixture(t, operation)
+	f, operations := newFixture(t), loadOperations(t)
+	// An unknown gym gives the same empty list as an unlisted gym without open events.
+	delete(operations, "listGymEvents")
+
+	for operationID, operation := range operations {
+		if !operation.hasPathID() {
+			continue
+		}
 		raw := operation.buildValidRequest(f)
 		raw.id = uuid.NewString()
 
 		response := operation.sendRequest(f.caller, raw)
 
-		assert.Contains(t, []int{http.StatusForbidden, http.StatusNotFound}, response.Status, "%s", response.Body)
-	})
+		assert.Contains(t, []int{http.StatusForbidden, http.StatusNotFound}, response.Status, "%s: %s", operationID, response.Body)
+	}
 }

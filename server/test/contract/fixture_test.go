@@ -90,6 +90,13 @@ func (f *fixture) createPendingMember() *testserver.User {
 	return user
 }
 
+// dumpDomainTables omits rate_limits, which counts refused requests too.
+func (f *fixture) dumpDomainTables() map[string]string {
+	contentByTable := f.Server.DumpTables()
+	delete(contentByTable, "rate_limits")
+	return contentByTable
+}
+
 func (f *fixture) createInstructedSession() api.Session {
 	return f.CreateSession(testserver.SessionOptions{Instructor: f.instructor})
 }

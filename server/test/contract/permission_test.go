@@ -34,10 +34,10 @@ func TestPermissionMatrix(t *testing.T) {
 				continue
 			}
 
-			expectedTables := f.Server.DumpTables()
+			expectedTables := f.dumpDomainTables()
 			response := operation.sendRequest(f.caller, validRequest)
 			assert.Contains(t, operation.listRefusalStatuses(caller), response.Status, "%s must be refused: %s", caller, response.Body)
-			assert.Equal(t, expectedTables, f.Server.DumpTables(), "the refused request of %s changed the database", caller)
+			assert.Equal(t, expectedTables, f.dumpDomainTables(), "the refused request of %s changed the database", caller)
 		}
 	})
 }
