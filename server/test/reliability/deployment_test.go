@@ -34,7 +34,6 @@ func (d *deployment) buildEnvironment() []string {
 	return []string{
 		"DATABASE_URL=" + d.Config.DatabaseURL,
 		"DATABASE_MAX_CONNECTIONS=4",
-		"PGAPPNAME=" + replicaApplicationName,
 		"AUTH_SECRET=" + d.Config.AuthSecret,
 		"UPLOAD_DIRECTORY=" + d.Config.UploadDirectory,
 		"HTTP_ADDRESS=127.0.0.1:0",

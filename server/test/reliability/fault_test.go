@@ -16,11 +16,13 @@ import (
 	"matspot/server/test/testserver"
 )
 
-func (d *deployment) terminateReplicaConnections() {
+// terminateDatabaseConnections terminates the connections to this test's database only.
+func (d *deployment) terminateDatabaseConnections() {
 	_, err := d.Pool.Exec(d.T.Context(), `
 		SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-		WHERE datname = current_database() AND application_name = $1`, replicaApplicationName)
+		WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()`)
 	assert.NoError(d.T, err)
+	d.Pool.Reset()
 }
 
 func waitUntilBooked(student *testserver.User, sessionID uuid.UUID) {
@@ -63,7 +65,7 @@ func TestTerminatedConnectionsUnderLoadLoseNoAcknowledgedBooking(t *testing.T) {
 	deployment := newDeployment(t)
 	replica := deployment.startReplica()
 
-	responses := deployment.bookWithFault(replica, deployment.terminateReplicaConnections)
+	responses := deployment.bookWithFault(replica, deployment.terminateDatabaseConnections)
 
 	deployment.assertAcknowledgedBookingsExist(responses)
 	statuses := slices.Collect(maps.Keys(testserver.CountStatuses(responses)))
@@ -77,7 +79,7 @@ func TestBookingAndRealtimeResumeAfterTerminatedConnections(t *testing.T) {
 	student := deployment.startReplica().connectUser(deployment.gym.AddStudent())
 	socket := student.OpenSocket()
 
-	deployment.terminateReplicaConnections()
+	deployment.terminateDatabaseConnections()
 
 	socket.WaitForMessage(api.RealtimeMessageTypeReady)
 	waitUntilBooked(student, session.ID)

@@ -13,8 +13,6 @@ import (
 	"matspot/server/test/testserver"
 )
 
-const replicaApplicationName = "matspot_replica"
-
 // replica is a process of the production binary. It is killed when the test ends.
 type replica struct {
 	url     string
