@@ -45,8 +45,8 @@ func createActiveUser(t *testing.T) activeUser {
 }
 
 func (u *activeUser) addChild() {
-	u.child = u.CreateChildProfile("Yannick Quill")
-	u.UploadSamplePhoto("/me/children/" + u.child.ID.String() + "/photo")
+	u.child = u.AddChild("Yannick Quill")
+	u.UploadSamplePhoto("/children/" + u.child.ID.String() + "/photo")
 	u.child.CreateJoinRequest(u.gym.ID)
 	u.gym.AnswerJoinRequest(u.child, api.MembershipStateActive)
 }

@@ -6,6 +6,9 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+
+	"matspot/server/api"
+	"matspot/server/test/testserver"
 )
 
 func (o operation) listRefusalStatuses(caller actor) []int {
@@ -40,4 +43,22 @@ func TestPermissionMatrix(t *testing.T) {
 			assert.Equal(t, expectedTables, f.dumpDomainTables(), "the refused request of %s changed the database", caller)
 		}
 	})
+}
+
+func TestNoOperationActsForAnotherUsersProfile(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	stranger := f.createActor(visitor)
+	callers := []*testserver.User{stranger.WithProfileID(f.Admin.ID), stranger.WithProfileID(buildChildRequest(f).id)}
+
+	for operationID, operation := range loadOperations(t) {
+		if slices.Contains(operation.allowed, anonymous) {
+			continue
+		}
+		for _, caller := range callers {
+			response := operation.sendRequest(caller, rawRequest{id: f.ID.String()})
+
+			assert.Equal(t, api.ErrorCodeInvalidProfile, response.GetProblem().Code, operationID)
+		}
+	}
 }
