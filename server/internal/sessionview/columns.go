@@ -22,7 +22,7 @@ const sessionColumns = `
 const sessionTables = `
 	sessions s
 	JOIN gyms g ON g.id = s.gym_id
-	LEFT JOIN users instructor ON instructor.id = s.instructor_id
+	LEFT JOIN users instructor ON instructor.id = s.instructor_id AND instructor.deletion_requested_at IS NULL
 	LEFT JOIN bookings b ON b.session_id = s.id AND b.user_id = @viewer_id AND b.state <> 'cancelled'`
 
 func scanSession(row pgx.CollectableRow) (api.Session, error) {
