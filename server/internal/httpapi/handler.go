@@ -44,7 +44,6 @@ type Services struct {
 
 // Handler implements StrictServerInterface.
 type Handler struct {
-	StrictServerInterface
 	Services
 	pool *pgxpool.Pool
 }
