@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { bookSession } from '../../../dev/testing/api/bookings';
+import { addBookedMember, bookSession } from '../../../dev/testing/api/bookings';
 import { createGym } from '../../../dev/testing/api/gyms';
 import { addMember } from '../../../dev/testing/api/members';
 import { createSession } from '../../../dev/testing/api/sessions';
@@ -123,6 +123,21 @@ describe('sign-out', () => {
 
     expect(await services.tokenStorage.getToken()).toBeNull();
     expect(await AsyncStorage.getItem(QUERY_CACHE_STORAGE_KEY)).toBeNull();
+  });
+
+  test('warns about attendance marks that have not been sent', async () => {
+    const gym = await createGym(server);
+    const session = await createSession(gym, { startsInMinutes: 20 });
+    await addBookedMember(gym, session.id);
+    failRequests(/POST .*attendance/);
+    const link = `matspot://sessions/${session.id}/attendance`;
+    const { user } = await renderApp({ account: gym.admin, link });
+    await user.press(await screen.findByRole('radio', { name: 'Alex Kim: Present' }));
+
+    openLink('matspot://settings');
+    await pressButton('Sign out');
+
+    expect(await screen.findByText("1 attendance mark hasn't been sent")).toBeOnTheScreen();
   });
 
   test("hides the previous user's data from the next user", async () => {

@@ -1,21 +1,19 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../api/apiError';
 import { deleteAccount } from '../../api/generated';
 import { useMyMemberships } from '../../api/memberships';
+import { ConfirmActionSheet } from '../../components/form/ConfirmActionSheet';
 import { LastAdminChoices } from '../../components/gyms/LastAdminChoices';
 import {
   Button,
-  ConfirmSheet,
   IconTile,
   ListRow,
   RowGroup,
   Screen,
   SectionHeader,
 } from '../../components/ui';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import { showInfoToast } from '../../services/feedback';
 import { deleteAttendanceQueue } from '../../store/attendanceQueueStore';
 import { clearCredentials, useCurrentUser } from '../../store/authStore';
@@ -32,17 +30,18 @@ export function DeleteAccountScreen(): ReactNode {
   const { data: memberships = [], refetch: refetchMemberships } = useMyMemberships();
   const lastAdminMemberships = memberships.filter((membership) => membership.is_last_admin);
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useMutation({
-    mutationFn: () => deleteAccount(),
-    onSuccess: async () => {
-      clearCredentials();
-      showInfoToast(t('deletion.deleted'));
-      await deleteAttendanceQueue(user.id);
-    },
-    onError: (error) => {
+
+  async function deleteAccountAndSignOut(): Promise<void> {
+    try {
+      await deleteAccount();
+    } catch (error) {
       if (hasErrorCode(error, 'last_admin')) void refetchMemberships();
-    },
-  });
+      throw error;
+    }
+    clearCredentials();
+    showInfoToast(t('deletion.deleted'));
+    await deleteAttendanceQueue(user.id);
+  }
 
   return (
     <Screen
@@ -70,20 +69,15 @@ export function DeleteAccountScreen(): ReactNode {
           />
         ))}
       </RowGroup>
-      <ConfirmSheet
+      <ConfirmActionSheet
         destructive
         visible={isConfirming}
         title={t('deletion.confirmTitle')}
         message={t('deletion.confirmMessage', { email: user.email })}
         confirmLabel={t('deletion.confirm')}
         cancelLabel={t('deletion.cancel')}
-        pending={deletion.isPending}
-        error={deletion.isError ? getErrorMessage(deletion.error) : undefined}
-        onConfirm={() => deletion.mutate()}
-        onClose={() => {
-          setIsConfirming(false);
-          deletion.reset();
-        }}
+        onConfirm={deleteAccountAndSignOut}
+        onClose={() => setIsConfirming(false)}
       />
     </Screen>
   );
