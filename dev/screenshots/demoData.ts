@@ -9,6 +9,7 @@ const DEMO_PASSWORD = 'matspot-demo';
 export interface DemoData {
   visitor: TestUser;
   student: TestUser;
+  parent: TestUser;
   trainer: TestUser;
   admin: TestUser;
   gym: TestGym;
@@ -17,9 +18,10 @@ export interface DemoData {
 export async function loadDemoData(server: TestServer): Promise<DemoData> {
   const logInAs = (role: string) =>
     logIn(server, { email: `${role}@matspot.test`, password: DEMO_PASSWORD });
-  const [visitor, student, trainer, admin] = await Promise.all([
+  const [visitor, student, parent, trainer, admin] = await Promise.all([
     logInAs('visitor'),
     logInAs('student'),
+    logInAs('parent'),
     logInAs('trainer'),
     logInAs('admin'),
   ]);
@@ -27,5 +29,5 @@ export async function loadDemoData(server: TestServer): Promise<DemoData> {
   const { data: memberships } = await listMyMemberships({ client: admin.client });
   const gym = memberships.items.find(({ role }) => role === 'admin')?.gym;
   if (!gym) throw new Error(`${admin.email} is not the admin of any gym`);
-  return { visitor, student, trainer, admin, gym: { ...gym, admin } };
+  return { visitor, student, parent, trainer, admin, gym: { ...gym, admin } };
 }

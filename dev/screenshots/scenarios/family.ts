@@ -33,7 +33,9 @@ test('booking for a sibling', async ({ demo, openApp, t }) => {
   const { data: children } = await listChildProfiles({ client: demo.parent.client });
   const [bookedSession, nextSession] = await listChildrenSessions(demo);
   const query = `profile_id=${children.items[0]?.id}`;
-  const page = await openApp(demo.parent, { link: `matspot://sessions/${nextSession?.id}?${query}` });
+  const page = await openApp(demo.parent, {
+    link: `matspot://sessions/${nextSession?.id}?${query}`,
+  });
   await page.getByRole('button', { name: 'Theo Brandt: ' }).waitFor();
   await captureScreen(page, 'session', { isFullHeight: true });
 

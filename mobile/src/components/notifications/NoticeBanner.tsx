@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useInbox, useMarkNotificationsRead } from '../../api/notifications';
 import { useOpenNotification } from '../../hooks/useOpenNotification';
+import { getLinkProfileId } from '../../navigation/deepLinks';
 import { showErrorToast } from '../../services/feedback';
 import { findHomeNotice } from '../../utils/notices';
 import { Banner } from '../ui';
@@ -20,11 +21,13 @@ export function NoticeBanner({ fallback }: NoticeBannerProps) {
   const notice = findHomeNotice(inbox?.notifications ?? []);
   if (!notice) return fallback;
 
-  const { id, type, title, body } = notice;
+  const { id, type, title, body, link } = notice;
+  // A promotion's body is complete by itself, unless its title names a child.
+  const isBodyComplete = type === 'waitlist_promotion' && !getLinkProfileId(link);
   return (
     <Banner
       {...getNotificationAppearance(type)}
-      message={type === 'waitlist_promotion' ? body : `${title}\n${body}`}
+      message={isBodyComplete ? body : `${title}\n${body}`}
       onPress={() => openNotification(notice)}
       onDismiss={() => markRead({ ids: [id] }, { onError: showErrorToast })}
     />

@@ -6,14 +6,7 @@ import { deleteAccount } from '../../api/generated';
 import { useMyMemberships } from '../../api/memberships';
 import { ConfirmActionSheet } from '../../components/form/ConfirmActionSheet';
 import { LastAdminChoices } from '../../components/gyms/LastAdminChoices';
-import {
-  Button,
-  IconTile,
-  ListRow,
-  RowGroup,
-  Screen,
-  SectionHeader,
-} from '../../components/ui';
+import { Button, IconTile, ListRow, RowGroup, Screen, SectionHeader } from '../../components/ui';
 import { showInfoToast } from '../../services/feedback';
 import { deleteAttendanceQueue } from '../../store/attendanceQueueStore';
 import { clearCredentials, useCurrentUser } from '../../store/authStore';
