@@ -5,6 +5,7 @@ import (
 	"context"
 	"math"
 	"net/http"
+	"net/http/pprof"
 	"strconv"
 	"time"
 
@@ -70,10 +71,11 @@ func (r *Registry) ObserveRequest(method, route string, status int, duration tim
 	r.requestDuration.WithLabelValues(method, route, strconv.Itoa(status)).Observe(duration.Seconds())
 }
 
-// NewHandler returns the handler for GET /metrics.
+// NewHandler returns the handler for GET /metrics and for CPU profiles at GET /debug/pprof/profile.
 func (r *Registry) NewHandler() http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("GET /metrics", promhttp.HandlerFor(r.registry, promhttp.HandlerOpts{}))
+	mux.HandleFunc("GET /debug/pprof/profile", pprof.Profile)
 	return mux
 }
 
