@@ -12,6 +12,7 @@ import { getAccount } from '../../src/api/generated';
 import type { PushPermission } from '../../src/services/notifications';
 import { pressButton } from '../support/interactions';
 import { delayRequests, listRequests, setOnline } from '../support/network';
+import { selectOption } from '../support/pickers';
 import { openLink, renderApp, setAppState } from '../support/renderApp';
 import { server } from '../support/server';
 
@@ -189,6 +190,19 @@ describe('Notification settings', () => {
     await waitFor(async () => {
       const { data } = await getAccount({ client: account.client });
       expect(data.muted_notification_categories).toEqual(['waitlist', 'events']);
+    });
+  });
+
+  test('saves the reminder lead time', async () => {
+    const { account } = await renderWithPermission('granted');
+    await openNotificationSettings();
+    await screen.findByText('3 hours before');
+
+    await selectOption('Before my classes and events', 'Off');
+
+    await waitFor(async () => {
+      const { data } = await getAccount({ client: account.client });
+      expect(data.reminder_lead_min).toBe(0);
     });
   });
 

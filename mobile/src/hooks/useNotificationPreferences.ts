@@ -5,7 +5,7 @@ import type { User } from '../api/generated';
 import { showErrorToast } from '../services/feedback';
 import { useCurrentUser } from '../store/authStore';
 
-type NotificationPreferences = Pick<User, 'muted_notification_categories'>;
+type NotificationPreferences = Pick<User, 'muted_notification_categories' | 'reminder_lead_min'>;
 
 interface EditablePreferences {
   /** Includes the change that is being saved. A failed save reverts it. */

@@ -15,6 +15,14 @@ export function useSessionFormatters() {
     return joinDetails(formatDiscipline(session.discipline), session.title);
   }
 
+  /** "Muay Thai · Sparring · Tue 12 Jan 18:00" */
+  function formatDatedSessionName(
+    session: Pick<Session, 'discipline' | 'title' | 'starts_at'>,
+  ): string {
+    const start = `${formatDate(session.starts_at)} ${formatTime(session.starts_at)}`;
+    return joinDetails(formatSessionName(session), start);
+  }
+
   function formatInstructor(session: Pick<Session, 'instructor_name'>): string {
     return session.instructor_name ?? t('session.noInstructor');
   }
@@ -57,6 +65,7 @@ export function useSessionFormatters() {
 
   return {
     formatSessionName,
+    formatDatedSessionName,
     formatInstructor,
     formatAvailability,
     formatStartTime,

@@ -8,6 +8,13 @@ const STATUS_TYPES: NotificationType[] = [
   'session_cancelled',
 ];
 
+/** Home's own sections already show what a reminder says. */
+const REMINDER_TYPES: NotificationType[] = [
+  'session_reminder',
+  'event_reminder',
+  'attendance_reminder',
+];
+
 function isSuperseded(notification: Notification, newerNotifications: Notification[]): boolean {
   return (
     STATUS_TYPES.includes(notification.type) &&
@@ -21,6 +28,8 @@ function isSuperseded(notification: Notification, newerNotifications: Notificati
 export function findHomeNotice(notifications: Notification[]): Notification | undefined {
   return notifications.find(
     (notification, index) =>
-      !notification.is_read && !isSuperseded(notification, notifications.slice(0, index)),
+      !notification.is_read &&
+      !REMINDER_TYPES.includes(notification.type) &&
+      !isSuperseded(notification, notifications.slice(0, index)),
   );
 }

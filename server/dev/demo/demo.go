@@ -51,6 +51,7 @@ func SeedDatabase(ctx context.Context, pool *pgxpool.Pool, now time.Time) error 
 			s.seedEvents,
 			s.seedRecurringBookings,
 			s.seedClosure,
+			s.seedNotifications,
 		}
 		for _, runStep := range steps {
 			if err := runStep(ctx); err != nil {

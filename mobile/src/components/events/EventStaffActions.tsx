@@ -6,9 +6,10 @@ import { useCancelEvent } from '../../api/events';
 import type { Event } from '../../api/generated';
 import { useGymMembership } from '../../api/memberships';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import { isEventEditable } from '../../utils/events';
-import { ConfirmSheet, IconTile, ListRow, RowGroup, SectionHeader } from '../ui';
+import { SendAnnouncementRow } from '../announcements/SendAnnouncementRow';
+import { ConfirmActionSheet } from '../form/ConfirmActionSheet';
+import { IconTile, ListRow, RowGroup, SectionHeader } from '../ui';
 
 /** The attendee list for the staff of the event's gym, and editing for its admins. */
 export function EventStaffActions({ event }: { event: Event }) {
@@ -16,17 +17,13 @@ export function EventStaffActions({ event }: { event: Event }) {
   const navigation = useNavigation();
   const membership = useGymMembership(event.gym_id);
   const currentTime = useCurrentTime();
-  const cancellation = useCancelEvent(event.id);
+  const { mutateAsync: cancelEvent } = useCancelEvent(event.id);
   const [isConfirming, setIsConfirming] = useState(false);
   if (membership?.state !== 'active' || membership.role === 'student') return null;
 
-  const canEdit = membership.role === 'admin' && isEventEditable(event, currentTime);
+  const isAdmin = membership.role === 'admin';
+  const canEdit = isAdmin && isEventEditable(event, currentTime);
   const eventId = event.id;
-
-  function closeConfirmation(): void {
-    setIsConfirming(false);
-    cancellation.reset();
-  }
 
   return (
     <>
@@ -37,10 +34,13 @@ export function EventStaffActions({ event }: { event: Event }) {
           leading={<IconTile icon="people" />}
           onPress={() => navigation.navigate('EventAttendees', { eventId })}
         />
+        {isAdmin && event.signup_count > 0 && (
+          <SendAnnouncementRow audience={{ type: 'event', id: eventId, name: event.title }} />
+        )}
         {canEdit && (
           <ListRow
             title={t('form.editTitle')}
-            leading={<IconTile icon="create" tone="teal" />}
+            leading={<IconTile icon="create" tone="purple" />}
             onPress={() => navigation.navigate('EditEvent', { eventId })}
           />
         )}
@@ -54,7 +54,7 @@ export function EventStaffActions({ event }: { event: Event }) {
           />
         )}
       </RowGroup>
-      <ConfirmSheet
+      <ConfirmActionSheet
         destructive
         visible={isConfirming}
         title={t('cancel.title')}
@@ -65,10 +65,8 @@ export function EventStaffActions({ event }: { event: Event }) {
         }
         confirmLabel={t('cancel.action')}
         cancelLabel={t('cancel.keep')}
-        pending={cancellation.isPending}
-        error={cancellation.error ? getErrorMessage(cancellation.error) : undefined}
-        onConfirm={() => cancellation.mutate(undefined, { onSuccess: closeConfirmation })}
-        onClose={closeConfirmation}
+        onConfirm={cancelEvent}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

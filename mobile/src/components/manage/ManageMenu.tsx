@@ -97,13 +97,19 @@ export function TrainingMenu({ gymId, overview }: MenuGroupProps): ReactNode {
 }
 
 export function GymMenu({ gymId }: Pick<MenuGroupProps, 'gymId'>): ReactNode {
-  const { t } = useTranslation('manage');
+  const { t } = useTranslation(['manage', 'announcements']);
   const navigation = useNavigation();
 
   return (
     <>
       <SectionHeader variant="overline" title={t('menu.gym')} />
       <RowGroup>
+        <ListRow
+          leading={<IconTile icon="megaphone" tone="pink" />}
+          title={t('announcements:title')}
+          subtitle={t('announcements:summary')}
+          onPress={() => navigation.navigate('Announcements', { gymId })}
+        />
         <ListRow
           leading={<IconTile icon="eye" tone="indigo" />}
           title={t('menu.viewProfile')}

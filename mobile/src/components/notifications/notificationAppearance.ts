@@ -22,6 +22,10 @@ const APPEARANCES: Partial<Record<NotificationType, NotificationAppearance>> = {
   join_request_received: { icon: 'person-add', tone: 'warning' },
   join_request_approved: { icon: 'people', tone: 'success' },
   join_request_rejected: { icon: 'people', tone: 'neutral' },
+  session_reminder: { icon: 'alarm', tone: 'primary' },
+  event_reminder: { icon: 'alarm', tone: 'primary' },
+  attendance_reminder: { icon: 'clipboard', tone: 'warning' },
+  announcement: { icon: 'megaphone', tone: 'primary' },
   gym_closed: { icon: 'lock-closed', tone: 'danger' },
 };
 

@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { Session } from '../../api/generated';
 import { useGymMembership } from '../../api/memberships';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useSessionFormatters } from '../../hooks/useSessionFormatters';
 import { joinDetails } from '../../utils/joinDetails';
 import { isOpenForBooking } from '../../utils/sessions';
+import { SendAnnouncementRow } from '../announcements/SendAnnouncementRow';
 import { IconTile, ListRow, RowGroup, SectionHeader } from '../ui';
 import { CancelSessionSheet } from './CancelSessionSheet';
 import { InstructorSheet } from './InstructorSheet';
@@ -15,6 +17,7 @@ import { InstructorSheet } from './InstructorSheet';
 export function SessionStaffActions({ session }: { session: Session }) {
   const { t } = useTranslation('templates');
   const navigation = useNavigation();
+  const { formatDatedSessionName } = useSessionFormatters();
   const membership = useGymMembership(session.gym_id);
   const isUpcoming = isOpenForBooking(session, useCurrentTime());
   const [openSheet, setOpenSheet] = useState<'instructor' | 'cancellation'>();
@@ -37,6 +40,11 @@ export function SessionStaffActions({ session }: { session: Session }) {
         leading={<IconTile icon="people" />}
         onPress={() => navigation.navigate('SessionBookings', { sessionId: session.id })}
       />
+      {session.booked_count > 0 && (
+        <SendAnnouncementRow
+          audience={{ type: 'session', id: session.id, name: formatDatedSessionName(session) }}
+        />
+      )}
       {isUpcoming && (
         <ListRow
           title={session.instructor_id ? t('instructor.substitute') : t('instructor.assign')}

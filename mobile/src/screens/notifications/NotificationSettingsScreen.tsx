@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CategorySwitches } from '../../components/notifications/CategorySwitches';
 import { PushPermissionCard } from '../../components/notifications/PushPermissionCard';
+import { ReminderSetting } from '../../components/notifications/ReminderSetting';
 import { Screen, SectionHeader, Text } from '../../components/ui';
 
 export function NotificationSettingsScreen() {
@@ -12,6 +13,8 @@ export function NotificationSettingsScreen() {
       <SectionHeader variant="overline" title={t('settings.categories')} />
       <CategorySwitches />
       <Text variant="caption">{t('settings.footer')}</Text>
+      <SectionHeader variant="overline" title={t('reminders.title')} />
+      <ReminderSetting />
     </Screen>
   );
 }
