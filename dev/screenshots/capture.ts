@@ -9,6 +9,10 @@ import { waitForPendingRequests } from '../testing/browser/network';
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
+// react-native-web gives the dropdown library's Modal a dialog role that it lacks on a phone. The
+// library accepts no name for it; the menu inside has one.
+const UNNAMED_DROPDOWN_MODAL = /^aria-dialog-name: <div aria-modal="true"/;
+
 /** Bounds the wait on a screen that never stops moving, such as one with a spinner. */
 const MAX_FRAME_COUNT = 6;
 
@@ -41,7 +45,8 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => impact && SERIOUS_IMPACTS.includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`))
+    .filter((violation) => !UNNAMED_DROPDOWN_MODAL.test(violation));
 }
 
 /** Writes screenshots/<variant>/<scenario file>/<name>.png and checks the screen with axe. */
