@@ -57,12 +57,17 @@ func (s *Service) sendLoginCode(ctx context.Context, clientIP string, scope code
 		return err
 	}
 
-	localizer := translation.NewLocalizer(language)
 	params := translation.Params{"Code": code, "Minutes": int(loginCodeLifetime.Minutes())}
-	err = s.mailer.Send(ctx, mail.Message{
-		To:      scope.email,
-		Subject: localizer.Translate(fmt.Sprintf("auth.%s.subject", scope.purpose), params),
-		Text:    localizer.Translate(fmt.Sprintf("auth.%s.text", scope.purpose), params),
+	return s.sendEmail(ctx, scope.email, language, string(scope.purpose), params)
+}
+
+// sendEmail sends the translated messages auth.<messageName>.subject and auth.<messageName>.text.
+func (s *Service) sendEmail(ctx context.Context, recipient string, language api.Language, messageName string, params translation.Params) error {
+	localizer := translation.NewLocalizer(language)
+	err := s.mailer.Send(ctx, mail.Message{
+		To:      recipient,
+		Subject: localizer.Translate("auth."+messageName+".subject", params),
+		Text:    localizer.Translate("auth."+messageName+".text", params),
 	})
 	if err != nil {
 		return errors.Join(ErrMailUnavailable, err)

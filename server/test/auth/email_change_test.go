@@ -1,6 +1,8 @@
 package auth_test
 
 import (
+	"context"
+	"errors"
 	"net/http"
 	"testing"
 
@@ -29,6 +31,27 @@ func TestEmailChangeSetsVerifiedNewAddress(t *testing.T) {
 
 	assert.Equal(t, newEmail, account.Email)
 	assert.True(t, account.IsEmailVerified)
+	assert.Equal(t, account, user.GetAccount())
+}
+
+func TestEmailChangeInformsPreviousAddress(t *testing.T) {
+	t.Parallel()
+	user := testserver.New(t).CreateUser()
+
+	tryConfirmEmailChange(user, requestEmailChange(user)).RequireSuccess()
+
+	if emails := user.ListEmails(); assert.Len(t, emails, 1) {
+		assert.Contains(t, emails[0].Text, "now uses "+newEmail)
+	}
+}
+
+func TestEmailChangeSucceedsWhenPreviousAddressIsUnreachable(t *testing.T) {
+	t.Parallel()
+	user := testserver.New(t).CreateUser()
+	code := requestEmailChange(user)
+	user.Server.Mailer.SetInterceptor(func(context.Context) error { return errors.New("no such mailbox") })
+
+	assert.Equal(t, http.StatusOK, tryConfirmEmailChange(user, code).Status)
 }
 
 func TestEmailStaysUnchangedAfterWrongCode(t *testing.T) {
