@@ -11,6 +11,7 @@ import (
 )
 
 var exportSectionByReference = map[userReference]string{
+	{"announcements", "author_id"}:        "sent_announcements",
 	{"attendance", "marked_by"}:           "marked_sessions",
 	{"attendance", "user_id"}:             "attendance",
 	{"auth_tokens", "user_id"}:            "devices",

@@ -58,6 +58,7 @@ func (u *activeUser) addTeachingData() {
 	var substitution api.UpdateSessionRequest
 	substitution.InstructorID.Set(u.ID)
 	u.gym.UpdateSession(session.ID, substitution)
+	u.SendSessionAnnouncement(session.ID, "I am teaching tomorrow. "+u.DisplayName)
 }
 
 func (u *activeUser) addTrainingData() {
