@@ -106,6 +106,11 @@ class TestWebSocket extends NodeWebSocket {
   }
 }
 
+/** Keeps the app's socket from connecting, because a new connection refetches failed queries. */
+export function stallRealtimeConnection(): void {
+  Object.assign(globalThis, { WebSocket: jest.fn(() => ({ close: jest.fn() })) });
+}
+
 export function resetNetwork(): void {
   interceptions.clear();
   requestLines.length = 0;

@@ -37,7 +37,7 @@ export function updateDisplayedMembers(
 ): RosterMember[] {
   const membersByUserId = new Map<string, RosterMember>();
   for (const member of displayedMembers) {
-    const status = member.status === undefined ? undefined : 'absent';
+    const status = member.status === 'absent' ? 'absent' : undefined;
     membersByUserId.set(member.user_id, { ...member, is_walk_in: true, status });
   }
   for (const member of members) {

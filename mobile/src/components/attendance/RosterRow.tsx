@@ -6,7 +6,7 @@ import type { MarkHandler } from '../../hooks/useRosterMarking';
 import { createThemedStyles, radius, sizes } from '../../theme';
 import type { RosterMember } from '../../utils/roster';
 import { GuardianName } from '../family/GuardianName';
-import { Avatar, Icon, ListRow, Touchable, useIsNarrowLayout } from '../ui';
+import { Avatar, Icon, ListRow, StatusPill, Touchable, useIsNarrowLayout } from '../ui';
 
 const STATUSES: AttendanceStatus[] = ['absent', 'present'];
 const BUTTON_SIZE = sizes.touchTarget + 4;
@@ -32,7 +32,7 @@ export const RosterRow = memo(function RosterRow({
     if (!member.is_walk_in) {
       return isFirstClass ? t('row.firstClass') : t('row.classCount', { count: classCount });
     }
-    if (member.status === undefined) return t('row.noLongerBooked');
+    if (member.status === undefined) return t('row.noLongerListed');
     return isFirstClass ? `${t('row.walkIn')} · ${t('row.firstClass')}` : t('row.walkIn');
   }
 
@@ -42,27 +42,38 @@ export const RosterRow = memo(function RosterRow({
       subtitle={getSubtitle()}
       subtitleColor={isFirstClass ? 'primary' : undefined}
       leading={!isNarrow && <Avatar name={name} photoUrl={member.photo_url} />}
+      trailing={
+        isReadOnly &&
+        member.status && (
+          <StatusPill
+            tone={member.status === 'present' ? 'success' : 'danger'}
+            label={t(`status.${member.status}`)}
+          />
+        )
+      }
       inlineActions
-      actions={STATUSES.map((status) => {
-        const isSelected = member.status === status;
-        return (
-          <Touchable
-            key={status}
-            role="radio"
-            aria-label={`${name}: ${t(`status.${status}`)}`}
-            aria-checked={isSelected}
-            disabled={isReadOnly}
-            onPress={() => onMark([member], status)}
-            style={[styles.button, isSelected && styles[status], isReadOnly && styles.readOnly]}
-          >
-            <Icon
-              name={status === 'present' ? 'checkmark' : 'close'}
-              size={24}
-              color={isSelected ? 'onTone' : 'textSecondary'}
-            />
-          </Touchable>
-        );
-      })}
+      actions={
+        !isReadOnly &&
+        STATUSES.map((status) => {
+          const isSelected = member.status === status;
+          return (
+            <Touchable
+              key={status}
+              role="radio"
+              aria-label={`${name}: ${t(`status.${status}`)}`}
+              aria-checked={isSelected}
+              onPress={() => onMark([member], status)}
+              style={[styles.button, isSelected && styles[status]]}
+            >
+              <Icon
+                name={status === 'present' ? 'checkmark' : 'close'}
+                size={24}
+                color={isSelected ? 'onTone' : 'textSecondary'}
+              />
+            </Touchable>
+          );
+        })
+      }
     >
       <GuardianName name={member.guardian_name} />
     </ListRow>
@@ -80,5 +91,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   present: { backgroundColor: colors.success },
   absent: { backgroundColor: colors.danger },
-  readOnly: { opacity: 0.5 },
 }));

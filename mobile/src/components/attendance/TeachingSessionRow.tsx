@@ -8,19 +8,19 @@ import { useSessionFormatters } from '../../hooks/useSessionFormatters';
 import { useAttendanceQueue } from '../../store/attendanceQueueStore';
 import { getDisciplineTone } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';
-import { DateTile, ListRow, StatusPill } from '../ui';
+import { DateTile, ListRow, StatusPill, Text } from '../ui';
 
 interface TeachingSessionRowProps {
   session: Session;
-  /** Appended to the subtitle, such as the gym or the instructor. */
+  /** A line under the subtitle, such as the gym or the instructor. */
   detail?: string;
 }
 
 /** Opens Attendance, or Session Detail for a cancelled session. */
 export function TeachingSessionRow({ session, detail }: TeachingSessionRowProps): ReactNode {
   const { t } = useTranslation('attendance');
-  const { formatDate } = useFormatters();
-  const { formatSessionName, formatSessionTimeRange } = useSessionFormatters();
+  const { formatDate, formatDiscipline } = useFormatters();
+  const { formatSessionTimeRange } = useSessionFormatters();
   const navigation = useNavigation();
   const { pendingMarks } = useAttendanceQueue();
   const { id: sessionId, discipline, starts_at } = session;
@@ -34,11 +34,11 @@ export function TeachingSessionRow({ session, detail }: TeachingSessionRowProps)
 
   return (
     <ListRow
-      title={formatSessionName(session)}
+      title={formatDiscipline(discipline)}
       subtitle={joinDetails(
         formatSessionTimeRange(session),
+        session.title,
         isCancelled ? undefined : t('sessions.bookedCount', { count: session.booked_count }),
-        detail,
       )}
       leading={
         <DateTile
@@ -51,6 +51,8 @@ export function TeachingSessionRow({ session, detail }: TeachingSessionRowProps)
       onPress={() =>
         navigation.navigate(isCancelled ? 'SessionDetail' : 'Attendance', { sessionId })
       }
-    />
+    >
+      {detail !== undefined && <Text variant="caption">{detail}</Text>}
+    </ListRow>
   );
 }

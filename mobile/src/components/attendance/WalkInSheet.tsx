@@ -89,7 +89,7 @@ function WalkInSearch({ gymId, rosterMembers, onMark }: WalkInSearchProps): Reac
   return (
     <>
       <SearchField
-        placeholder={t('walkIn.search')}
+        placeholder={t('walkIn.searchByName')}
         value={searchText}
         onChangeText={setSearchText}
       />

@@ -1,34 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { AttendedSession } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useSessionFormatters } from '../../hooks/useSessionFormatters';
 import { getDisciplineTone } from '../../theme';
 import type { LocalDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/joinDetails';
-import { DateTile, ListRow } from '../ui';
+import { DateTile, ListRow, Text } from '../ui';
 
 interface AttendedSessionRowProps {
   session: AttendedSession;
   /** A session from another year than this date's shows its year. */
   currentDate: LocalDate;
-  onPress: () => void;
+  showsGym?: boolean;
 }
 
 export function AttendedSessionRow({
   session,
   currentDate,
-  onPress,
+  showsGym = false,
 }: AttendedSessionRowProps): ReactNode {
-  const { formatDate, formatTime } = useFormatters();
-  const { formatSessionName } = useSessionFormatters();
+  const { formatDate, formatDiscipline, formatTime } = useFormatters();
+  const navigation = useNavigation();
   const { discipline, starts_at } = session;
   const isCurrentYear = starts_at.slice(0, 4) === currentDate.slice(0, 4);
   const day = formatDate(starts_at, isCurrentYear ? 'weekday' : 'withYear');
   return (
     <ListRow
-      title={formatSessionName(session)}
-      subtitle={joinDetails(`${day} ${formatTime(starts_at)}`, session.gym_name)}
+      title={formatDiscipline(discipline)}
+      subtitle={joinDetails(`${day} ${formatTime(starts_at)}`, session.title)}
       leading={
         <DateTile
           label={formatDate(starts_at, 'month')}
@@ -36,7 +36,9 @@ export function AttendedSessionRow({
           tone={getDisciplineTone(discipline)}
         />
       }
-      onPress={onPress}
-    />
+      onPress={() => navigation.navigate('SessionDetail', { sessionId: session.session_id })}
+    >
+      {showsGym && <Text variant="caption">{session.gym_name}</Text>}
+    </ListRow>
   );
 }

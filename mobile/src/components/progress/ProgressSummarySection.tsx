@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSelectedGym } from '../../api/memberships';
-import { useProgress } from '../../api/progress';
+import { useAttendedSessions, useProgress } from '../../api/progress';
 import { SectionHeader } from '../ui';
 import { ProgressSummaryCard } from './ProgressSummaryCard';
 
@@ -12,6 +12,8 @@ export function ProgressSummarySection(): ReactNode {
   const { t } = useTranslation('progress');
   const navigation = useNavigation();
   const { data: progress } = useProgress();
+  // Caches the history, so that the Progress tab works offline before its first visit.
+  useAttendedSessions();
   const { gym } = useSelectedGym();
   if (!progress || (!gym && progress.total_attendance_count === 0)) return null;
 

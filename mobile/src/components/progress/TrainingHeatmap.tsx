@@ -73,6 +73,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', gap: CELL_GAP },
   week: { flex: 1, gap: CELL_GAP },
   cell: { width: '100%', aspectRatio: 1, borderRadius: 4, backgroundColor: colors.fill },
-  single: { backgroundColor: applyOpacity(colors.primary, 0.6) },
+  single: { backgroundColor: applyOpacity(colors.primary, 0.65) },
   multiple: { backgroundColor: colors.primary },
 }));

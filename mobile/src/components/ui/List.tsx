@@ -69,6 +69,8 @@ export function List<Item>({
           </View>
         }
         refreshControl={refreshControl}
+        // A keyboard can scroll the list even when no row is a control.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}

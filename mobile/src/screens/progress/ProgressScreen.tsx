@@ -51,11 +51,7 @@ export function ProgressScreen({ navigation }: TabScreenProps<'Progress'>): Reac
             data={historyQuery.data ?? []}
             keyExtractor={(session) => session.session_id}
             renderItem={({ item }) => (
-              <AttendedSessionRow
-                session={item}
-                currentDate={progress.current_date}
-                onPress={() => navigation.navigate('SessionDetail', { sessionId: item.session_id })}
-              />
+              <AttendedSessionRow session={item} currentDate={progress.current_date} showsGym />
             )}
           />
         )}

@@ -1,0 +1,123 @@
+import {
+  addPendingMark,
+  applyMarkResults,
+  EMPTY_QUEUE,
+  getRetryDelayMs,
+  splitIntoBatches,
+  type QueuedMark,
+} from '../../src/utils/attendanceQueue';
+import { applyMarks, listUnmarkedMembers, updateDisplayedMembers } from '../../src/utils/roster';
+import { findFeaturedSession, getSessionPhase } from '../../src/utils/teachingSessions';
+
+const SESSION = { id: 'first', discipline: 'MMA', starts_at: '2027-01-12T18:00:00Z' };
+const ALEX = { user_id: 'alex', display_name: 'Alex Kim', is_walk_in: false };
+const DANA = { user_id: 'dana', display_name: 'Dana Silva', is_walk_in: false };
+const MARK: QueuedMark = {
+  client_op_id: 'b',
+  session: SESSION,
+  user_id: ALEX.user_id,
+  display_name: ALEX.display_name,
+  status: 'present',
+  marked_at: '2027-01-12T18:05:00.000Z',
+};
+const OTHER_SESSION_MARK = { ...MARK, client_op_id: 'c', session: { ...SESSION, id: 'second' } };
+
+describe('queue', () => {
+  const queue = addPendingMark(EMPTY_QUEUE, MARK);
+
+  test('a second mark replaces the first and is later even when the clock went back', () => {
+    const secondMark = { ...MARK, client_op_id: 'a', marked_at: '2027-01-12T18:00:00.000Z' };
+
+    expect(addPendingMark(queue, secondMark).pendingMarks).toEqual([
+      { ...secondMark, marked_at: '2027-01-12T18:05:00.001Z' },
+    ]);
+  });
+
+  test('keeps marks for the same member in different sessions', () => {
+    expect(addPendingMark(queue, OTHER_SESSION_MARK).pendingMarks).toHaveLength(2);
+  });
+
+  test('keeps a mark that replaced the one being sent', () => {
+    const updatedQueue = addPendingMark(queue, { ...MARK, client_op_id: 'a' });
+
+    expect(applyMarkResults(updatedQueue, [{ client_op_id: 'b' }])).toEqual(updatedQueue);
+  });
+
+  test('moves a rejected mark out of the pending marks', () => {
+    const result = { client_op_id: 'b', rejection_reason: 'not_member' } as const;
+
+    expect(applyMarkResults(queue, [result])).toEqual({
+      pendingMarks: [],
+      rejectedMarks: [{ ...MARK, ...result }],
+    });
+  });
+
+  test('splits marks by session into batches of at most 500', () => {
+    const batches = splitIntoBatches([OTHER_SESSION_MARK, ...Array<QueuedMark>(501).fill(MARK)]);
+
+    expect(batches.map(({ sessionId, marks }) => [sessionId, marks.length])).toEqual([
+      ['second', 1],
+      ['first', 500],
+      ['first', 1],
+    ]);
+  });
+
+  test('doubles the retry delay up to 30 seconds', () => {
+    expect([1, 2, 3, 6, 2000].map(getRetryDelayMs)).toEqual([1000, 2000, 4000, 30_000, 30_000]);
+  });
+});
+
+describe('roster', () => {
+  test.each([
+    ['an earlier', '2027-01-12T19:04:00+01:00', 'c', 'present'],
+    ['a later', '2027-01-12T18:20:00Z', 'a', 'absent'],
+    ['a simultaneous, lower', '2027-01-12T18:05:00Z', 'a', 'present'],
+    ['a simultaneous, higher', '2027-01-12T18:05:00Z', 'c', 'absent'],
+  ])('orders a pending mark against %s server mark', (_, marked_at, client_op_id, expected) => {
+    const [member] = applyMarks([{ ...ALEX, status: 'absent', marked_at, client_op_id }], [MARK]);
+
+    expect(member?.status).toBe(expected);
+  });
+
+  test('appends a new booking after the displayed rows', () => {
+    expect(updateDisplayedMembers([DANA], [ALEX, DANA])).toEqual([DANA, ALEX]);
+  });
+
+  test('keeps the row of a member who cancelled, but not among the unmarked', () => {
+    const members = updateDisplayedMembers([ALEX, DANA], [DANA]);
+
+    expect(members.map(({ user_id }) => user_id)).toEqual(['alex', 'dana']);
+    expect(listUnmarkedMembers(members)).toEqual([DANA]);
+  });
+});
+
+describe('teaching sessions', () => {
+  const createSession = (hour: number) => ({
+    starts_at: `2027-01-12T${hour}:00:00Z`,
+    ends_at: `2027-01-12T${hour + 1}:00:00Z`,
+    state: 'scheduled' as const,
+  });
+
+  test.each([
+    ['2027-01-12T17:29Z', 'upcoming'],
+    ['2027-01-12T17:30Z', 'now'],
+    ['2027-01-12T19:00Z', 'recent'],
+    ['2027-01-13T19:00Z', 'recent'],
+    ['2027-01-13T19:01Z', undefined],
+  ])('at %s the phase of an 18:00 session is %s', (time, expectedPhase) => {
+    expect(getSessionPhase(createSession(18), new Date(time))).toBe(expectedPhase);
+  });
+
+  test.each([
+    ['10:45', 'the running session', 10],
+    ['12:30', 'the session that just ended', 11],
+    ['15:00', 'the next session', 18],
+    ['23:00', 'the last session', 18],
+  ])('at %s Home features %s', (time, _, expectedHour) => {
+    const sessions = [10, 11, 18].map(createSession);
+
+    expect(findFeaturedSession(sessions, new Date(`2027-01-12T${time}Z`))).toEqual(
+      createSession(expectedHour),
+    );
+  });
+});
