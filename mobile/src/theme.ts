@@ -65,6 +65,8 @@ const darkColors = {
   ...darkTones,
   background: '#121212',
   card: '#1e1e1e',
+  /** A surface that floats above cards. */
+  raised: '#2c2c2c',
   border: '#303030',
   /** Outline of inputs and outline buttons. */
   borderStrong: '#454545',
@@ -84,6 +86,7 @@ const lightColors: typeof darkColors = {
   ...lightTones,
   background: '#f4f5f7',
   card: '#ffffff',
+  raised: '#ffffff',
   border: '#e1e3e8',
   borderStrong: '#c3c7cf',
   fill: '#e6e8ec',

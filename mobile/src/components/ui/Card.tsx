@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import {
   type AccessibilityProps,
   type StyleProp,
@@ -13,6 +13,7 @@ import {
   createThemedStyles,
   radius,
   spacing,
+  ThemeContext,
   type Tone,
   useTheme,
 } from '../../theme';
@@ -42,7 +43,13 @@ interface GradientCardProps extends CardProps {
 
 /** The most important card of a screen. */
 export function GradientCard({ tone, style, children, ...props }: GradientCardProps) {
-  const { colors, getGradient } = useTheme();
+  const theme = useTheme();
+  const { colors, getGradient } = theme;
+  // The regular secondary text colour has too little contrast on the gradient.
+  const contentTheme = useMemo(
+    () => ({ ...theme, colors: { ...theme.colors, textSecondary: theme.colors.neutral } }),
+    [theme],
+  );
   return (
     <Card {...props} style={[{ borderColor: applyOpacity(colors[tone], 0.35) }, style]}>
       <LinearGradient
@@ -51,7 +58,7 @@ export function GradientCard({ tone, style, children, ...props }: GradientCardPr
         end={{ x: 0.8, y: 0.9 }}
         style={StyleSheet.absoluteFill}
       />
-      {children}
+      <ThemeContext value={contentTheme}>{children}</ThemeContext>
     </Card>
   );
 }

@@ -10,8 +10,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radius, sizes, spacing, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsVoiceOverEnabled } from './useIsVoiceOverEnabled';
 
 const MENU_WIDTH = 288;
 const MENU_MAX_HEIGHT = 380;
@@ -71,6 +73,9 @@ export function Dropdown<Value extends string | number | null>({
   const insets = useSafeAreaInsets();
   const dropdownRef = useRef<IDropdownRef>(null);
   const [opensUpward, setOpensUpward] = useState(false);
+  // VoiceOver treats the library's menu as a single element, so it gets the items in a sheet.
+  const usesSheet = useIsVoiceOverEnabled();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const items: MenuItem[] = [
     ...options.map((option) => ({
@@ -88,12 +93,18 @@ export function Dropdown<Value extends string | number | null>({
 
   function openMenu(event: GestureResponderEvent) {
     setOpensUpward(event.nativeEvent.pageY > window.height * OPEN_UPWARD_THRESHOLD);
-    dropdownRef.current?.open();
+    if (usesSheet) setIsSheetOpen(true);
+    else dropdownRef.current?.open();
   }
 
   function selectItem(item: MenuItem) {
+    setIsSheetOpen(false);
     dropdownRef.current?.close();
     item.onPress();
+  }
+
+  function renderItem(item: MenuItem) {
+    return <MenuRow key={item.key} item={item} onPress={() => selectItem(item)} />;
   }
 
   const safeMargin = opensUpward
@@ -105,27 +116,34 @@ export function Dropdown<Value extends string | number | null>({
   };
 
   return (
-    <ElementDropdown
-      ref={dropdownRef}
-      data={items}
-      labelField="key"
-      valueField="key"
-      value={`option:${value}`}
-      onChange={selectItem}
-      dropdownPosition={opensUpward ? 'top' : 'bottom'}
-      inverted={false}
-      maxHeight={MENU_MAX_HEIGHT}
-      activeColor={getTint('primary')}
-      backgroundColor={colors.backdrop}
-      flatListProps={{ role: 'group', accessibilityLabel: label, initialNumToRender: 30 }}
-      style={style}
-      containerStyle={[styles.menu, safeMargin, align !== 'trigger' && alignedFrame]}
-      selectedTextStyle={styles.hidden}
-      placeholderStyle={styles.hidden}
-      renderLeftIcon={() => renderTrigger(openMenu)}
-      renderRightIcon={() => null}
-      renderItem={(item: MenuItem) => <MenuRow item={item} onPress={() => selectItem(item)} />}
-    />
+    <>
+      <ElementDropdown
+        ref={dropdownRef}
+        data={items}
+        labelField="key"
+        valueField="key"
+        value={`option:${value}`}
+        onChange={selectItem}
+        dropdownPosition={opensUpward ? 'top' : 'bottom'}
+        inverted={false}
+        maxHeight={MENU_MAX_HEIGHT}
+        activeColor={getTint('primary')}
+        backgroundColor={colors.backdrop}
+        flatListProps={{ role: 'group', accessibilityLabel: label, initialNumToRender: 30 }}
+        style={style}
+        containerStyle={[styles.menu, safeMargin, align !== 'trigger' && alignedFrame]}
+        selectedTextStyle={styles.hidden}
+        placeholderStyle={styles.hidden}
+        renderLeftIcon={() => renderTrigger(openMenu)}
+        renderRightIcon={() => null}
+        renderItem={renderItem}
+      />
+      {usesSheet && (
+        <Sheet visible={isSheetOpen} title={label} onClose={() => setIsSheetOpen(false)}>
+          {items.map(renderItem)}
+        </Sheet>
+      )}
+    </>
   );
 }
 

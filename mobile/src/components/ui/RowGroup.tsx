@@ -53,7 +53,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   rows: { marginTop: -1 },
   row: { overflow: 'hidden' },
   divider: { position: 'absolute', top: 0, left: spacing.lg, right: spacing.lg },
+  // Padding stands in for a missing border, because FlashList ignores height changes of one point.
   item: {
+    paddingVertical: 1,
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: colors.border,
@@ -61,11 +63,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   firstItem: {
+    paddingTop: 0,
     borderTopWidth: 1,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
   lastItem: {
+    paddingBottom: 0,
     borderBottomWidth: 1,
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
@@ -37,7 +37,7 @@ export interface SheetProps {
 export function Sheet(props: SheetProps) {
   const { t } = useTranslation('ui');
   const styles = useStyles();
-  const { visible, onClose, layout } = props;
+  const { visible, onClose } = props;
 
   // The keyboard of a field under the sheet would otherwise stay open.
   useEffect(() => {
@@ -53,7 +53,7 @@ export function Sheet(props: SheetProps) {
         onDismiss={onClose}
         overlayAccessibilityLabel={t('close')}
         style={styles.modal}
-        contentContainerStyle={[styles.surface, layout === 'list' && styles.fullHeight]}
+        contentContainerStyle={styles.surface}
       >
         <SheetPanel {...props} />
       </Modal>
@@ -63,7 +63,9 @@ export function Sheet(props: SheetProps) {
 
 function SheetPanel({ visible, onClose, title, message, layout, footer, children }: SheetProps) {
   const styles = useStyles();
-  const { bottom: bottomInset } = useSafeAreaInsets();
+  const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
+  // On iOS, Paper's Modal does not pass flex sizing on to its content, so the height is explicit.
+  const maxHeight = useSafeAreaFrame().height - topInset - spacing.sm;
   // `height` is negative while the keyboard is open.
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const offset = useSharedValue(SLIDE_DISTANCE);
@@ -94,7 +96,7 @@ function SheetPanel({ visible, onClose, title, message, layout, footer, children
     <Animated.View
       role="dialog"
       aria-label={title}
-      style={[styles.panel, layout === 'list' && styles.fullHeight, position]}
+      style={[styles.panel, layout === 'list' ? { height: maxHeight } : { maxHeight }, position]}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.header}>
@@ -125,11 +127,10 @@ function SheetPanel({ visible, onClose, title, message, layout, footer, children
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  modal: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.xl },
-  surface: { flexShrink: 1, justifyContent: 'flex-end', shadowOpacity: 0 },
+  modal: { justifyContent: 'flex-end', marginBottom: 0 },
+  surface: { shadowOpacity: 0 },
   fullHeight: { flex: 1 },
   panel: {
-    flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,

@@ -40,11 +40,13 @@ const toastConfig: ToastConfig = {
 /** Renders the toasts of `Toast.show`. Mount it once, after the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   toast: {
+    minHeight: sizes.control,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -53,8 +55,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     borderWidth: 1,
     borderColor: colors.borderStrong,
-    borderRadius: radius.sheet,
-    backgroundColor: colors.card,
+    borderRadius: radius.card,
+    backgroundColor: colors.raised,
     boxShadow: `0 6px 20px -6px ${colors.backdrop}`,
   },
   message: { flexShrink: 1 },
