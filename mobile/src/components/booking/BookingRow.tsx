@@ -8,6 +8,7 @@ import { useSessionFormatters } from '../../hooks/useSessionFormatters';
 import { getDisciplineTone } from '../../theme';
 import { countDaysFromToday } from '../../utils/dates';
 import { joinDetails } from '../../utils/joinDetails';
+import { hasEnded } from '../../utils/sessions';
 import { DateTile, ListRow } from '../ui';
 import { SessionStatusPill } from './SessionStatusPill';
 
@@ -20,8 +21,12 @@ export function BookingRow({ session }: BookingRowProps) {
   const { formatDate, formatDiscipline } = useFormatters();
   const { formatInstructor, formatStartTime } = useSessionFormatters();
   const { gym: selectedGym } = useSelectedGym();
+  const currentTime = useCurrentTime();
+
   const startsAt = session.starts_at;
-  const dayCount = countDaysFromToday(startsAt, useCurrentTime());
+  const isSelectedGym = session.gym_id === selectedGym?.id;
+  const isPastBooking = session.my_booking?.state === 'booked' && hasEnded(session, currentTime);
+  const dayCount = countDaysFromToday(startsAt, currentTime);
   const isWithinWeek = dayCount >= 0 && dayCount < 7;
   const time = formatStartTime(session);
 
@@ -31,7 +36,7 @@ export function BookingRow({ session }: BookingRowProps) {
       subtitle={joinDetails(
         isWithinWeek ? time : `${formatDate(startsAt, 'weekdayShort')} ${time}`,
         session.title,
-        session.gym_id === selectedGym?.id ? formatInstructor(session) : session.gym_name,
+        isSelectedGym ? session.title === '' && formatInstructor(session) : session.gym_name,
       )}
       leading={
         <DateTile
@@ -40,7 +45,7 @@ export function BookingRow({ session }: BookingRowProps) {
           tone={getDisciplineTone(session.discipline)}
         />
       }
-      status={<SessionStatusPill session={session} />}
+      status={!isPastBooking && <SessionStatusPill session={session} />}
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
     />
   );

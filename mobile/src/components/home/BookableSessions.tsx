@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Gym, Session } from '../../api/generated';
 import { useSuggestedSession, useWeekSchedule } from '../../api/sessions';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useProfileId } from '../../store/authStore';
 import { addDaysToDate, getDateAtOffset, getWeekStartDate } from '../../utils/dates';
 import { isOpenForBooking } from '../../utils/sessions';
 import { GymTimeNote } from '../schedule/GymTimeNote';
@@ -21,6 +22,7 @@ interface BookableSessionsProps {
 export function BookableSessions({ gym }: BookableSessionsProps) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const profileId = useProfileId();
   const currentTime = useCurrentTime();
   // A session booked here stays listed until Home loses focus. Otherwise another session's Book
   // button would take its position and receive the second tap of a double tap.
@@ -32,6 +34,7 @@ export function BookableSessions({ gym }: BookableSessionsProps) {
 
   const isListed = (session: Session) =>
     isOpenForBooking(session, currentTime) &&
+    session.instructor_id !== profileId &&
     (!session.my_booking || submittedIds.includes(session.id));
   const suggestion = suggestionQuery.data?.items.find(isListed);
   const sessions = suggestion

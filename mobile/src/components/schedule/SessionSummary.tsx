@@ -47,17 +47,12 @@ export function SessionSummary({ session, showsDay = false }: SessionSummaryProp
         <Text variant="row" color={textColor} style={isCancelled && styles.cancelledName}>
           {formatDiscipline(session.discipline)}
         </Text>
-        <Text variant="caption">
+        <Row wrap style={styles.details}>
           {session.title !== '' && (
-            <>
-              <Text variant="captionStrong" color={textColor}>
-                {session.title}
-              </Text>
-              {' · '}
-            </>
+            <Text variant="captionStrong" color={textColor}>{`${session.title} · `}</Text>
           )}
-          {formatInstructor(session)}
-        </Text>
+          <Text variant="caption">{formatInstructor(session)}</Text>
+        </Row>
         {isOpenForBooking(session, currentTime) && (
           <Text
             variant="captionStrong"
@@ -82,5 +77,6 @@ const styles = StyleSheet.create({
   timeWithDay: { minWidth: 60 },
   bar: { width: 3, marginRight: 2, alignSelf: 'stretch', borderRadius: radius.round },
   cancelledName: { textDecorationLine: 'line-through' },
+  details: { gap: 0 },
   note: { marginTop: 3 },
 });

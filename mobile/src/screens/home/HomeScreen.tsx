@@ -42,7 +42,7 @@ export function HomeScreen() {
   const firstName = getFirstName(useCurrentUser().display_name);
   const membershipsQuery = useMyMemberships();
   const bookingsQuery = useMyBookings('upcoming');
-  const { gym } = useSelectedGym();
+  const { gym, membership } = useSelectedGym();
 
   return (
     <Screen
@@ -63,15 +63,13 @@ export function HomeScreen() {
       <QueryState hideStaleBanner query={membershipsQuery} skeleton={skeleton}>
         {() =>
           gym ? (
-            <QueryState hideStaleBanner query={bookingsQuery} skeleton={skeleton}>
-              {(sessions) => (
-                <>
-                  <UpcomingBookings sessions={sessions} />
-                  <BookableSessions gym={gym} />
-                  <PendingRequests hasHeading />
-                </>
-              )}
-            </QueryState>
+            <>
+              <QueryState hideStaleBanner query={bookingsQuery} skeleton={skeleton}>
+                {(sessions) => <UpcomingBookings sessions={sessions} />}
+              </QueryState>
+              <BookableSessions key={membership?.id} gym={gym} />
+              <PendingRequests hasHeading />
+            </>
           ) : (
             <NoGymState />
           )

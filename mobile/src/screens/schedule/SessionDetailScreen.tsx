@@ -80,7 +80,7 @@ function SessionContent({ session, isOpen, isMember }: SessionContentProps) {
   return (
     <>
       <Column gap="sm" style={styles.heading}>
-        <Row>
+        <Row style={styles.status}>
           <SessionStatusPill session={session} />
         </Row>
         <Text role="heading" variant="display">
@@ -101,5 +101,7 @@ function SessionContent({ session, isOpen, isMember }: SessionContentProps) {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginVertical: spacing.sm },
+  heading: { marginBottom: spacing.sm },
+  // Reserves the pill's height, so that booking does not move the content.
+  status: { minHeight: 24 },
 });
