@@ -1269,6 +1269,189 @@ paths:
             application/json: { schema: { $ref: '#/components/schemas/Announcement' } }
         default: { $ref: '#/components/responses/Failure' }
 
+  /memberships/{id}/progress:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: getMemberProgress
+      tags: [progress]
+      summary: Returns a member's training figures at this gym. Staff only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/Progress' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /memberships/{id}/attendance:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listMemberAttendedSessions
+      tags: [progress]
+      summary: Lists the sessions that a member attended at this gym, newest first. Staff only.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/AttendedSessionPage' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /memberships/{id}/ranks:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listMemberRanks
+      tags: [ranks]
+      summary: Lists a member's ranks at this gym. Staff only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/MemberRankList' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /me/ranks:
+    get:
+      operationId: listMyRanks
+      tags: [ranks]
+      summary: Lists the caller's ranks across gyms, most recently awarded first.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/MemberRankList' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /gyms/{id}/rank-systems:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listRankSystems
+      tags: [ranks]
+      summary: Lists a gym's rank systems with its rank settings. Staff only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/RankSystemList' } }
+        default: { $ref: '#/components/responses/Failure' }
+    post:
+      operationId: createRankSystem
+      tags: [ranks]
+      summary: Creates a rank system. Admin only.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/RankSystemRequest' } }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/RankSystem' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /gyms/{id}/rank-settings:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateRankSettings
+      tags: [ranks]
+      summary: Replaces a gym's rank settings. Admin only.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/RankSettings' } }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /gyms/{id}/grading-candidates:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listGradingCandidates
+      tags: [ranks]
+      summary: Lists the members who meet both requirements of their next step, by name. Staff only.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/GradingCandidatePage' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /rank-systems/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: replaceRankSystem
+      tags: [ranks]
+      summary: Replaces a rank system and deletes the omitted ranks. Admin only.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/RankSystemRequest' } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/RankSystem' } }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteRankSystem
+      tags: [ranks]
+      summary: Deletes a rank system that has no awards. Admin only.
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /rank-systems/{id}/awards:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: awardRanks
+      tags: [ranks]
+      summary: Awards steps to members and notifies them. Staff only; to oneself, admin only.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/AwardRanksRequest' } }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /rank-systems/{id}/existing-ranks:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: setExistingRank
+      tags: [ranks]
+      summary: Records a step that a member already holds, without a notification. Admin only.
+      requestBody:
+        required: true
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/ExistingRankRequest' } }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /rank-awards/{id}:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    delete:
+      operationId: deleteRankAward
+      tags: [ranks]
+      summary: Undoes an award. Admin only.
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Failure' }
+
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -1368,6 +1551,9 @@ components:
         - closure_overlap
         - recurring_booking_disabled
         - recurring_booking_share_reached
+        - rank_in_use
+        - higher_rank_held
+        - rank_system_limit_reached
         - event_started
         - event_cancelled
 
@@ -1682,6 +1868,7 @@ components:
         display_name: { type: string }
         guardian_name: { $ref: '#/components/schemas/GuardianName' }
         photo_url: { $ref: '#/components/schemas/PhotoPath' }
+        belts: { $ref: '#/components/schemas/Belts' }
         email:
           type: string
           description: Returned to admins only.
@@ -2084,6 +2271,7 @@ components:
         display_name: { type: string }
         guardian_name: { $ref: '#/components/schemas/GuardianName' }
         photo_url: { $ref: '#/components/schemas/PhotoPath' }
+        belts: { $ref: '#/components/schemas/Belts' }
         is_walk_in: { type: boolean }
         previous_attendance_count:
           type: integer
@@ -2188,6 +2376,184 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/AttendedSession' } }
         next_cursor: { type: string }
 
+    # Ranks
+
+    RankColor:
+      type: string
+      enum: [white, grey, yellow, orange, green, blue, purple, brown, red, black]
+    StripeCount: { type: integer, minimum: 0, maximum: 10 }
+    ClassCount: { type: integer, minimum: 0, maximum: 10000 }
+    Rank:
+      type: object
+      required: [id, name, color, max_stripe_count, required_class_count, required_day_count]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        color: { $ref: '#/components/schemas/RankColor' }
+        secondary_color: { $ref: '#/components/schemas/RankColor' }
+        max_stripe_count: { type: integer }
+        required_class_count: { type: integer }
+        required_day_count: { type: integer }
+        max_awarded_stripe_count:
+          type: integer
+          description: Omitted when the rank has no awards.
+    RankDefinition:
+      type: object
+      description: The requirements apply to each step that a holder of this rank takes.
+      additionalProperties: false
+      required: [name, color, max_stripe_count, required_class_count, required_day_count]
+      properties:
+        id: { type: string, format: uuid, description: Omitted for a new rank. }
+        name: { $ref: '#/components/schemas/Name' }
+        color: { $ref: '#/components/schemas/RankColor' }
+        secondary_color: { $ref: '#/components/schemas/RankColor' }
+        max_stripe_count: { $ref: '#/components/schemas/StripeCount' }
+        required_class_count: { $ref: '#/components/schemas/ClassCount' }
+        required_day_count: { type: integer, minimum: 0, maximum: 10000 }
+    RankSystem:
+      type: object
+      required: [id, gym_id, discipline, name, counted_disciplines, ranks]
+      properties:
+        id: { type: string, format: uuid }
+        gym_id: { type: string, format: uuid }
+        discipline: { type: string }
+        name: { type: string }
+        counted_disciplines: { type: array, items: { type: string } }
+        ranks: { type: array, items: { $ref: '#/components/schemas/Rank' } }
+    RankSystemList:
+      type: object
+      required: [items, settings]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/RankSystem' } }
+        settings: { $ref: '#/components/schemas/RankSettings' }
+    RankSystemRequest:
+      type: object
+      additionalProperties: false
+      required: [discipline, name, counted_disciplines, ranks]
+      properties:
+        discipline: { $ref: '#/components/schemas/Name' }
+        name: { $ref: '#/components/schemas/ShortText' }
+        counted_disciplines:
+          type: array
+          maxItems: 50
+          items: { $ref: '#/components/schemas/Name' }
+          description: The disciplines whose classes count. The system's own always does.
+        ranks:
+          type: array
+          minItems: 1
+          maxItems: 30
+          items: { $ref: '#/components/schemas/RankDefinition' }
+          description: Lowest first.
+    RankSettings:
+      type: object
+      additionalProperties: false
+      required: [is_progress_visible]
+      properties:
+        is_progress_visible:
+          type: boolean
+          description: Whether students receive their own next_step.
+    Belt:
+      type: object
+      description: A rank with the stripes that a member holds.
+      required: [system_id, rank_id, name, color, stripe_count, max_stripe_count]
+      properties:
+        system_id: { type: string, format: uuid }
+        rank_id: { type: string, format: uuid }
+        name: { type: string }
+        color: { $ref: '#/components/schemas/RankColor' }
+        secondary_color: { $ref: '#/components/schemas/RankColor' }
+        stripe_count: { type: integer }
+        max_stripe_count: { type: integer }
+    Belts:
+      type: array
+      items: { $ref: '#/components/schemas/Belt' }
+      description: A member's current belts at one gym, newest first. Omitted without any.
+    NextStep:
+      type: object
+      description: The counts are since the member's current award.
+      required: [type, class_count, required_class_count, day_count, required_day_count]
+      properties:
+        type: { type: string, enum: [stripe, rank] }
+        class_count: { type: integer }
+        required_class_count: { type: integer }
+        day_count: { type: integer }
+        required_day_count: { type: integer }
+    RankAward:
+      type: object
+      required: [id, belt, awarded_on, note, earlier_class_count]
+      properties:
+        id: { type: string, format: uuid }
+        belt: { $ref: '#/components/schemas/Belt' }
+        awarded_on: { type: string, format: date }
+        awarded_by_name: { type: string }
+        note: { type: string }
+        earlier_class_count: { type: integer }
+    MemberRank:
+      type: object
+      description: A member's awards in one rank system, highest first. The last step has no next_step.
+      required: [gym_id, gym_name, discipline, system_name, belt, awards]
+      properties:
+        gym_id: { type: string, format: uuid }
+        gym_name: { type: string }
+        discipline: { type: string }
+        system_name: { type: string }
+        belt: { $ref: '#/components/schemas/Belt' }
+        next_step: { $ref: '#/components/schemas/NextStep' }
+        awards: { type: array, items: { $ref: '#/components/schemas/RankAward' } }
+    MemberRankList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/MemberRank' } }
+    MemberStep:
+      type: object
+      additionalProperties: false
+      required: [user_id, rank_id, stripe_count]
+      properties:
+        user_id: { type: string, format: uuid }
+        rank_id: { type: string, format: uuid }
+        stripe_count: { $ref: '#/components/schemas/StripeCount' }
+    AwardRanksRequest:
+      type: object
+      additionalProperties: false
+      required: [awards, awarded_on]
+      properties:
+        awards:
+          type: array
+          minItems: 1
+          maxItems: 500
+          items: { $ref: '#/components/schemas/MemberStep' }
+        awarded_on: { type: string, format: date }
+        note: { type: string, maxLength: 500 }
+    ExistingRankRequest:
+      type: object
+      additionalProperties: false
+      required: [user_id, rank_id, stripe_count, awarded_on, earlier_class_count]
+      properties:
+        user_id: { type: string, format: uuid }
+        rank_id: { type: string, format: uuid }
+        stripe_count: { $ref: '#/components/schemas/StripeCount' }
+        awarded_on: { type: string, format: date }
+        earlier_class_count: { $ref: '#/components/schemas/ClassCount' }
+    GradingCandidate:
+      type: object
+      required: [membership_id, user_id, display_name, discipline, belt, next_step]
+      properties:
+        membership_id: { type: string, format: uuid }
+        user_id: { type: string, format: uuid }
+        display_name: { type: string }
+        photo_url: { $ref: '#/components/schemas/PhotoPath' }
+        discipline: { type: string }
+        belt: { $ref: '#/components/schemas/Belt' }
+        next_step: { $ref: '#/components/schemas/NextStep' }
+    GradingCandidatePage:
+      type: object
+      required: [items, total_count]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/GradingCandidate' } }
+        next_cursor: { type: string }
+        total_count: { type: integer }
+
     # Events
 
     EventType:
@@ -2283,6 +2649,7 @@ components:
         display_name: { type: string }
         guardian_name: { $ref: '#/components/schemas/GuardianName' }
         photo_url: { $ref: '#/components/schemas/PhotoPath' }
+        belts: { $ref: '#/components/schemas/Belts' }
         is_guest:
           type: boolean
           description: True when the user is not an active member of the hosting gym.
@@ -2354,6 +2721,7 @@ components:
         - join_request_approved
         - join_request_rejected
         - gym_closed
+        - rank_awarded
         - session_reminder
         - event_reminder
         - attendance_reminder
@@ -2410,6 +2778,7 @@ components:
         - schedule_changed
         - attendance_changed
         - progress_changed
+        - rank_changed
         - event_changed
         - gym_changed
         - membership_changed

@@ -49,6 +49,7 @@ func SeedDatabase(ctx context.Context, pool *pgxpool.Pool, now time.Time) error 
 			s.seedTraining,
 			s.seedChildProfiles,
 			s.seedEvents,
+			s.seedRanks,
 			s.seedRecurringBookings,
 			s.seedClosure,
 			s.seedNotifications,

@@ -42,6 +42,14 @@ var exportListSQL = map[string]string{
 		SELECT g.name AS gym_name, s.discipline, s.title, s.starts_at, s.ends_at, a.status, a.is_walk_in, a.marked_at
 		FROM attendance a JOIN sessions s ON s.id = a.session_id JOIN gyms g ON g.id = a.gym_id
 		WHERE a.user_id = $1 ORDER BY s.starts_at`,
+	"rank_awards": `
+		SELECT g.name AS gym_name, a.discipline, a.belt->>'name' AS rank_name, a.stripe_count, a.awarded_on, a.note, a.earlier_class_count
+		FROM rank_award_details a JOIN gyms g ON g.id = a.gym_id
+		WHERE a.user_id = $1 ORDER BY a.awarded_on, a.created_at`,
+	"granted_rank_awards": `
+		SELECT g.name AS gym_name, a.discipline, a.awarded_on, count(*) AS rank_award_count
+		FROM rank_award_details a JOIN gyms g ON g.id = a.gym_id
+		WHERE a.awarded_by = $1 GROUP BY g.id, a.discipline, a.awarded_on ORDER BY a.awarded_on`,
 	"event_signups": `
 		SELECT g.name AS gym_name, e.type, e.title, e.starts_at, s.state, s.created_at
 		FROM event_signups s JOIN events e ON e.id = s.event_id JOIN gyms g ON g.id = e.gym_id

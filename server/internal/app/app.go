@@ -27,6 +27,7 @@ import (
 	"matspot/server/internal/notification"
 	"matspot/server/internal/progress"
 	"matspot/server/internal/push"
+	"matspot/server/internal/rank"
 	"matspot/server/internal/ratelimit"
 	"matspot/server/internal/realtime"
 	"matspot/server/internal/recurring"
@@ -86,7 +87,8 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		Memberships: services.Memberships, Schedule: services.Schedule, Events: services.Events,
 	})
 	services.Attendance = attendance.NewService(pool, clock, publisher)
-	services.Progress = progress.NewService(pool, clock)
+	services.Progress = progress.NewService(pool, clock, services.Memberships)
+	services.Ranks = rank.NewService(pool, clock, publisher, services.Notifications, services.Memberships)
 	services.Accounts = account.NewService(pool, clock, account.Dependencies{
 		Auth: services.Auth, Uploads: photos, Notifications: services.Notifications,
 		Memberships: services.Memberships, Events: services.Events,

@@ -28,7 +28,7 @@ func getSessionDate(session api.Session) time.Time {
 func selectRosterEntries(ctx context.Context, db postgres.Querier, session api.Session) ([]api.RosterEntry, error) {
 	entries, err := postgres.QueryRows(ctx, db, scanRosterEntry, `
 		SELECT u.id, u.display_name, u.photo_url, guardian.display_name, booked.user_id IS NULL AS is_walk_in,
-		       marked.status, marked.marked_at, marked.client_op_id,
+		       marked.status, marked.marked_at, marked.client_op_id, list_belts(u.id, $2, $5),
 		       (SELECT count(*)
 		        FROM attendance previous
 		        WHERE previous.user_id = u.id AND previous.gym_id = $2 AND previous.status = 'present'
@@ -41,7 +41,7 @@ func selectRosterEntries(ctx context.Context, db postgres.Querier, session api.S
 		LEFT JOIN users guardian ON guardian.id = u.guardian_id
 		WHERE booked.user_id IS NOT NULL OR marked.status = 'present'
 		ORDER BY is_walk_in, lower(unaccent(u.display_name)), u.id`,
-		session.ID, session.GymID, getSessionDate(session), session.StartsAt)
+		session.ID, session.GymID, getSessionDate(session), session.StartsAt, session.Discipline)
 	if err != nil {
 		return nil, fmt.Errorf("read roster of session %s: %w", session.ID, err)
 	}
@@ -51,6 +51,6 @@ func selectRosterEntries(ctx context.Context, db postgres.Querier, session api.S
 func scanRosterEntry(row pgx.CollectableRow) (api.RosterEntry, error) {
 	var entry api.RosterEntry
 	err := row.Scan(&entry.UserID, &entry.DisplayName, &entry.PhotoURL, &entry.GuardianName, &entry.IsWalkIn,
-		&entry.Status, &entry.MarkedAt, &entry.ClientOpID, &entry.PreviousAttendanceCount)
+		&entry.Status, &entry.MarkedAt, &entry.ClientOpID, &entry.Belts, &entry.PreviousAttendanceCount)
 	return entry, err
 }

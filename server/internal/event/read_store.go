@@ -119,7 +119,8 @@ func listAttendees(ctx context.Context, db postgres.Querier, key eventKey, page 
 		return api.EventAttendeePage{}, err
 	}
 	attendees, err := postgres.QueryRows(ctx, db, pgx.RowToStructByName[api.EventAttendee], `
-		SELECT u.id AS user_id, u.display_name, u.photo_url, guardian.display_name AS guardian_name, m.id IS NULL AS is_guest
+		SELECT u.id AS user_id, u.display_name, u.photo_url, guardian.display_name AS guardian_name, m.id IS NULL AS is_guest,
+			list_belts(m.user_id, m.gym_id) AS belts
 		FROM event_signups s
 		JOIN users u ON u.id = s.user_id AND u.deletion_requested_at IS NULL
 		LEFT JOIN users guardian ON guardian.id = u.guardian_id

@@ -19,6 +19,7 @@ import (
 	"matspot/server/internal/membership"
 	"matspot/server/internal/notification"
 	"matspot/server/internal/progress"
+	"matspot/server/internal/rank"
 	"matspot/server/internal/recurring"
 	"matspot/server/internal/schedule"
 )
@@ -38,6 +39,7 @@ type Services struct {
 	Memberships       *membership.Service
 	Notifications     *notification.Service
 	Progress          *progress.Service
+	Ranks             *rank.Service
 	RecurringBookings *recurring.Service
 	Schedule          *schedule.Service
 }

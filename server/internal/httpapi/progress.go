@@ -15,3 +15,15 @@ func (h *Handler) ListAttendedSessions(ctx context.Context, request ListAttended
 	page, err := h.Progress.ListAttendedSessions(ctx, getProfileID(ctx), pagination.NewRequest(request.Params.Cursor, request.Params.Limit))
 	return ListAttendedSessions200JSONResponse(page), err
 }
+
+func (h *Handler) GetMemberProgress(ctx context.Context, request GetMemberProgressRequestObject) (GetMemberProgressResponseObject, error) {
+	progress, err := h.Progress.GetMemberProgress(ctx, getProfileID(ctx), request.ID)
+	return GetMemberProgress200JSONResponse(progress), err
+}
+
+func (h *Handler) ListMemberAttendedSessions(
+	ctx context.Context, request ListMemberAttendedSessionsRequestObject,
+) (ListMemberAttendedSessionsResponseObject, error) {
+	page, err := h.Progress.ListMemberAttendedSessions(ctx, getProfileID(ctx), request.ID, pagination.NewRequest(request.Params.Cursor, request.Params.Limit))
+	return ListMemberAttendedSessions200JSONResponse(page), err
+}

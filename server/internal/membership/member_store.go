@@ -15,7 +15,7 @@ import (
 
 const selectMembersSQL = `
 	SELECT m.id, m.gym_id, m.user_id, m.role, m.state, m.joined_at, u.display_name, u.photo_url, u.email, sort_name,
-		guardian.display_name AS guardian_name
+		guardian.display_name AS guardian_name, list_belts(m.user_id, m.gym_id) AS belts
 	FROM memberships m
 	JOIN users u ON u.id = m.user_id
 	LEFT JOIN users guardian ON guardian.id = u.guardian_id

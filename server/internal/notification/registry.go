@@ -38,6 +38,7 @@ var typeDefinitions = map[api.NotificationType]typeDefinition{
 	api.NotificationTypeJoinRequestReceived:     defineType[JoinRequestReceived](api.NotificationCategoryMemberships, pushOnly),
 	api.NotificationTypeJoinRequestApproved:     defineType[JoinRequestApproved](api.NotificationCategoryMemberships, withEmailFallback),
 	api.NotificationTypeJoinRequestRejected:     defineType[JoinRequestRejected](api.NotificationCategoryMemberships, withEmailFallback),
+	api.NotificationTypeRankAwarded:             defineType[RankAwarded](api.NotificationCategoryMemberships, pushOnly),
 	api.NotificationTypeGymClosed:               defineType[GymClosed](api.NotificationCategoryMemberships, withEmailFallback),
 	api.NotificationTypeSessionReminder:         defineType[SessionReminder](noCategory, pushOnly),
 	api.NotificationTypeEventReminder:           defineType[EventReminder](noCategory, pushOnly),

@@ -13,16 +13,24 @@ import (
 	"matspot/server/internal/postgres"
 )
 
-func selectAttendanceGroups(ctx context.Context, db postgres.Querier, userID uuid.UUID) ([]attendanceGroup, error) {
+// attendanceScope selects one user's attendance, at every gym when gymID is nil.
+type attendanceScope struct {
+	userID uuid.UUID
+	gymID  *uuid.UUID
+}
+
+const scopeCondition = `a.user_id = $1 AND ($2::uuid IS NULL OR a.gym_id = $2) AND a.status = 'present'`
+
+func selectAttendanceGroups(ctx context.Context, db postgres.Querier, scope attendanceScope) ([]attendanceGroup, error) {
 	groups, err := postgres.QueryRows(ctx, db, scanAttendanceGroup, `
 		SELECT s.discipline, (SELECT timezone FROM gyms WHERE id = a.gym_id), array_agg(a.session_date),
 		       extract(epoch FROM sum(s.ends_at - s.starts_at))::bigint / 60, max(s.starts_at)
 		FROM attendance a
 		JOIN sessions s ON s.id = a.session_id
-		WHERE a.user_id = $1 AND a.status = 'present'
-		GROUP BY a.gym_id, s.discipline`, userID)
+		WHERE `+scopeCondition+`
+		GROUP BY a.gym_id, s.discipline`, scope.userID, scope.gymID)
 	if err != nil {
-		return nil, fmt.Errorf("read attendance of user %s: %w", userID, err)
+		return nil, fmt.Errorf("read attendance of user %s: %w", scope.userID, err)
 	}
 	return groups, nil
 }
@@ -40,7 +48,7 @@ func scanAttendanceGroup(row pgx.CollectableRow) (attendanceGroup, error) {
 
 // selectAttendedSessions requires afterKey.Time in its gym's offset, which determines its session_date.
 func selectAttendedSessions(
-	ctx context.Context, db postgres.Querier, userID uuid.UUID, afterKey pagination.TimeKey, limit int,
+	ctx context.Context, db postgres.Querier, scope attendanceScope, afterKey pagination.TimeKey, limit int,
 ) ([]api.AttendedSession, error) {
 	afterDate := localtime.GetDate(afterKey.Time, afterKey.Time.Location())
 	sessions, err := postgres.QueryRows(ctx, db, scanAttendedSession, `
@@ -48,12 +56,12 @@ func selectAttendedSessions(
 		FROM attendance a
 		JOIN sessions s ON s.id = a.session_id
 		JOIN gyms g ON g.id = a.gym_id
-		WHERE a.user_id = $1 AND a.status = 'present' AND a.session_date <= $2
-		  AND (a.session_date, s.starts_at, s.id) < ($2, $3, $4)
+		WHERE `+scopeCondition+` AND a.session_date <= $3
+		  AND (a.session_date, s.starts_at, s.id) < ($3, $4, $5)
 		ORDER BY a.session_date DESC, s.starts_at DESC, s.id DESC
-		LIMIT $5`, userID, afterDate, afterKey.Time, afterKey.ID, limit)
+		LIMIT $6`, scope.userID, scope.gymID, afterDate, afterKey.Time, afterKey.ID, limit)
 	if err != nil {
-		return nil, fmt.Errorf("list attended sessions of user %s: %w", userID, err)
+		return nil, fmt.Errorf("list attended sessions of user %s: %w", scope.userID, err)
 	}
 	return sessions, nil
 }

@@ -9,23 +9,38 @@ import (
 
 	"matspot/server/api"
 	"matspot/server/internal/clock"
+	"matspot/server/internal/membership"
 	"matspot/server/internal/pagination"
 )
 
 // Service reads progress. It stores nothing.
 type Service struct {
-	pool  *pgxpool.Pool
-	clock clock.Clock
+	pool        *pgxpool.Pool
+	clock       clock.Clock
+	memberships *membership.Service
 }
 
 // NewService returns a Service.
-func NewService(pool *pgxpool.Pool, clock clock.Clock) *Service {
-	return &Service{pool: pool, clock: clock}
+func NewService(pool *pgxpool.Pool, clock clock.Clock, memberships *membership.Service) *Service {
+	return &Service{pool: pool, clock: clock, memberships: memberships}
 }
 
 // GetProgress returns the figures of userID across all gyms, including gyms that the user has left.
 func (s *Service) GetProgress(ctx context.Context, userID uuid.UUID) (api.Progress, error) {
-	groups, err := selectAttendanceGroups(ctx, s.pool, userID)
+	return s.calculateProgress(ctx, attendanceScope{userID: userID})
+}
+
+// GetMemberProgress returns a member's figures at the gym of membershipID to its staff.
+func (s *Service) GetMemberProgress(ctx context.Context, userID, membershipID uuid.UUID) (api.Progress, error) {
+	member, err := s.memberships.GetMember(ctx, userID, membershipID)
+	if err != nil {
+		return api.Progress{}, err
+	}
+	return s.calculateProgress(ctx, attendanceScope{userID: member.UserID, gymID: &member.GymID})
+}
+
+func (s *Service) calculateProgress(ctx context.Context, scope attendanceScope) (api.Progress, error) {
+	groups, err := selectAttendanceGroups(ctx, s.pool, scope)
 	if err != nil {
 		return api.Progress{}, err
 	}
@@ -34,11 +49,24 @@ func (s *Service) GetProgress(ctx context.Context, userID uuid.UUID) (api.Progre
 
 // ListAttendedSessions returns one page of the sessions at which userID was present, newest first.
 func (s *Service) ListAttendedSessions(ctx context.Context, userID uuid.UUID, page pagination.Request) (api.AttendedSessionPage, error) {
+	return s.listHistoryPage(ctx, attendanceScope{userID: userID}, page)
+}
+
+// ListMemberAttendedSessions is ListAttendedSessions for staff, limited to the gym of membershipID.
+func (s *Service) ListMemberAttendedSessions(ctx context.Context, userID, membershipID uuid.UUID, page pagination.Request) (api.AttendedSessionPage, error) {
+	member, err := s.memberships.GetMember(ctx, userID, membershipID)
+	if err != nil {
+		return api.AttendedSessionPage{}, err
+	}
+	return s.listHistoryPage(ctx, attendanceScope{userID: member.UserID, gymID: &member.GymID}, page)
+}
+
+func (s *Service) listHistoryPage(ctx context.Context, scope attendanceScope, page pagination.Request) (api.AttendedSessionPage, error) {
 	afterKey, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
 	if err != nil {
 		return api.AttendedSessionPage{}, err
 	}
-	sessions, err := selectAttendedSessions(ctx, s.pool, userID, afterKey, page.QueryLimit())
+	sessions, err := selectAttendedSessions(ctx, s.pool, scope, afterKey, page.QueryLimit())
 	if err != nil {
 		return api.AttendedSessionPage{}, err
 	}

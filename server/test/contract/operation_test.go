@@ -25,7 +25,7 @@ type rows map[string]row
 
 var rowsByResource = []rows{
 	authRows, accountRows, notificationRows, gymRows, membershipRows, scheduleRows, bookingRows, attendanceRows, eventRows,
-	familyRows, announcementRows,
+	familyRows, rankRows, announcementRows,
 }
 
 // row says who may call an operation, and how to build a valid request for it.
