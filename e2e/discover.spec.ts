@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { PUSH_TOKEN_KEY } from '../dev/preview/services/notifications';
 import { createGym } from '../dev/testing/api/gyms';
 import { createUser } from '../dev/testing/api/users';
 import { waitForPendingRequests, waitUntilStored } from '../dev/testing/browser/network';
@@ -48,7 +49,11 @@ test('sorts gyms by distance and sends identical requests from two locations', a
     const page = await openApp(visitor, {
       geolocation,
       permissions: ['geolocation'],
-      beforeLaunch: (newPage) => (traffic = recordTraffic(newPage)),
+      beforeLaunch: async (newPage) => {
+        traffic = recordTraffic(newPage);
+        // Both pages stand for the same phone.
+        await newPage.addInitScript((key) => localStorage.setItem(key, 'phone-1'), PUSH_TOKEN_KEY);
+      },
     });
     await page.getByRole('tab', { name: 'Discover' }).click();
     await page.getByRole('button', { name: 'Use my location' }).click();

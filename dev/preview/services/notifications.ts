@@ -5,8 +5,15 @@ import type {
 
 /** Set this localStorage key to `askable` or `blocked` to preview those states. */
 export const PUSH_PERMISSION_KEY = 'matspot.preview.pushPermission';
+export const PUSH_TOKEN_KEY = 'matspot.preview.pushToken';
 
-const pushToken = `preview-${Math.random().toString(36).slice(2)}`;
+/** Like a phone's, the token stays the same between launches. */
+function getOrCreatePushToken(): string {
+  const token =
+    localStorage.getItem(PUSH_TOKEN_KEY) ?? `preview-${Math.random().toString(36).slice(2)}`;
+  localStorage.setItem(PUSH_TOKEN_KEY, token);
+  return token;
+}
 
 function readPermission(): PushPermission {
   const permission = localStorage.getItem(PUSH_PERMISSION_KEY);
@@ -21,7 +28,7 @@ export const previewNotifications: NotificationService = {
     return readPermission();
   },
   openSystemSettings: async () => localStorage.removeItem(PUSH_PERMISSION_KEY),
-  getPushToken: async () => ({ token: pushToken, platform: 'ios' }),
+  getPushToken: async () => ({ token: getOrCreatePushToken(), platform: 'ios' }),
   subscribeToPushToken: () => () => undefined,
   subscribeToOpenedLinks: () => () => undefined,
 };
