@@ -10,7 +10,12 @@ import (
 	"matspot/server/internal/postgres"
 )
 
-const authTokenLifetime = 90 * 24 * time.Hour
+const (
+	authTokenLifetime = 90 * 24 * time.Hour
+	// tokenLookupTimeout bounds a request's first query, so that an unresponsive
+	// or overloaded database is reported early and before any write.
+	tokenLookupTimeout = 5 * time.Second
+)
 
 // Authenticate returns the Principal of token, or ErrUnauthenticated when token is invalid, expired or revoked.
 func (s *Service) Authenticate(ctx context.Context, token string) (Principal, error) {
@@ -18,6 +23,8 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Principal, er
 	if err != nil {
 		return Principal{}, err
 	}
+	ctx, cancel := context.WithTimeout(ctx, tokenLookupTimeout)
+	defer cancel()
 	if _, err := getAuthToken(ctx, s.pool, principal); err != nil {
 		return Principal{}, err
 	}

@@ -28,6 +28,7 @@ func TestSignUpCreatesUnverifiedSignedInAccount(t *testing.T) {
 		HasPassword:                 true,
 		Language:                    api.LanguageEn,
 		MutedNotificationCategories: []api.NotificationCategory{},
+		ReminderLeadMin:             180,
 		CreatedAt:                   server.Clock.Now(),
 	}, server.NewUser(result).GetAccount())
 }

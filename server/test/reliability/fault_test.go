@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"matspot/server/api"
+	"matspot/server/internal/postgres"
 	"matspot/server/internal/realtime"
 	"matspot/server/test/testserver"
 )
@@ -134,4 +135,15 @@ func TestStalledWebSocketReaderDoesNotBlockOtherReaders(t *testing.T) {
 	}
 
 	assert.GreaterOrEqual(t, receivedCount, batchCount*messagesPerBatch)
+}
+
+func TestRequestThatWaitsTooLongForLockGives503(t *testing.T) {
+	t.Parallel()
+	deployment := newDeployment(t)
+	session := deployment.gym.CreateSession(testserver.SessionOptions{})
+	student := deployment.startReplica().connectUser(deployment.gym.AddStudent())
+
+	deployment.RunWithRowLock("sessions", session.ID, func(*postgres.Tx) {
+		student.TryBookSession(session.ID).AssertProblem(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
+	})
 }
