@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteGymClosure } from '../../api/closures';
 import type { GymClosure } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import { showSuccessToast } from '../../services/feedback';
-import { ConfirmSheet } from '../ui';
+import { ConfirmActionSheet } from '../form/ConfirmActionSheet';
 
 interface DeleteClosureSheetProps {
   closure: GymClosure;
@@ -18,18 +17,13 @@ export function DeleteClosureSheet({ closure, visible, onClose }: DeleteClosureS
   const { formatDateRange } = useFormatters();
   const deletion = useDeleteGymClosure();
 
-  function closeSheet(): void {
-    deletion.reset();
-    onClose();
-  }
-
-  function finishDeletion(): void {
+  async function deleteClosure(): Promise<void> {
+    await deletion.mutateAsync(closure);
     showSuccessToast(t('delete.done'));
-    closeSheet();
   }
 
   return (
-    <ConfirmSheet
+    <ConfirmActionSheet
       destructive
       visible={visible}
       title={t('delete.title')}
@@ -38,10 +32,8 @@ export function DeleteClosureSheet({ closure, visible, onClose }: DeleteClosureS
       })}
       confirmLabel={t('delete.confirm')}
       cancelLabel={t('delete.keep')}
-      pending={deletion.isPending}
-      error={deletion.error ? getErrorMessage(deletion.error) : undefined}
-      onConfirm={() => deletion.mutate(closure, { onSuccess: finishDeletion })}
-      onClose={closeSheet}
+      onConfirm={deleteClosure}
+      onClose={onClose}
     />
   );
 }

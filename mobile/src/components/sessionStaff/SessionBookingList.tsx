@@ -1,12 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SessionBooking } from '../../api/generated';
 import { useCancelMemberBooking } from '../../api/sessionManagement';
-import { getErrorMessage } from '../../i18n/errorMessages';
+import { useSheetSubject } from '../../hooks/useSheetSubject';
 import { playSuccessHaptic } from '../../services/feedback';
 import { joinDetails } from '../../utils/joinDetails';
-import { ConfirmSheet, EmptyState, GroupedList } from '../ui';
+import { ConfirmActionSheet } from '../form/ConfirmActionSheet';
+import { EmptyState, GroupedList } from '../ui';
 import { SessionBookingRow } from './SessionBookingRow';
 
 interface SessionBookingListProps {
@@ -19,8 +19,7 @@ interface SessionBookingListProps {
 export function SessionBookingList({ bookings, canRemove, onRefresh }: SessionBookingListProps) {
   const { t } = useTranslation('templates');
   const cancellation = useCancelMemberBooking();
-  const [selectedBooking, setSelectedBooking] = useState<SessionBooking>();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { subject: selectedBooking, openSheet, sheetProps } = useSheetSubject<SessionBooking>();
 
   const bookedCount = bookings.filter(({ state }) => state === 'booked').length;
   const bookedTitle = joinDetails(t('bookings.booked'), String(bookedCount));
@@ -31,17 +30,6 @@ export function SessionBookingList({ bookings, canRemove, onRefresh }: SessionBo
       ? t('removeMember.promotionMessage', { nextName })
       : t('removeMember.message');
 
-  function confirmRemoval(booking: SessionBooking): void {
-    cancellation.reset();
-    setSelectedBooking(booking);
-    setIsConfirming(true);
-  }
-
-  function finishRemoval(): void {
-    playSuccessHaptic();
-    setIsConfirming(false);
-  }
-
   return (
     <>
       <GroupedList
@@ -51,7 +39,7 @@ export function SessionBookingList({ bookings, canRemove, onRefresh }: SessionBo
         renderRow={(booking) => (
           <SessionBookingRow
             booking={booking}
-            onRemove={canRemove ? () => confirmRemoval(booking) : undefined}
+            onRemove={canRemove ? () => openSheet(booking) : undefined}
           />
         )}
         onRefresh={onRefresh}
@@ -64,16 +52,14 @@ export function SessionBookingList({ bookings, canRemove, onRefresh }: SessionBo
         }
       />
       {selectedBooking && (
-        <ConfirmSheet
+        <ConfirmActionSheet
+          {...sheetProps}
           destructive
-          visible={isConfirming}
+
           title={t('removeMember.title', { name: selectedBooking.display_name })}
           message={removalMessage}
           confirmLabel={t('removeMember.confirm')}
-          pending={cancellation.isPending}
-          error={cancellation.error ? getErrorMessage(cancellation.error) : undefined}
-          onConfirm={() => cancellation.mutate(selectedBooking.id, { onSuccess: finishRemoval })}
-          onClose={() => setIsConfirming(false)}
+          onConfirm={() => cancellation.mutateAsync(selectedBooking.id).then(playSuccessHaptic)}
         />
       )}
     </>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGymClosures } from '../../api/closures';
@@ -8,6 +7,7 @@ import { DeleteClosureSheet } from '../../components/closures/DeleteClosureSheet
 import { getAccessibleData, QueryState } from '../../components/query/QueryState';
 import { Button, EmptyState, List, Screen } from '../../components/ui';
 import { useGymDate } from '../../hooks/useGymDate';
+import { useSheetSubject } from '../../hooks/useSheetSubject';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function ClosuresScreen({ navigation, route }: RootScreenProps<'Closures'>) {
@@ -15,7 +15,7 @@ export function ClosuresScreen({ navigation, route }: RootScreenProps<'Closures'
   const { t } = useTranslation('closures');
   const today = useGymDate(gymId);
   const query = useGymClosures(gymId);
-  const [selection, setSelection] = useState<{ closure: GymClosure; isOpen: boolean }>();
+  const { subject: closureToDelete, openSheet, sheetProps } = useSheetSubject<GymClosure>();
   const hasClosures = Boolean(getAccessibleData(query)?.length);
   const addAction = {
     label: t('list.add'),
@@ -34,11 +34,7 @@ export function ClosuresScreen({ navigation, route }: RootScreenProps<'Closures'
             data={closures}
             keyExtractor={({ id }) => id}
             renderItem={({ item: closure }) => (
-              <ClosureRow
-                closure={closure}
-                today={today}
-                onDelete={() => setSelection({ closure, isOpen: true })}
-              />
+              <ClosureRow closure={closure} today={today} onDelete={() => openSheet(closure)} />
             )}
             onRefresh={query.refetch}
             empty={
@@ -52,13 +48,7 @@ export function ClosuresScreen({ navigation, route }: RootScreenProps<'Closures'
           />
         )}
       </QueryState>
-      {selection && (
-        <DeleteClosureSheet
-          closure={selection.closure}
-          visible={selection.isOpen}
-          onClose={() => setSelection({ ...selection, isOpen: false })}
-        />
-      )}
+      {closureToDelete && <DeleteClosureSheet closure={closureToDelete} {...sheetProps} />}
     </Screen>
   );
 }

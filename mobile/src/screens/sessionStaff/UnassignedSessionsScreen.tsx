@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../api/generated';
@@ -10,6 +9,7 @@ import { InstructorSheet } from '../../components/sessionStaff/InstructorSheet';
 import { Banner, DateTile, EmptyState, List, ListRow, Screen } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSessionFormatters } from '../../hooks/useSessionFormatters';
+import { useSheetSubject } from '../../hooks/useSheetSubject';
 import type { RootScreenProps } from '../../navigation/types';
 import { getDisciplineTone } from '../../theme';
 
@@ -21,7 +21,7 @@ export function UnassignedSessionsScreen({
   const { t } = useTranslation(['templates', 'common']);
   const query = useUnassignedSessions(gymId);
   const templateCount = useGymOverview(gymId).data?.unassigned_template_count ?? 0;
-  const [selection, setSelection] = useState<{ session: Session; isOpen: boolean }>();
+  const { subject: sessionToAssign, openSheet, sheetProps } = useSheetSubject<Session>();
 
   const templateBanner = (
     <Banner
@@ -43,10 +43,7 @@ export function UnassignedSessionsScreen({
             keyExtractor={({ id }) => id}
             header={templateCount > 0 && templateBanner}
             renderItem={({ item: session }) => (
-              <UnassignedSessionRow
-                session={session}
-                onPress={() => setSelection({ session, isOpen: true })}
-              />
+              <UnassignedSessionRow session={session} onPress={() => openSheet(session)} />
             )}
             empty={
               <EmptyState
@@ -60,13 +57,7 @@ export function UnassignedSessionsScreen({
           />
         )}
       </QueryState>
-      {selection && (
-        <InstructorSheet
-          session={selection.session}
-          visible={selection.isOpen}
-          onClose={() => setSelection({ ...selection, isOpen: false })}
-        />
-      )}
+      {sessionToAssign && <InstructorSheet session={sessionToAssign} {...sheetProps} />}
     </Screen>
   );
 }

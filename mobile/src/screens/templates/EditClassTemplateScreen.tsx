@@ -50,6 +50,12 @@ export function EditClassTemplateScreen({
     navigation.goBack();
   }
 
+  async function deleteTemplate(): Promise<void> {
+    await deletion.mutateAsync();
+    showSuccessToast(t('delete.done'));
+    navigation.goBack();
+  }
+
   const form = useSchemaForm({
     schema: templateFormSchema,
     defaultValues: getTemplateFormValues(template),
@@ -69,11 +75,7 @@ export function EditClassTemplateScreen({
               navigation.replace('CreateClassTemplate', { gymId, sourceTemplate: template })
             }
           />
-          <DeleteTemplateButton
-            template={template}
-            deletion={deletion}
-            onDeleted={navigation.goBack}
-          />
+          <DeleteTemplateButton template={template} onConfirm={deleteTemplate} />
         </>
       }
       footer={<SubmitButton form={form} label={t('common:actions.saveChanges')} />}
