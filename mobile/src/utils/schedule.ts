@@ -1,4 +1,4 @@
-import type { Schedule, Session } from '../api/generated';
+import type { GymClosure, Schedule, Session } from '../api/generated';
 import { getLocalDate, type LocalDate, type Timestamp } from './dates';
 
 export function filterSessionsByDate(sessions: Session[], date: LocalDate): Session[] {
@@ -27,4 +27,10 @@ export function findNextStartTime(
   );
   if (nextSession) return nextSession.starts_at;
   return discipline === null ? schedule.next_session_starts_at : undefined;
+}
+
+export function findClosure(schedule: Schedule, date: LocalDate): GymClosure | undefined {
+  return schedule.closures.find(
+    ({ first_date, last_date }) => first_date <= date && date <= last_date,
+  );
 }

@@ -1,5 +1,9 @@
 import type { ScheduleWeek } from '../../hooks/useScheduleWeek';
-import { filterSessionsByDate, filterSessionsByDiscipline } from '../../utils/schedule';
+import {
+  filterSessionsByDate,
+  filterSessionsByDiscipline,
+  findClosure,
+} from '../../utils/schedule';
 import { ClosureBanner } from '../closures/ClosureBanner';
 import { QueryState } from '../query/QueryState';
 import { Card, Skeleton, SkeletonCards } from '../ui';
@@ -25,11 +29,15 @@ export function DaySchedule({ week, discipline = null, readOnly = false }: DaySc
   return (
     <QueryState query={week.query} skeleton={skeleton}>
       {(schedule) => {
-        const daySessions = filterSessionsByDate(schedule.items, week.selectedDate);
+        const closure = findClosure(schedule, week.selectedDate);
+        // The banner replaces the sessions that the closure cancelled.
+        const daySessions = filterSessionsByDate(schedule.items, week.selectedDate).filter(
+          ({ state }) => !closure || state !== 'cancelled',
+        );
         const sessions = filterSessionsByDiscipline(daySessions, discipline);
         return (
           <>
-            <ClosureBanner closures={schedule.closures} date={week.selectedDate} />
+            {closure && <ClosureBanner closure={closure} />}
             <GymTimeNote sessions={sessions} />
             {sessions.map((session) =>
               readOnly ? (

@@ -15,7 +15,7 @@ import { InstructorSheet } from './InstructorSheet';
 
 /** The actions of an admin or of the session's instructor. Other users see nothing. */
 export function SessionStaffActions({ session }: { session: Session }) {
-  const { t } = useTranslation('templates');
+  const { t } = useTranslation(['templates', 'attendance']);
   const navigation = useNavigation();
   const { formatDatedSessionName } = useSessionFormatters();
   const membership = useGymMembership(session.gym_id);
@@ -23,13 +23,18 @@ export function SessionStaffActions({ session }: { session: Session }) {
   const [openSheet, setOpenSheet] = useState<'instructor' | 'cancellation'>();
   const closeSheet = () => setOpenSheet(undefined);
 
-  const isAdmin = membership?.role === 'admin';
-  const isInstructor =
-    membership?.role === 'trainer' && membership.user_id === session.instructor_id;
-  if (!isAdmin && !isInstructor) return null;
+  if (!membership || membership.role === 'student') return null;
+  const isAdmin = membership.role === 'admin';
+  const hasActions =
+    session.state !== 'cancelled' && (isAdmin || membership.user_id === session.instructor_id);
 
   const rows = (
     <RowGroup>
+      <ListRow
+        title={t('attendance:title')}
+        leading={<IconTile icon="checkmark-done" tone="success" />}
+        onPress={() => navigation.navigate('Attendance', { sessionId: session.id })}
+      />
       <ListRow
         title={t('bookings.title')}
         subtitle={joinDetails(
@@ -71,9 +76,10 @@ export function SessionStaffActions({ session }: { session: Session }) {
     </RowGroup>
   );
 
+  // The sheets outlive the rows, which a handover or a cancellation removes.
   return (
     <>
-      {session.state !== 'cancelled' && (
+      {hasActions && (
         <>
           <SectionHeader variant="overline" title={t('session.staff')} />
           {rows}

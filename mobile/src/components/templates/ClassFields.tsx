@@ -39,6 +39,7 @@ export function ClassFields({ gymId, instructorName, dayField }: ClassFieldsProp
       <SelectField
         {...disciplineField}
         label={t('fields.discipline')}
+        error={disciplineField.error && t('fields.disciplineRequired')}
         options={disciplines.map((value) => ({ value, label: formatDiscipline(value) }))}
       />
       <FormTextField

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +20,8 @@ interface TemplateFieldsProps {
   instructorName: string | undefined;
   /** A new template can be created for several weekdays at once. */
   isNew?: boolean;
+  /** Shown under the main fields. */
+  preview?: ReactNode;
 }
 
 export function TemplateFields({
@@ -27,6 +29,7 @@ export function TemplateFields({
   gymId,
   instructorName,
   isNew = false,
+  preview,
 }: TemplateFieldsProps) {
   const weekdayField = useFormField(form.control, 'weekdays');
   return (
@@ -36,6 +39,7 @@ export function TemplateFields({
         instructorName={instructorName}
         dayField={<WeekdayField {...weekdayField} isMultiple={isNew} />}
       />
+      {preview}
       <DateRangeFields form={form} gymId={gymId} />
     </FormProvider>
   );

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import type { Session } from '../../api/generated';
 import { useMyMemberships } from '../../api/memberships';
 import { useSession } from '../../api/sessions';
-import { AttendanceLink } from '../../components/attendance/AttendanceLink';
 import { SessionStatusPill } from '../../components/booking/SessionStatusPill';
 import { ActingProfileNote } from '../../components/family/ActingProfileNote';
 import { FamilyBookings } from '../../components/family/FamilyBookings';
@@ -94,7 +93,6 @@ function SessionContent({ session, isOpen, isMember }: SessionContentProps) {
       {!isCancelled && <SessionCapacity session={session} isMember={isMember} />}
       {isOpen && <FamilyBookings session={session} />}
       {isOpen && isMember && <SessionOptions session={session} />}
-      <AttendanceLink session={session} />
       <SessionStaffActions session={session} />
     </>
   );

@@ -80,8 +80,12 @@ export function EditClassTemplateScreen({
       }
       footer={<SubmitButton form={form} label={t('common:actions.saveChanges')} />}
     >
-      <TemplateFields form={form} gymId={gymId} instructorName={template.instructor_name} />
-      <LiveTemplatePreview form={form} template={template} />
+      <TemplateFields
+        form={form}
+        gymId={gymId}
+        instructorName={template.instructor_name}
+        preview={<LiveTemplatePreview form={form} template={template} />}
+      />
       <ConfirmSheet
         visible={previewToConfirm !== undefined}
         title={t('edit.confirmTitle')}
