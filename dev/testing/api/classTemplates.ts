@@ -15,3 +15,8 @@ export async function createClassTemplate(
   });
   return data;
 }
+
+export async function listClassTemplates(gym: TestGym): Promise<api.ClassTemplate[]> {
+  const { data } = await api.listClassTemplates({ client: gym.admin.client, path: { id: gym.id } });
+  return data.items;
+}
