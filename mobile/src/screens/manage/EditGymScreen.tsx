@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Gym } from '../../api/generated';
@@ -24,11 +24,18 @@ import type { RootScreenProps } from '../../navigation/types';
 import { showSuccessToast } from '../../services/feedback';
 import { getChangedFields } from '../../utils/changedFields';
 
-export function EditGymScreen({ route }: RootScreenProps<'EditGym'>): ReactNode {
+export function EditGymScreen({ route, navigation }: RootScreenProps<'EditGym'>): ReactNode {
   const { t } = useTranslation('gyms');
   const query = useGym(route.params.gymId);
   const gym = getAccessibleData(query);
-  if (gym) return <EditGymForm gym={gym} />;
+  const [isClosed, setIsClosed] = useState(false);
+
+  // The form unmounts first, so that it does not ask about unsaved changes to a closed gym.
+  useEffect(() => {
+    if (isClosed) navigation.popTo('Tabs', { screen: 'Home' });
+  }, [isClosed, navigation]);
+
+  if (gym && !isClosed) return <EditGymForm gym={gym} onClosed={() => setIsClosed(true)} />;
 
   return (
     <Screen title={t('edit.title')}>
@@ -37,7 +44,7 @@ export function EditGymScreen({ route }: RootScreenProps<'EditGym'>): ReactNode 
   );
 }
 
-function EditGymForm({ gym }: { gym: Gym }): ReactNode {
+function EditGymForm({ gym, onClosed }: { gym: Gym; onClosed: () => void }): ReactNode {
   const { t } = useTranslation(['gyms', 'common']);
   const navigation = useNavigation();
   const { mutateAsync: updateGym } = useUpdateGym(gym.id);
@@ -95,10 +102,7 @@ function EditGymForm({ gym }: { gym: Gym }): ReactNode {
 
       <SectionHeader title={t('edit.closing')} />
       <Text variant="caption">{t('edit.closingHint')}</Text>
-      <CloseGymButton
-        gym={gym}
-        onClosed={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
-      />
+      <CloseGymButton gym={gym} onClosed={onClosed} />
       <UnsavedChangesGuard form={form} />
     </Screen>
   );
