@@ -1452,6 +1452,69 @@ paths:
         '204': { description: No content }
         default: { $ref: '#/components/responses/Failure' }
 
+  /gyms/{id}/insights:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: getGymInsights
+      tags: [insights]
+      summary: Returns attendance and booking figures, by default for 12 weeks. Admin only.
+      parameters:
+        - $ref: '#/components/parameters/WeekCount'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/GymInsights' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /gyms/{id}/inactive-members:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: listInactiveMembers
+      tags: [insights]
+      summary: Lists regulars last seen 14 to 90 days ago, most recently seen first. Admin only.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json: { schema: { $ref: '#/components/schemas/InactiveMemberPage' } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /gyms/{id}/exports/members:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: exportMembers
+      tags: [insights]
+      summary: Streams the active members as CSV in the caller's language. Admin only.
+      responses:
+        '200':
+          description: OK
+          content:
+            text/csv: { schema: { type: string } }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /gyms/{id}/exports/attendance:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    get:
+      operationId: exportAttendance
+      tags: [insights]
+      summary: Streams attendance marks, by default all, as CSV in the caller's language. Admin only.
+      parameters:
+        - $ref: '#/components/parameters/WeekCount'
+      responses:
+        '200':
+          description: OK
+          content:
+            text/csv: { schema: { type: string } }
+        default: { $ref: '#/components/responses/Failure' }
+
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -1467,6 +1530,11 @@ components:
       name: limit
       in: query
       schema: { type: integer, minimum: 1, maximum: 200, default: 50 }
+    WeekCount:
+      name: week_count
+      in: query
+      description: A period of gym-local weeks, the last of which is the current one.
+      schema: { type: integer, minimum: 1, maximum: 52 }
     Period:
       name: period
       in: query
@@ -2693,6 +2761,64 @@ components:
       required: [items]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Announcement' } }
+        next_cursor: { type: string }
+
+    # Insights
+
+    GymInsights:
+      type: object
+      required: [visit_count, weekly_visits, oversubscribed_classes]
+      properties:
+        visit_count: { type: integer }
+        weekly_visits: { type: array, items: { $ref: '#/components/schemas/WeeklyVisits' } }
+        fill_rate:
+          type: number
+          format: double
+          description: booked_count over capacity of the started sessions. Omitted when there are none.
+        no_show_rate:
+          type: number
+          format: double
+          description: The absent share of the marked bookings. Omitted when there are none.
+        oversubscribed_classes:
+          type: array
+          items: { $ref: '#/components/schemas/OversubscribedClass' }
+          description: The five with the highest missed_count.
+    WeeklyVisits:
+      type: object
+      required: [week_start_date, visit_count]
+      properties:
+        week_start_date: { type: string, format: date }
+        visit_count: { type: integer }
+    OversubscribedClass:
+      type: object
+      description: A class template or a single session, described by its latest oversubscribed session.
+      required: [discipline, title, last_starts_at, missed_count]
+      properties:
+        template_id: { type: string, format: uuid }
+        discipline: { type: string }
+        title: { type: string }
+        last_starts_at: { type: string, format: date-time }
+        missed_count:
+          type: integer
+          description: Bookings that were still waitlisted when their session started.
+    InactiveMember:
+      type: object
+      required: [membership_id, display_name, inactive_day_count, visits_per_week]
+      properties:
+        membership_id: { type: string, format: uuid }
+        display_name: { type: string }
+        photo_url: { $ref: '#/components/schemas/PhotoPath' }
+        inactive_day_count: { type: integer }
+        visits_per_week:
+          type: number
+          format: double
+          description: The average of the 4 weeks that end with the last visit.
+    InactiveMemberPage:
+      type: object
+      required: [items, total_count]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/InactiveMember' } }
+        total_count: { type: integer }
         next_cursor: { type: string }
 
     # Notifications and realtime

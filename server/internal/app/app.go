@@ -20,6 +20,7 @@ import (
 	"matspot/server/internal/family"
 	"matspot/server/internal/gym"
 	"matspot/server/internal/httpapi"
+	"matspot/server/internal/insights"
 	"matspot/server/internal/jobs"
 	"matspot/server/internal/mail"
 	"matspot/server/internal/membership"
@@ -87,6 +88,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		Memberships: services.Memberships, Schedule: services.Schedule, Events: services.Events,
 	})
 	services.Attendance = attendance.NewService(pool, clock, publisher)
+	services.Insights = insights.NewService(pool, clock)
 	services.Progress = progress.NewService(pool, clock, services.Memberships)
 	services.Ranks = rank.NewService(pool, clock, publisher, services.Notifications, services.Memberships)
 	services.Accounts = account.NewService(pool, clock, account.Dependencies{

@@ -16,6 +16,7 @@ import (
 	"matspot/server/internal/event"
 	"matspot/server/internal/family"
 	"matspot/server/internal/gym"
+	"matspot/server/internal/insights"
 	"matspot/server/internal/membership"
 	"matspot/server/internal/notification"
 	"matspot/server/internal/progress"
@@ -36,6 +37,7 @@ type Services struct {
 	Events            *event.Service
 	Families          *family.Service
 	Gyms              *gym.Service
+	Insights          *insights.Service
 	Memberships       *membership.Service
 	Notifications     *notification.Service
 	Progress          *progress.Service
