@@ -176,6 +176,7 @@ CREATE TABLE bookings (
 );
 CREATE UNIQUE INDEX bookings_live_key ON bookings (session_id, user_id) WHERE state <> 'cancelled';
 CREATE INDEX bookings_waitlist_idx ON bookings (session_id, wait_position) WHERE state = 'waitlisted';
+CREATE INDEX bookings_promoted_gone_idx ON bookings (session_id) WHERE state = 'promoted_gone';
 CREATE INDEX bookings_user_idx ON bookings (user_id, created_at);
 
 -- +goose StatementBegin
@@ -217,7 +218,7 @@ CREATE TABLE attendance (
     UNIQUE (session_id, user_id)
 );
 CREATE INDEX attendance_user_idx ON attendance (user_id, session_date) INCLUDE (status, gym_id, session_id);
-CREATE INDEX attendance_gym_idx ON attendance (gym_id, session_date);
+CREATE INDEX attendance_gym_idx ON attendance (gym_id, session_date) INCLUDE (status, is_walk_in);
 CREATE INDEX attendance_marked_by_idx ON attendance (marked_by);
 
 -- Marking opens before a session starts, so a session with marks can still be cancelled or moved.

@@ -18,7 +18,7 @@ import (
 
 const (
 	readHeaderTimeout = 10 * time.Second
-	writeTimeout      = httpapi.UploadTimeout + 10*time.Second
+	writeTimeout      = httpapi.TransferTimeout + 10*time.Second
 	idleTimeout       = 2 * time.Minute
 	shutdownTimeout   = 20 * time.Second
 	maxHeaderBytes    = 16 << 10
@@ -70,7 +70,7 @@ func (a *App) serveEndpoint(ctx context.Context, endpoint Endpoint) error {
 	server := &http.Server{
 		Handler:           endpoint.Handler,
 		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       httpapi.UploadTimeout,
+		ReadTimeout:       httpapi.TransferTimeout,
 		WriteTimeout:      writeTimeout,
 		IdleTimeout:       idleTimeout,
 		MaxHeaderBytes:    maxHeaderBytes,

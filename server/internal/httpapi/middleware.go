@@ -3,6 +3,7 @@ package httpapi
 import (
 	"fmt"
 	"log/slog"
+	"net/http"
 	"runtime/debug"
 	"strings"
 	"time"
@@ -14,15 +15,14 @@ import (
 	"matspot/server/internal/metrics"
 )
 
-const (
-	serverTimeLayout   = "2006-01-02T15:04:05.000Z07:00"
-	minCompressedBytes = 1024
-)
+const serverTimeLayout = "2006-01-02T15:04:05.000Z07:00"
 
 // compressedRoutes return unpaginated lists. Elsewhere, compression costs more CPU time than the query.
 var compressedRoutes = map[string]bool{
-	"/open-events": true,
-	"/me/export":   true,
+	"/open-events":                 true,
+	"/gyms/:id/exports/members":    true,
+	"/gyms/:id/exports/attendance": true,
+	"/me/export":                   true,
 }
 
 // logRequests logs the route pattern instead of the URL, which can hold an invite code or a search term.
@@ -62,6 +62,16 @@ func recoverPanics() gin.HandlerFunc {
 	})
 }
 
+// abortTruncatedResponses breaks the connection when a streamed response fails after its
+// success status was written, so that the client does not accept the part that it received.
+func abortTruncatedResponses(c *gin.Context) {
+	controller := http.NewResponseController(c.Writer)
+	c.Next()
+	if c.IsAborted() && c.Writer.Status() == http.StatusOK {
+		_ = controller.SetWriteDeadline(time.Now()) // It fails only when the connection is already closed.
+	}
+}
+
 func setCommonHeaders(clock clock.Clock) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		c.Header("X-Server-Time", clock.Now().UTC().Format(serverTimeLayout))
@@ -74,7 +84,7 @@ func compressResponses() gin.HandlerFunc {
 	shouldCompress := func(c *gin.Context) bool {
 		return compressedRoutes[c.FullPath()] && acceptsGzip(c)
 	}
-	return gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithCustomShouldCompressFn(shouldCompress))
+	return gzip.Gzip(gzip.BestSpeed, gzip.WithCustomShouldCompressFn(shouldCompress))
 }
 
 func acceptsGzip(c *gin.Context) bool {

@@ -20,8 +20,8 @@ const (
 	maxJSONBodyBytes = 256 << 10
 	// requestTimeout is below the app's 15 s, so that the app receives a response.
 	requestTimeout = 12 * time.Second
-	// UploadTimeout is the longest time that any request may take.
-	UploadTimeout = 60 * time.Second
+	// TransferTimeout applies to photo uploads and CSV exports. No request may take longer.
+	TransferTimeout = 60 * time.Second
 )
 
 // operation holds the rules that the contract declares for one route.
@@ -69,6 +69,9 @@ func newOperation(contract *openapi3.T, pathItem *openapi3.PathItem, definition 
 		maxBodyBytes:  maxJSONBodyBytes,
 		timeout:       requestTimeout,
 	}
+	if response := definition.Responses.Status(http.StatusOK); response != nil && response.Value.Content.Get(mimeCSV) != nil {
+		result.timeout = TransferTimeout
+	}
 	if definition.RequestBody == nil {
 		return result
 	}
@@ -78,7 +81,7 @@ func newOperation(contract *openapi3.T, pathItem *openapi3.PathItem, definition 
 		result.jsonBodySchema = mediaType.Schema.Value
 	}
 	if body.Content.Get(gin.MIMEMultipartPOSTForm) != nil {
-		result.maxBodyBytes, result.timeout = upload.MaxFormBytes, UploadTimeout
+		result.maxBodyBytes, result.timeout = upload.MaxFormBytes, TransferTimeout
 	}
 	return result
 }

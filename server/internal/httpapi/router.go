@@ -54,7 +54,7 @@ func NewRouter(config RouterConfig) (http.Handler, error) {
 	engine.GET(upload.URLPrefix+":name", gin.WrapH(config.Photos))
 	engine.GET(joinPagePrefix+":code", serveJoinPage)
 	handler.registerDeletionPages(engine)
-	registerOperations(engine.Group("", handler.prepareRequests(operations), compressResponses()), handler)
+	registerOperations(engine.Group("", handler.prepareRequests(operations), abortTruncatedResponses, compressResponses()), handler)
 	return engine, nil
 }
 

@@ -14,4 +14,9 @@ var gymRows = rows{
 	"uploadGymPhoto":  {allowed: adminOnly, buildRequest: buildGymRequest},
 	"deleteGymPhoto":  {allowed: adminOnly, buildRequest: buildGymRequest},
 	"getGymOverview":  {allowed: adminOnly, buildRequest: buildGymRequest},
+
+	"getGymInsights":      {allowed: adminOnly, buildRequest: buildGymRequest},
+	"listInactiveMembers": {allowed: adminOnly, buildRequest: buildGymRequest},
+	"exportMembers":       {allowed: adminOnly, buildRequest: buildGymRequest},
+	"exportAttendance":    {allowed: adminOnly, buildRequest: buildGymRequest},
 }
