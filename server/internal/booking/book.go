@@ -15,8 +15,13 @@ import (
 // BookSession books sessionID for userID. It returns ErrFull when no capacity
 // is available, and the unchanged session when userID is already booked.
 func (s *Service) BookSession(ctx context.Context, userID, sessionID uuid.UUID) (api.Session, error) {
-	// Refusing from an unlocked read keeps a burst of requests for a full
-	// session from holding every pooled connection in the queue for its lock.
+	releasePermit, err := s.limiter.acquirePermit(ctx, sessionID)
+	if err != nil {
+		return api.Session{}, err
+	}
+	defer releasePermit()
+
+	// Most requests of a burst find the session full, and this read refuses them without a lock.
 	view, err := sessionview.GetView(ctx, s.pool, userID, sessionID)
 	if err != nil {
 		return api.Session{}, err

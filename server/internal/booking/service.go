@@ -22,11 +22,12 @@ type Service struct {
 	clock         clock.Clock
 	publisher     *realtime.Publisher
 	notifications *notification.Service
+	limiter       *sessionLimiter
 }
 
 // NewService returns a Service.
 func NewService(pool *pgxpool.Pool, clock clock.Clock, publisher *realtime.Publisher, notifications *notification.Service) *Service {
-	return &Service{pool: pool, clock: clock, publisher: publisher, notifications: notifications}
+	return &Service{pool: pool, clock: clock, publisher: publisher, notifications: notifications, limiter: newSessionLimiter()}
 }
 
 // Jobs returns the periodic work of this package.

@@ -14,6 +14,12 @@ import (
 // JoinWaitlist appends userID to the waitlist of sessionID. It returns ErrNotFull when
 // capacity is available, and the unchanged session when userID is already waitlisted or booked.
 func (s *Service) JoinWaitlist(ctx context.Context, userID, sessionID uuid.UUID) (api.Session, error) {
+	releasePermit, err := s.limiter.acquirePermit(ctx, sessionID)
+	if err != nil {
+		return api.Session{}, err
+	}
+	defer releasePermit()
+
 	return s.runWithBookingLocks(ctx, userID, sessionID, func(tx *postgres.Tx, view sessionview.View) (api.Session, error) {
 		return s.createBooking(ctx, tx, userID, view, api.BookingStateWaitlisted)
 	})

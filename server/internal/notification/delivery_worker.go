@@ -21,6 +21,8 @@ const (
 
 	// pollInterval finds due retries and the notifications of a replica that has stopped.
 	pollInterval = time.Second
+	// claimInterval lets notifications accumulate under load, so that one query claims several.
+	claimInterval = 5 * time.Millisecond
 )
 
 type deliverFunc func(ctx context.Context, claimed claimedNotification, rendered renderedDraft) error
@@ -81,6 +83,7 @@ func (s *Service) runWorker(ctx context.Context, channel *deliveryChannel) {
 				finishedIDs <- claimed.ID
 			})
 		}
+		time.Sleep(claimInterval)
 		select {
 		case id := <-finishedIDs:
 			delete(inFlightIDs, id)

@@ -54,8 +54,9 @@ func OpenPool(ctx context.Context, databaseURL string, maxConnections int32) (*p
 	return pool, nil
 }
 
-// registerTypes makes scanned timestamps UTC, independent of the process's time zone.
+// registerTypes adds uuidCodec, and makes scanned timestamps UTC, independent of the process's time zone.
 func registerTypes(_ context.Context, conn *pgx.Conn) error {
+	conn.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
 	conn.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

@@ -13,7 +13,11 @@ import (
 	"github.com/google/uuid"
 )
 
-const maxRelayResponseBytes = 64 << 10
+const (
+	maxRelayResponseBytes = 64 << 10
+	// maxIdleRelayConnections lets every concurrent delivery reuse its connection. The default is 2.
+	maxIdleRelayConnections = 32
+)
 
 // RelayConfig describes a Gorush relay. URL is its base address; an empty URL disables push.
 type RelayConfig struct {
@@ -25,11 +29,14 @@ type RelayConfig struct {
 type RelayGateway struct {
 	tokens *TokenStore
 	config RelayConfig
+	client *http.Client
 }
 
 // NewRelayGateway returns a RelayGateway that keeps device tokens in tokens.
 func NewRelayGateway(tokens *TokenStore, config RelayConfig) *RelayGateway {
-	return &RelayGateway{tokens: tokens, config: config}
+	transport := http.DefaultTransport.(*http.Transport).Clone()
+	transport.MaxIdleConnsPerHost = maxIdleRelayConnections
+	return &RelayGateway{tokens: tokens, config: config, client: &http.Client{Transport: transport}}
 }
 
 // Register implements PushGateway.
@@ -98,7 +105,7 @@ func (g *RelayGateway) postRequest(ctx context.Context, payload relayRequest) (r
 	}
 	request.Header.Set("Content-Type", "application/json")
 
-	response, err := http.DefaultClient.Do(request)
+	response, err := g.client.Do(request)
 	if err != nil {
 		return relayResponse{}, fmt.Errorf("post to push relay: %w", err)
 	}

@@ -1,6 +1,8 @@
 package sessionview
 
 import (
+	"slices"
+
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
@@ -25,40 +27,51 @@ const sessionTables = `
 	LEFT JOIN users instructor ON instructor.id = s.instructor_id AND instructor.deletion_requested_at IS NULL
 	LEFT JOIN bookings b ON b.session_id = s.id AND b.user_id = @viewer_id AND b.state <> 'cancelled'`
 
-func scanSession(row pgx.CollectableRow) (api.Session, error) {
-	var session api.Session
-	err := scanSessionColumns(row, &session)
-	return session, err
+// sessionScanner scans sessionColumns. It reuses its scan targets, so that a list allocates them once.
+type sessionScanner struct {
+	session        api.Session
+	timezone       string
+	bookingID      *uuid.UUID
+	bookingState   *string
+	waitlistNumber *int
+	targets        []any
 }
 
-// scanSessionColumns scans sessionColumns into session, and the columns after them into extraTargets.
-func scanSessionColumns(row pgx.Row, session *api.Session, extraTargets ...any) error {
-	var (
-		timezone       string
-		bookingID      *uuid.UUID
-		bookingState   *api.BookingState
-		waitlistNumber *int
-	)
-	targets := []any{
-		&session.ID, &session.GymID, &session.GymName, &session.GymAddress, &session.GymCity, &timezone, &session.TemplateID,
+// newSessionScanner returns a scanner that stores the columns after sessionColumns in extraTargets.
+func newSessionScanner(extraTargets ...any) *sessionScanner {
+	scanner := &sessionScanner{}
+	session := &scanner.session
+	scanner.targets = slices.Concat([]any{
+		&session.ID, &session.GymID, &session.GymName, &session.GymAddress, &session.GymCity, &scanner.timezone, &session.TemplateID,
 		&session.Discipline, &session.Title, &session.Room, &session.StartsAt, &session.EndsAt, &session.State, &session.CancelReason,
 		&session.Capacity, &session.BookedCount, &session.WaitlistCount,
 		&session.InstructorID, &session.InstructorName, &session.InstructorPhotoURL,
-		&bookingID, &bookingState,
-		&waitlistNumber,
-	}
-	if err := row.Scan(append(targets, extraTargets...)...); err != nil {
-		return err
-	}
+		&scanner.bookingID, &scanner.bookingState,
+		&scanner.waitlistNumber,
+	}, extraTargets)
+	return scanner
+}
 
-	location, err := localtime.LoadLocation(timezone)
+func (s *sessionScanner) scanSession(row pgx.Row) (api.Session, error) {
+	if err := row.Scan(s.targets...); err != nil {
+		return api.Session{}, err
+	}
+	location, err := localtime.LoadLocation(s.timezone)
 	if err != nil {
-		return err
+		return api.Session{}, err
 	}
-	session.StartsAt = session.StartsAt.In(location)
-	session.EndsAt = session.EndsAt.In(location)
-	if bookingID != nil {
-		session.MyBooking = &api.Booking{ID: *bookingID, State: *bookingState, WaitlistNumber: waitlistNumber}
+	session := s.session
+	session.StartsAt, session.EndsAt = session.StartsAt.In(location), session.EndsAt.In(location)
+	if s.bookingID != nil {
+		session.MyBooking = &api.Booking{ID: *s.bookingID, State: api.BookingState(*s.bookingState), WaitlistNumber: s.waitlistNumber}
 	}
-	return nil
+	return session, nil
+}
+
+func collectSessions(rows pgx.Rows) ([]api.Session, error) {
+	const typicalSessionCount = 32
+	scanner := newSessionScanner()
+	return pgx.AppendRows(make([]api.Session, 0, typicalSessionCount), rows, func(row pgx.CollectableRow) (api.Session, error) {
+		return scanner.scanSession(row)
+	})
 }

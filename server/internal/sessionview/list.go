@@ -45,12 +45,12 @@ func ListSessionPage(ctx context.Context, db postgres.Querier, viewerID uuid.UUI
 		sql += ` AND (s.starts_at, s.id) ` + comparison + ` (@cursor_time, @cursor_id)`
 		args["cursor_time"], args["cursor_id"] = cursor.Time, cursor.ID
 	}
-	rows, err := postgres.QueryRows(ctx, db, scanSession, sql+` ORDER BY `+order+` LIMIT @limit`, args)
+	sessions, err := querySessions(ctx, db, sql+` ORDER BY `+order+` LIMIT @limit`, args)
 	if err != nil {
 		return api.SessionPage{}, fmt.Errorf("list sessions for user %s: %w", viewerID, err)
 	}
 
-	items, nextCursor, err := pagination.BuildPage(page, rows, func(session api.Session) pagination.TimeKey {
+	items, nextCursor, err := pagination.BuildPage(page, sessions, func(session api.Session) pagination.TimeKey {
 		return pagination.TimeKey{Time: session.StartsAt, ID: session.ID}
 	})
 	return api.SessionPage{Items: items, NextCursor: nextCursor}, err
@@ -63,7 +63,15 @@ func QueueListSessions(batch *pgx.Batch, viewerID uuid.UUID, condition string, c
 	maps.Copy(args, conditionArgs)
 	query := batch.Queue(selectSessionsSQL+` WHERE `+condition+` ORDER BY s.starts_at, s.id`, args)
 	query.Query(func(rows pgx.Rows) (err error) {
-		*sessions, err = pgx.CollectRows(rows, scanSession)
+		*sessions, err = collectSessions(rows)
 		return err
 	})
+}
+
+func querySessions(ctx context.Context, db postgres.Querier, sql string, args pgx.NamedArgs) ([]api.Session, error) {
+	rows, err := db.Query(ctx, sql, args)
+	if err != nil {
+		return nil, err
+	}
+	return collectSessions(rows)
 }

@@ -55,9 +55,8 @@ func GetSession(ctx context.Context, db postgres.Querier, viewerID, sessionID uu
 	return view.Session, err
 }
 
-func scanView(row pgx.Row, sessionID uuid.UUID) (View, error) {
-	var view View
-	err := scanSessionColumns(row, &view.Session, &view.ViewerRole, &view.IsGymListed)
+func scanView(row pgx.Row, sessionID uuid.UUID) (view View, err error) {
+	view.Session, err = newSessionScanner(&view.ViewerRole, &view.IsGymListed).scanSession(row)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return View{}, ErrNotFound
 	}

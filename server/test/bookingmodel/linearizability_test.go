@@ -13,8 +13,9 @@ import (
 )
 
 const (
-	batchCount   = 20
-	maxBatchSize = 5
+	batchCount = 20
+	// maxBatchSize is the number of requests for one session that the server lets reach the database at once.
+	maxBatchSize = 4
 )
 
 // TestMain sets defaults for a quick, seeded run. Override them with, for example, -rapid.seed=0 -rapid.checks=1000.
