@@ -110,7 +110,10 @@ test('first event of a gym', async ({ server, openApp, t }) => {
   await expect(page.getByText(t('events:empty.titles.all'))).toBeVisible();
   await captureScreen(page, 'my-gym-empty');
 
-  await page.getByRole('button', { name: t('events:form.createTitle') }).click();
+  await page
+    .getByRole('button', { name: t('events:form.createTitle') })
+    .last()
+    .click();
   await page.getByLabel(t('events:form.capacity')).fill('0');
   await page.getByRole('button', { name: t('events:form.publish') }).click();
   await captureScreen(page, 'create-invalid', { isFullHeight: true });

@@ -7,6 +7,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 
+import { useCurrentUser } from '../store/authStore';
 import {
   listNotifications,
   markNotificationsRead,
@@ -29,9 +30,11 @@ function selectInbox(data: InfiniteData<NotificationPage>): Inbox {
 }
 
 export function useInbox(): UseInfiniteQueryResult<Inbox> {
+  // The server renders the texts in the account's language.
+  const { language } = useCurrentUser();
   return useInfiniteQuery({
     ...cursorPagination,
-    queryKey: INBOX_KEY,
+    queryKey: [...INBOX_KEY, language],
     queryFn: async ({ pageParam: cursor }) => (await listNotifications({ query: { cursor } })).data,
     select: selectInbox,
     meta: { isPersisted: true, invalidatedBy: [{ type: 'notification_created' }] },

@@ -32,7 +32,7 @@ func (s *seeder) seedNotifications(ctx context.Context) error {
 	s.addNotification(api.NotificationTypeWaitlistPromotion, notification.WaitlistPromotion{Session: promoted},
 		"sessions/"+promoted.ID.String(), promoted.StartsAt.Add(-197*time.Minute))
 	s.addNotification(api.NotificationTypeSessionChanged, notification.SessionChanged{Session: changed, NewRoom: new("Main mat")},
-		"sessions/"+changed.ID.String(), changed.StartsAt.Add(-8*time.Hour))
+		"sessions/"+changed.ID.String(), changed.StartsAt.Add(-23*time.Hour))
 	return nil
 }
 

@@ -44,23 +44,29 @@ func insertNotifications(ctx context.Context, tx *postgres.Tx, rows []newNotific
 	return userIDs, nil
 }
 
+// isUnreadSQL treats a reminder as read once its session or event has started.
+const isUnreadSQL = `n.read_at IS NULL AND (n.type NOT IN ('session_reminder', 'event_reminder') OR n.retry_until > @current_time)`
+
 func queryInbox(
-	ctx context.Context, db postgres.Querier, userID uuid.UUID, beforeKey pagination.TimeKey, limit int,
+	ctx context.Context, db postgres.Querier, userID uuid.UUID, beforeKey pagination.TimeKey, limit int, currentTime time.Time,
 ) (items []api.Notification, unreadCount int, err error) {
+	args := pgx.NamedArgs{
+		"user_id": userID, "before_time": beforeKey.Time, "before_id": beforeKey.ID, "limit": limit, "current_time": currentTime,
+	}
 	batch := &pgx.Batch{}
 	batch.Queue(`
-		SELECT n.id, n.type, n.params, u.language, coalesce(child.display_name, ''), n.link, n.read_at IS NOT NULL, n.created_at
+		SELECT n.id, n.type, n.params, u.language, coalesce(child.display_name, ''), n.link, NOT (`+isUnreadSQL+`), n.created_at
 		FROM notifications n
 		JOIN users u ON u.id = n.user_id
 		LEFT JOIN users child ON child.id = n.child_profile_id
-		WHERE n.user_id = $1 AND (n.created_at, n.id) < ($2, $3)
+		WHERE n.user_id = @user_id AND (n.created_at, n.id) < (@before_time, @before_id)
 		ORDER BY n.created_at DESC, n.id DESC
-		LIMIT $4`, userID, beforeKey.Time, beforeKey.ID, limit,
+		LIMIT @limit`, args,
 	).Query(func(rows pgx.Rows) (err error) {
 		items, err = pgx.CollectRows(rows, scanNotification)
 		return err
 	})
-	batch.Queue(`SELECT count(*) FROM notifications WHERE user_id = $1 AND read_at IS NULL`, userID).
+	batch.Queue(`SELECT count(*) FROM notifications n WHERE n.user_id = @user_id AND `+isUnreadSQL, args).
 		QueryRow(func(row pgx.Row) error { return row.Scan(&unreadCount) })
 	if err := db.SendBatch(ctx, batch).Close(); err != nil {
 		return nil, 0, fmt.Errorf("list notifications of user %s: %w", userID, err)

@@ -1,7 +1,6 @@
 package notification
 
 import (
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -31,7 +30,11 @@ func NewSessionInfo(session api.Session) SessionInfo {
 }
 
 func (s SessionInfo) formatName(localizer *translation.Localizer) string {
-	return strings.TrimSpace(localizer.TranslateDiscipline(s.Discipline) + " " + s.Title)
+	discipline := localizer.TranslateDiscipline(s.Discipline)
+	if s.Title == "" {
+		return discipline
+	}
+	return discipline + " (" + s.Title + ")"
 }
 
 func (s SessionInfo) buildHeader(notificationType api.NotificationType) header {

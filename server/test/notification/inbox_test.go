@@ -41,7 +41,7 @@ func TestInboxIsRenderedInTheCurrentLanguage(t *testing.T) {
 
 	item := user.ListNotifications()[0]
 	assert.Equal(t, "Northside Combat · Di., 12. Jan.", item.Title)
-	assert.Equal(t, "Muay Thai Sparring um 18:00 fällt aus. Auch 2 weitere deiner Kurse fallen aus. Grund: Neue Matten", item.Body)
+	assert.Equal(t, "Muay Thai (Sparring) um 18:00 fällt aus. Auch 2 weitere deiner Kurse fallen aus. Grund: Neue Matten", item.Body)
 }
 
 func TestSessionChangeNamesEachChangedField(t *testing.T) {
@@ -57,7 +57,7 @@ func TestSessionChangeNamesEachChangedField(t *testing.T) {
 	})
 
 	assert.Equal(t,
-		"Muay Thai Sparring 18:00 has changed. It moved from Tue 12 Jan, 17:00. New room: Ring room. Nina Berg is teaching.",
+		"Muay Thai (Sparring) 18:00 has changed. It moved from Tue 12 Jan, 17:00. New room: Ring room. Nina Berg is teaching.",
 		user.ListNotifications()[0].Body)
 }
 

@@ -106,6 +106,18 @@ func TestConcurrentAndLaterJobRunsSendOneReminder(t *testing.T) {
 	assert.Len(t, listRemindersAt(f.student, f.getTime(15, 1)), 1)
 }
 
+func TestReminderCountsAsUnreadUntilTheSessionStarts(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	require.False(t, listRemindersAt(f.student, f.getTime(15, 0))[0].IsRead)
+
+	f.gym.Server.Clock.SetTime(f.session.StartsAt)
+
+	inbox := f.student.GetInbox(api.ListNotificationsParams{})
+	assert.True(t, inbox.Items[0].IsRead)
+	assert.Equal(t, 0, inbox.UnreadCount)
+}
+
 func TestNoReminderWhenTurnedOff(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

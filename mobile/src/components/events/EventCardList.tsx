@@ -5,14 +5,9 @@ import type { Event } from '../../api/generated';
 import { getPaginationProps } from '../../api/pagination';
 import type { Coordinates } from '../../utils/distance';
 import { QueryState } from '../query/QueryState';
-import { List, Skeleton, SkeletonCards } from '../ui';
+import { List } from '../ui';
 import { EventCard } from './EventCard';
-
-export const eventCardsSkeleton = (
-  <Skeleton>
-    <SkeletonCards />
-  </Skeleton>
-);
+import { EventCardsSkeleton } from './EventCardsSkeleton';
 
 interface EventCardListProps {
   query: EventListQuery;
@@ -25,7 +20,7 @@ interface EventCardListProps {
 
 export function EventCardList({ query, events, origin, header, empty }: EventCardListProps) {
   return (
-    <QueryState query={query} skeleton={eventCardsSkeleton}>
+    <QueryState query={query} skeleton={<EventCardsSkeleton />}>
       {() => (
         <List
           {...getPaginationProps(query)}

@@ -100,23 +100,22 @@ export function EventForm({ event, onSave }: EventFormProps) {
           label={t('form.endTime')}
         />
       </FieldRow>
-      <FieldRow>
-        <FormTextField
-          control={control}
-          name="capacity"
-          label={t('form.capacity')}
-          placeholder={t('spots.unlimited')}
-          inputMode="numeric"
-          returnKeyType="done"
-        />
-        <FormTextField
-          control={control}
-          name="price_note"
-          label={t('form.price')}
-          placeholder={t('form.pricePlaceholder')}
-          returnKeyType="done"
-        />
-      </FieldRow>
+      <FormTextField
+        control={control}
+        name="capacity"
+        label={t('form.capacity')}
+        placeholder={t('spots.unlimited')}
+        inputMode="numeric"
+        returnKeyType="done"
+      />
+      <FormTextField
+        control={control}
+        name="price_note"
+        label={t('form.price')}
+        placeholder={t('form.pricePlaceholder')}
+        returnKeyType="done"
+      />
+
       <RowGroup>
         <SwitchRow
           title={t('form.isOpen')}

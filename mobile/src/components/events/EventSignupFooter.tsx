@@ -10,11 +10,14 @@ import { offerPushPermission } from '../../store/pushPromptStore';
 import { getEventAvailableCount } from '../../utils/events';
 import { Banner, Button } from '../ui';
 
+const BUTTON_VARIANTS = { signUp: 'primary', withdraw: 'dangerTonal', full: 'outline' } as const;
+
 export function EventSignupFooter({ event }: { event: Event }) {
   const { t } = useTranslation('events');
   const { mutate: setSignedUp, error, isPending } = useEventSignup(event.id);
   const action = event.is_signed_up ? 'withdraw' : 'signUp';
   const isFull = !event.is_signed_up && getEventAvailableCount(event) === 0;
+  const buttonState = isFull ? 'full' : action;
 
   function submitAction(): void {
     setSignedUp(action === 'signUp', {
@@ -35,8 +38,8 @@ export function EventSignupFooter({ event }: { event: Event }) {
         <Banner tone="danger" message={getErrorMessage(error)} />
       )}
       <Button
-        variant={action === 'withdraw' ? 'dangerTonal' : 'primary'}
-        label={isFull ? t('actions.full') : t(`actions.${action}`)}
+        variant={BUTTON_VARIANTS[buttonState]}
+        label={t(`actions.${buttonState}`)}
         disabled={isFull}
         pending={isPending}
         onPress={submitAction}

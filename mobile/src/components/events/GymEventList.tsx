@@ -7,7 +7,8 @@ import { useMyMemberships, useSelectedGym } from '../../api/memberships';
 import { filterEventsByType, type EventTypeFilter } from '../../utils/events';
 import { QueryState } from '../query/QueryState';
 import { EmptyState, type ButtonProps } from '../ui';
-import { EventCardList, eventCardsSkeleton } from './EventCardList';
+import { EventCardList } from './EventCardList';
+import { EventCardsSkeleton } from './EventCardsSkeleton';
 
 interface GymEventListProps {
   type: EventTypeFilter;
@@ -24,7 +25,7 @@ export function GymEventList(props: GymEventListProps) {
   if (gym) return <SelectedGymEvents gym={gym} {...props} />;
 
   return (
-    <QueryState query={membershipsQuery} skeleton={eventCardsSkeleton}>
+    <QueryState query={membershipsQuery} skeleton={<EventCardsSkeleton />}>
       {() => (
         <EmptyState
           icon="people"

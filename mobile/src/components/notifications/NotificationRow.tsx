@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Notification } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
-import { Icon, IconTile, ListRow, Text } from '../ui';
+import { spacing } from '../../theme';
+import { Column, Icon, IconTile, Row, Text, Touchable } from '../ui';
 import { getNotificationAppearance } from './notificationAppearance';
 
 interface NotificationRowProps {
@@ -19,16 +21,26 @@ export function NotificationRow({ notification, currentTime, onPress }: Notifica
   const label = `${title}, ${body}, ${time}`;
 
   return (
-    <ListRow
+    <Touchable
       aria-label={isRead ? label : `${t('inbox.unread')}, ${label}`}
-      leading={<IconTile {...getNotificationAppearance(type)} />}
-      title={title}
-      trailing={!isRead && <Icon name="ellipse" size={10} color="primary" />}
-      chevron={false}
       onPress={() => onPress(notification)}
+      style={styles.row}
     >
-      <Text color={isRead ? 'textSecondary' : 'text'}>{body}</Text>
-      <Text variant="caption">{time}</Text>
-    </ListRow>
+      <IconTile {...getNotificationAppearance(type)} />
+      <Column flex gap="xs">
+        <Text variant="row">{title}</Text>
+        <Text color={isRead ? 'textSecondary' : 'text'}>{body}</Text>
+        <Row gap="xs">
+          {!isRead && <Icon name="ellipse" size={10} color="primary" />}
+          <Text variant="caption" color={isRead ? 'textSecondary' : 'primary'}>
+            {time}
+          </Text>
+        </Row>
+      </Column>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
+});

@@ -8,7 +8,7 @@ const INDICATOR_INSET = 3;
 
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
   /** Sizes the segments to their labels, for use in a header. */
   compact?: boolean;

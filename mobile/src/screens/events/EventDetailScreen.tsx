@@ -9,6 +9,7 @@ import { EventFacts } from '../../components/events/EventFacts';
 import { EventSignupFooter } from '../../components/events/EventSignupFooter';
 import { EventStaffActions } from '../../components/events/EventStaffActions';
 import { EventStatusPill } from '../../components/events/EventStatusPill';
+import { EventTypeLabel } from '../../components/events/EventTypeLabel';
 import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
 import { getAccessibleData, QueryState } from '../../components/query/QueryState';
 import { DetailSkeleton } from '../../components/session/DetailSkeleton';
@@ -17,7 +18,6 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { RootScreenProps } from '../../navigation/types';
 import { eventTypeTones, spacing } from '../../theme';
 import { getEventStatus, isOpenForSignup } from '../../utils/events';
-import { joinDetails } from '../../utils/joinDetails';
 
 export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>) {
   const query = useEvent(route.params.eventId);
@@ -50,15 +50,14 @@ function EventContent({ event }: { event: Event }) {
   return (
     <>
       <Column gap="sm" style={styles.heading}>
-        {status && (
-          <Row>
-            <EventStatusPill status={status} />
-          </Row>
-        )}
+        <Row wrap justify="space-between" style={styles.labels}>
+          <EventTypeLabel type={event.type} />
+          {status && <EventStatusPill status={status} />}
+        </Row>
         <Text role="heading" variant="title">
           {event.title}
         </Text>
-        <Text color="neutral">{joinDetails(t(`types.${event.type}`), audience)}</Text>
+        <Text color="neutral">{audience}</Text>
       </Column>
       {status === 'cancelled' && <Banner tone="danger" message={t('detail.cancelled')} />}
       <EventFacts event={event} />
@@ -80,4 +79,6 @@ function EventContent({ event }: { event: Event }) {
 
 const styles = StyleSheet.create({
   heading: { marginVertical: spacing.sm },
+  // The height of a status pill, so that the content does not move when one appears.
+  labels: { minHeight: 24 },
 });

@@ -31,19 +31,25 @@ export function EventsScreen({ navigation, route }: TabScreenProps<'Events'>) {
   const scope = selectedScope ?? (areMembershipsLoaded && !gym ? 'open' : 'gym');
   const filter = FILTERS.find((value) => value === route.params?.filter) ?? 'all';
 
+  const createAction = gym &&
+    isAdmin && {
+      label: t('form.createTitle'),
+      onPress: () => navigation.navigate('CreateEvent', { gymId: gym.id }),
+    };
+
   function selectFilter(newFilter: EventFilter): void {
     navigation.setParams({ filter: newFilter });
   }
 
   function selectScope(newScope: EventScope): void {
     setSelectedScope(newScope);
-    // The signed-up list is the same in both scopes, so it would hide the change.
     if (filter === 'signedUp') selectFilter('all');
   }
 
   function getEmptyAction(): ButtonProps {
     if (filter !== 'all')
       return { label: t('empty.showAllEvents'), onPress: () => selectFilter('all') };
+    if (scope === 'gym' && createAction) return createAction;
     if (scope === 'gym')
       return { label: t('empty.showOpenEvents'), onPress: () => selectScope('open') };
     return { label: t('empty.discoverGyms'), onPress: () => navigation.navigate('DiscoverGyms') };
@@ -59,22 +65,13 @@ export function EventsScreen({ navigation, route }: TabScreenProps<'Events'>) {
     <Screen
       layout="list"
       title={t('title')}
-      actions={
-        gym &&
-        isAdmin && (
-          <IconButton
-            icon="add"
-            size={28}
-            label={t('form.createTitle')}
-            onPress={() => navigation.navigate('CreateEvent', { gymId: gym.id })}
-          />
-        )
-      }
+      actions={createAction && <IconButton icon="add" size={28} {...createAction} />}
     >
       <ActingProfileMenu purpose="viewing" />
       <SegmentedControl
         options={SCOPES.map((value) => ({ value, label: t(`scopes.${value}`) }))}
-        value={scope}
+        // The signed-up list spans both scopes.
+        value={filter === 'signedUp' ? undefined : scope}
         onChange={selectScope}
       />
       <ChipRow>
