@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { createGym } from '../dev/testing/api/gyms';
 import { createUser, logIn } from '../dev/testing/api/users';
-import { pickPhoto, pressButton } from '../dev/testing/browser/interactions';
+import { fillFields, pickPhoto, pressButton } from '../dev/testing/browser/interactions';
 import { expect, test } from './fixtures';
 
 const link = 'matspot://settings';
@@ -43,12 +43,13 @@ test('the export is a JSON file with the account', async ({ server, openApp }) =
 });
 
 test('the only admin closes the gym and then deletes the account', async ({ server, openApp }) => {
-  const { admin } = await createGym(server);
+  const { admin, name: gymName } = await createGym(server);
   const page = await openApp(admin, { link });
   await pressButton(page, 'Delete my account');
 
-  await pressButton(page, /Close gym/);
-  await page.getByRole('dialog').getByRole('button', { name: 'Close gym' }).click();
+  await pressButton(page, 'Close gym');
+  await fillFields(page, { "Type the gym's name to confirm": gymName });
+  await pressButton(page, 'Close gym for good');
   await pressButton(page, 'Delete my account');
   await pressButton(page, 'Delete permanently');
 

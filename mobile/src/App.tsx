@@ -10,6 +10,7 @@ import { LocaleProvider } from './components/app/LocaleProvider';
 import { ToastHost } from './components/ui';
 import { useAppStartup } from './hooks/useAppStartup';
 import { useConnectivityTracking } from './hooks/useConnectivity';
+import { useTokenRevocation } from './hooks/useTokenRevocation';
 import { RootNavigator } from './navigation/RootNavigator';
 import { useIncomingLinks } from './navigation/useDeepLinks';
 import { DeviceServicesContext, type DeviceServices } from './services/deviceServices';
@@ -24,6 +25,7 @@ export function App({ services }: AppProps): ReactNode {
   const userId = useAuthStore((state) => state.user?.id);
   useConnectivityTracking();
   useIncomingLinks();
+  useTokenRevocation(services.tokenStorage);
 
   // The splash screen stays visible until RootNavigator hides it.
   if (!isReady) return null;

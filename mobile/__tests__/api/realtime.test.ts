@@ -82,7 +82,12 @@ describe('connection', () => {
     await once(socketServer, 'listening');
     const apiBaseUrl = `http://127.0.0.1:${(socketServer.address() as AddressInfo).port}`;
 
-    const disconnect = connectRealtime({ apiBaseUrl, token: 'secret', onMessage: jest.fn() });
+    const disconnect = connectRealtime({
+      apiBaseUrl,
+      token: 'secret',
+      onMessage: jest.fn(),
+      onRejected: jest.fn(),
+    });
 
     try {
       await waitFor(() => expect(frames[1]).toBe('{"token":"secret"}'));

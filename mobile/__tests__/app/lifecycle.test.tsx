@@ -86,10 +86,9 @@ describe('auth token', () => {
   });
 
   test('leads to Sign in with an explanation after it was revoked', async () => {
-    const account = await createUser(server);
-    await logOut({ client: account.client });
+    const { account } = await renderCachedHome();
 
-    await renderApp({ account });
+    await logOut({ client: account.client });
 
     expect(await screen.findByText("You've been signed out. Sign in again.")).toBeOnTheScreen();
   });
@@ -106,22 +105,49 @@ describe('auth token', () => {
 });
 
 describe('sign-out', () => {
-  test('revokes the token', async () => {
+  test('revokes the token and deletes it from the phone', async () => {
     const account = await createUser(server);
-    await renderApp({ account });
+    const { services } = await renderApp({ account });
 
     await signOut();
 
+    await waitFor(async () => expect(await services.tokenStorage.getToken()).toBeNull());
     await expect(getAccount({ client: account.client })).rejects.toThrow('unauthenticated');
   });
 
-  test('deletes the token and the cache from the phone, also without a connection', async () => {
-    const { services } = await renderCachedHome();
+  test('without a connection revokes the token later, also after a restart', async () => {
+    const account = await createUser(server);
+    const { restartApp } = await renderApp({ account });
     setOnline(false);
+    await signOut();
+    await restartApp();
+
+    setOnline(true);
+
+    await waitFor(() => expect(getAccount({ client: account.client })).rejects.toThrow('401'));
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  test("keeps the next user's token when the revocation is slow", async () => {
+    const account = await createUser(server);
+    const { restartApp } = await renderApp({ account });
+    const sendRequests = delayRequests('POST /auth/logout');
+    await signOut();
+    await signIn(await createUser(server, { display_name: 'Dana Silva' }));
+    await screen.findByText('Hi, Dana');
+
+    sendRequests();
+    await waitFor(() => expect(getAccount({ client: account.client })).rejects.toThrow('401'));
+    await restartApp();
+
+    expect(await screen.findByText('Hi, Dana')).toBeOnTheScreen();
+  });
+
+  test('deletes the cache from the phone', async () => {
+    await renderCachedHome();
 
     await signOut();
 
-    expect(await services.tokenStorage.getToken()).toBeNull();
     expect(await AsyncStorage.getItem(QUERY_CACHE_STORAGE_KEY)).toBeNull();
   });
 
@@ -168,6 +194,16 @@ describe('deep link', () => {
     openLink(`matspot://sessions/${session.id}`);
 
     expect(await screen.findByRole('button', { name: 'Cancel booking' })).toBeOnTheScreen();
+  });
+
+  test('to a tab closes the screens above the tabs', async () => {
+    await renderApp({ account: await createUser(server), link: 'matspot://settings' });
+    await screen.findByText('Export my data');
+
+    openLink('matspot://progress');
+
+    expect(await screen.findByRole('tab', { name: 'Progress' })).toBeSelected();
+    expect(screen.queryByText('Export my data', { hidden: true })).toBeNull();
   });
 
   test('opens after sign-in', async () => {

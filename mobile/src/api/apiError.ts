@@ -36,3 +36,8 @@ export function getErrorCode(error: unknown): ApiErrorCode | undefined {
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+/** Reports whether the server no longer shows the requested resource to the caller. */
+export function isAccessError(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found', 'forbidden', 'not_member');
+}

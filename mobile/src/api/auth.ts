@@ -1,9 +1,5 @@
-import {
-  clearCredentials,
-  selectProfile,
-  setCredentials,
-  setPasswordPromptReason,
-} from '../store/authStore';
+import type { TokenStorage } from '../services/tokenStorage';
+import { setCredentials, setPasswordPromptReason, useAuthStore } from '../store/authStore';
 import { hasErrorCode } from './apiError';
 import {
   logIn,
@@ -14,9 +10,6 @@ import {
   type LogInRequest,
   type SignUpRequest,
 } from './generated';
-
-/** Sign-out completes locally when the server does not answer within this time. */
-const SIGN_OUT_TIMEOUT_MS = 3_000;
 
 export type LoginCodePurpose = 'signIn' | 'resetPassword';
 
@@ -41,15 +34,16 @@ export async function signInWithCode(
   setCredentials(data);
 }
 
-/** Revokes the auth token and signs out. Without a connection it signs out on the device only. */
-export async function signOut(): Promise<void> {
-  // The server refuses every request that acts for a child profile which has since been deleted.
-  selectProfile();
+/** Revokes the token that signOut left in tokenStorage, which also stops its pushes. */
+export async function revokeStoredToken(tokenStorage: TokenStorage): Promise<void> {
   try {
-    await logOut({ timeout: SIGN_OUT_TIMEOUT_MS });
+    await logOut({ auth: (await tokenStorage.getToken()) ?? undefined });
   } catch (error) {
-    if (!hasErrorCode(error, 'offline', 'timeout')) throw error;
-  } finally {
-    clearCredentials();
+    // The revocation stays pending, unless the token is already invalid.
+    if (!hasErrorCode(error, 'unauthenticated')) return;
   }
+  // A sign-in during the request has replaced the stored token.
+  if (!useAuthStore.getState().isRevocationPending) return;
+  await tokenStorage.deleteToken();
+  useAuthStore.setState({ isRevocationPending: false });
 }

@@ -6,6 +6,7 @@ import type {
 } from '@tanstack/react-query-persist-client';
 
 import { useAuthStore } from '../store/authStore';
+import { isAccessError } from './apiError';
 import { CACHE_MAX_AGE_MS } from './queryClient';
 
 export const QUERY_CACHE_STORAGE_KEY = 'matspot.queryCache';
@@ -57,8 +58,8 @@ export function createPersistOptions(
     buster: `${CACHE_VERSION}:${userId}`,
     maxAge: CACHE_MAX_AGE_MS,
     dehydrateOptions: {
-      shouldDehydrateQuery: (query) =>
-        query.meta?.isPersisted === true && query.state.data !== undefined,
+      shouldDehydrateQuery: ({ meta, state }) =>
+        meta?.isPersisted === true && state.data !== undefined && !isAccessError(state.error),
     },
   };
 }

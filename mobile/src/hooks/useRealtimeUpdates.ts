@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { accountQueryOptions } from '../api/account';
 import { connectRealtime } from '../api/realtime/connection';
 import { createMessageBatcher, invalidateAffectedQueries } from '../api/realtime/invalidation';
 import { useDeviceServices } from '../services/deviceServices';
@@ -20,7 +21,13 @@ export function useRealtimeUpdates(): void {
     const batcher = createMessageBatcher(
       (messages) => void invalidateAffectedQueries(queryClient, messages),
     );
-    const disconnect = connectRealtime({ apiBaseUrl, token, onMessage: batcher.add });
+    const disconnect = connectRealtime({
+      apiBaseUrl,
+      token,
+      onMessage: batcher.add,
+      // The 401 response to this request signs the user out.
+      onRejected: () => void queryClient.refetchQueries({ queryKey: accountQueryOptions.queryKey }),
+    });
     return () => {
       disconnect();
       batcher.cancel();

@@ -25,6 +25,7 @@ const PERSISTED_STORES = [
 export async function restoreAppState({ apiBaseUrl, tokenStorage }: DeviceServices): Promise<void> {
   configureApiClient(apiBaseUrl);
   await Promise.all(PERSISTED_STORES.map((store) => store.persist.rehydrate()));
+  if (useAuthStore.getState().isRevocationPending) return;
   try {
     await restoreCredentials(await tokenStorage.getToken());
   } catch (error) {
@@ -46,16 +47,19 @@ async function restoreCredentials(token: string | null): Promise<void> {
   }
 }
 
-/**
- * Stores each new auth token, and deletes the token and the query cache at sign-out, until the
- * returned function is called.
- */
+async function storeAuthState(tokenStorage: TokenStorage): Promise<void> {
+  const { token, isRevocationPending } = useAuthStore.getState();
+  if (token) return tokenStorage.setToken(token);
+  if (!isRevocationPending) await tokenStorage.deleteToken();
+  await deletePersistedQueries();
+}
+
+/** Updates device storage at each sign-in and sign-out, until the returned function is called. */
 export function persistAuthChanges(tokenStorage: TokenStorage): () => void {
-  return useAuthStore.subscribe(({ token }, previousState) => {
-    if (token === previousState.token) return;
-    const write = token
-      ? tokenStorage.setToken(token)
-      : Promise.all([tokenStorage.deleteToken(), deletePersistedQueries()]);
-    write.catch((error: unknown) => console.error('Failed to persist the auth state', error));
+  return useAuthStore.subscribe((state, previousState) => {
+    if (state.token === previousState.token) return;
+    storeAuthState(tokenStorage).catch((error: unknown) =>
+      console.error('Failed to persist the auth state', error),
+    );
   });
 }

@@ -12,6 +12,8 @@ interface PersistedAuthState {
   /** The acting child profile, or null when the account holder acts. */
   childProfileId: string | null;
   tokenIssuedAtMs: number;
+  /** True from sign-out until the server has revoked the token in TokenStorage. */
+  isRevocationPending: boolean;
 }
 
 interface AuthState extends PersistedAuthState {
@@ -25,6 +27,7 @@ const SIGNED_OUT_STATE: AuthState = {
   user: null,
   childProfileId: null,
   tokenIssuedAtMs: 0,
+  isRevocationPending: false,
   token: null,
   hasTokenExpired: false,
   passwordPromptReason: null,
@@ -33,20 +36,32 @@ const SIGNED_OUT_STATE: AuthState = {
 export const useAuthStore = create<AuthState>()(
   persist(() => SIGNED_OUT_STATE, {
     ...getPersistOptions<AuthState, PersistedAuthState>('auth'),
-    partialize: ({ user, childProfileId, tokenIssuedAtMs }) => ({
+    partialize: ({ user, childProfileId, tokenIssuedAtMs, isRevocationPending }) => ({
       user,
       childProfileId,
       tokenIssuedAtMs,
+      isRevocationPending,
     }),
   }),
 );
 
 export function setCredentials({ token, user }: AuthResult): void {
-  useAuthStore.setState({ token, user, tokenIssuedAtMs: Date.now(), hasTokenExpired: false });
+  useAuthStore.setState({
+    token,
+    user,
+    tokenIssuedAtMs: Date.now(),
+    isRevocationPending: false,
+    hasTokenExpired: false,
+  });
 }
 
 export function clearCredentials(): void {
   useAuthStore.setState(SIGNED_OUT_STATE);
+}
+
+/** Signs out at once, with or without a connection. useTokenRevocation then revokes the token. */
+export function signOut(): void {
+  useAuthStore.setState({ ...SIGNED_OUT_STATE, isRevocationPending: true });
 }
 
 /** Signs out because the server rejected the token. */

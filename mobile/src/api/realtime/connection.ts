@@ -2,11 +2,14 @@ import type { RealtimeAuthentication, RealtimeMessage } from '../generated';
 
 const INITIAL_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
+const POLICY_VIOLATION_CLOSE_CODE = 1008;
 
 interface RealtimeOptions {
   apiBaseUrl: string;
   token: string;
   onMessage: (message: RealtimeMessage) => void;
+  /** Called when the server refuses token. */
+  onRejected: () => void;
 }
 
 /** Returns an exponential delay with jitter, so that clients spread out after a server restart. */
@@ -16,7 +19,12 @@ export function getReconnectDelayMs(failureCount: number): number {
 }
 
 /** Keeps an authenticated WebSocket open until the returned function is called. */
-export function connectRealtime({ apiBaseUrl, token, onMessage }: RealtimeOptions): () => void {
+export function connectRealtime({
+  apiBaseUrl,
+  token,
+  onMessage,
+  onRejected,
+}: RealtimeOptions): () => void {
   let socket: WebSocket;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
@@ -28,7 +36,8 @@ export function connectRealtime({ apiBaseUrl, token, onMessage }: RealtimeOption
       failureCount = 0;
       onMessage(JSON.parse(String(event.data)) as RealtimeMessage);
     };
-    socket.onclose = () => {
+    socket.onclose = ({ code }) => {
+      if (code === POLICY_VIOLATION_CLOSE_CODE) onRejected();
       reconnectTimer = setTimeout(openSocket, getReconnectDelayMs(failureCount));
       failureCount += 1;
     };

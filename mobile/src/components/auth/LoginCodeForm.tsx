@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showSuccessToast } from '../../services/feedback';
 import { FormTextField } from '../form/FormTextField';
+import { CODE_INPUT_STYLE } from '../form/inputPresets';
 import { SubmitButton } from '../form/SubmitButton';
 import { Button } from '../ui';
 
@@ -62,6 +63,7 @@ export function LoginCodeForm({
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
+        inputStyle={CODE_INPUT_STYLE}
         returnKeyType="done"
         onChangeText={(text) => extractDigits(text).length === CODE_LENGTH && form.submit()}
         onSubmitEditing={form.submit}

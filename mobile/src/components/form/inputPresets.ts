@@ -1,4 +1,6 @@
-import type { TextInputProps } from 'react-native';
+import type { TextInputProps, TextStyle } from 'react-native';
+
+import { typography } from '../../theme';
 
 const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false } satisfies TextInputProps;
 
@@ -24,3 +26,9 @@ export const NEW_PASSWORD_INPUT = {
   ...CURRENT_PASSWORD_INPUT,
   autoComplete: 'new-password',
 } satisfies TextInputProps;
+
+export const CODE_INPUT_STYLE: TextStyle = {
+  fontSize: typography.heading.fontSize,
+  fontWeight: '700',
+  letterSpacing: 2,
+};

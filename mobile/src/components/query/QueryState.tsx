@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { hasErrorCode } from '../../api/apiError';
+import { isAccessError } from '../../api/apiError';
 import { Skeleton, SkeletonRows } from '../ui';
 import { QueryError } from './QueryError';
 import { StaleDataBanner } from './StaleDataBanner';
@@ -23,7 +23,7 @@ interface QueryStateProps<Data> {
 
 /** Returns the query's data, unless the server has since answered not_found or denied access. */
 export function getAccessibleData<Data>({ data, error }: QueryResult<Data>): Data | undefined {
-  return hasErrorCode(error, 'not_found', 'forbidden', 'not_member') ? undefined : data;
+  return isAccessError(error) ? undefined : data;
 }
 
 /** Renders the skeleton, the error, or the data under a banner when it could not be refreshed. */

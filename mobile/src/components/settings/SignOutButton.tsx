@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { signOut } from '../../api/auth';
 import { useUnsentMarkCount } from '../../store/attendanceQueueStore';
+import { signOut } from '../../store/authStore';
 import { Button, ConfirmSheet } from '../ui';
 
 /** Signs out at once, or after a warning when attendance marks have not been sent. */
@@ -11,7 +10,6 @@ export function SignOutButton(): ReactNode {
   const { t } = useTranslation('settings');
   const unsentMarkCount = useUnsentMarkCount();
   const [isWarningOpen, setIsWarningOpen] = useState(false);
-  const signOutMutation = useMutation({ mutationFn: signOut });
 
   return (
     <>
@@ -19,8 +17,7 @@ export function SignOutButton(): ReactNode {
         variant="outline"
         icon="log-out-outline"
         label={t('signOut.action')}
-        pending={signOutMutation.isPending}
-        onPress={() => (unsentMarkCount > 0 ? setIsWarningOpen(true) : signOutMutation.mutate())}
+        onPress={() => (unsentMarkCount > 0 ? setIsWarningOpen(true) : signOut())}
       />
       <ConfirmSheet
         destructive
@@ -29,8 +26,7 @@ export function SignOutButton(): ReactNode {
         message={t('signOut.unsentMarksMessage')}
         confirmLabel={t('signOut.confirm')}
         cancelLabel={t('signOut.cancel')}
-        pending={signOutMutation.isPending}
-        onConfirm={() => signOutMutation.mutate()}
+        onConfirm={signOut}
         onClose={() => setIsWarningOpen(false)}
       />
     </>

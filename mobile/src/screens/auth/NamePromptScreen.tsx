@@ -1,27 +1,20 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { saveAccountChanges } from '../../api/account';
-import { signOut } from '../../api/auth';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { NameForm } from '../../components/auth/NameForm';
 import { Button } from '../../components/ui';
+import { signOut } from '../../store/authStore';
 
 /** Follows a first sign-in by login code, which creates an account without a name. */
 export function NamePromptScreen(): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
-  const signOutMutation = useMutation({ mutationFn: signOut });
 
   return (
     <AuthLayout icon="person" title={t('namePrompt.title')} message={t('namePrompt.message')}>
       <NameForm submitLabel={t('common:actions.continue')} onSubmit={saveAccountChanges} />
-      <Button
-        variant="link"
-        label={t('namePrompt.useAnotherAccount')}
-        pending={signOutMutation.isPending}
-        onPress={() => signOutMutation.mutate()}
-      />
+      <Button variant="link" label={t('namePrompt.useAnotherAccount')} onPress={signOut} />
     </AuthLayout>
   );
 }

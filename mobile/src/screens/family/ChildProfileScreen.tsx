@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useChildProfile, useDeleteChildProfile, useSaveChildPhoto } from '../../api/family';
 import type { ChildProfile } from '../../api/generated';
@@ -66,6 +67,7 @@ function ChildDetails({ child }: { child: ChildProfile }): ReactNode {
       <Button
         variant="dangerTonal"
         label={t('delete.action')}
+        style={styles.deleteButton}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmActionSheet
@@ -80,3 +82,7 @@ function ChildDetails({ child }: { child: ChildProfile }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  deleteButton: { marginTop: 'auto' },
+});
