@@ -2,20 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { getStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { useRedeemInviteCode } from '../../api/memberships';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
 import { FormTextField } from '../../components/form/FormTextField';
+import { CODE_INPUT_STYLE } from '../../components/form/inputPresets';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { IconButton } from '../../components/ui';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { RootScreenProps } from '../../navigation/types';
 import { showErrorToast, showSuccessToast } from '../../services/feedback';
 import { selectGym } from '../../store/selectedGymStore';
-import { typography } from '../../theme';
 import { extractInviteCode, formatInviteCode, INVITE_CODE_PATTERN } from '../../utils/inviteCodes';
 
 /** Returns the formatted code in text, or text itself when it holds no code. */
@@ -76,7 +75,7 @@ function InviteCodeForm({ initialText }: { initialText: string }): ReactNode {
         autoCorrect={false}
         keyboardType="ascii-capable"
         returnKeyType="go"
-        inputStyle={styles.code}
+        inputStyle={CODE_INPUT_STYLE}
         onSubmitEditing={form.submit}
         button={
           <IconButton
@@ -91,7 +90,3 @@ function InviteCodeForm({ initialText }: { initialText: string }): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { fontSize: typography.heading.fontSize, fontWeight: '700', letterSpacing: 2 },
-});

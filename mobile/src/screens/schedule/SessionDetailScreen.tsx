@@ -90,8 +90,8 @@ function SessionContent({ session, isOpen, isMember }: SessionContentProps) {
       {isCancelled && <Banner tone="danger" message={cancellationMessage} />}
       {isOpen && <OverlapNotes session={session} />}
       <SessionFacts session={session} />
-      {!isCancelled && <SessionCapacity session={session} isMember={isMember} />}
       {isOpen && <FamilyBookings session={session} />}
+      {!isCancelled && <SessionCapacity session={session} isMember={isMember} />}
       {isOpen && isMember && <SessionOptions session={session} />}
       <SessionStaffActions session={session} />
     </>
