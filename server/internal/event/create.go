@@ -6,17 +6,18 @@ import (
 	"github.com/google/uuid"
 
 	"matspot/server/api"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/postgres"
 )
 
 // CreateEvent creates an event at gymID. userID must be an admin of that gym.
 func (s *Service) CreateEvent(ctx context.Context, userID, gymID uuid.UUID, request api.CreateEventRequest) (api.Event, error) {
 	return postgres.RunInTxWithResult(ctx, s.pool, func(tx *postgres.Tx) (api.Event, error) {
-		location, err := lockGymAsAdmin(ctx, tx, userID, gymID)
+		gym, err := gymview.LockGymAsAdmin(ctx, tx, userID, gymID)
 		if err != nil {
 			return api.Event{}, err
 		}
-		currentTime := s.clock.Now().In(location)
+		currentTime := s.clock.Now().In(gym.Location)
 		emptyEvent := api.Event{ID: uuid.New(), GymID: gymID, State: api.EventStateScheduled, StartsAt: currentTime, EndsAt: currentTime}
 		event, err := applyUpdate(emptyEvent, api.UpdateEventRequest{
 			Type:        &request.Type,

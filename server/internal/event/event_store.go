@@ -2,7 +2,6 @@ package event
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -10,26 +9,9 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"matspot/server/api"
-	"matspot/server/internal/authz"
-	"matspot/server/internal/localtime"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/postgres"
 )
-
-// lockGymAsAdmin returns the location of gymID, or authz.ErrForbidden unless userID is its admin.
-func lockGymAsAdmin(ctx context.Context, tx *postgres.Tx, userID, gymID uuid.UUID) (*time.Location, error) {
-	var timezone string
-	err := tx.QueryRow(ctx, `SELECT timezone FROM gyms WHERE id = $1 FOR NO KEY UPDATE`, gymID).Scan(&timezone)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return nil, authz.ErrForbidden
-	}
-	if err != nil {
-		return nil, fmt.Errorf("lock gym %s: %w", gymID, err)
-	}
-	if err := authz.RequireAdmin(ctx, tx, userID, gymID); err != nil {
-		return nil, err
-	}
-	return localtime.LoadLocation(timezone)
-}
 
 // lockEventAsAdmin locks the gym of eventID and then the event.
 func lockEventAsAdmin(ctx context.Context, tx *postgres.Tx, userID, eventID uuid.UUID) (api.Event, error) {
@@ -37,7 +19,7 @@ func lockEventAsAdmin(ctx context.Context, tx *postgres.Tx, userID, eventID uuid
 	if err != nil {
 		return api.Event{}, err
 	}
-	if _, err := lockGymAsAdmin(ctx, tx, userID, event.GymID); err != nil {
+	if _, err := gymview.LockGymAsAdmin(ctx, tx, userID, event.GymID); err != nil {
 		return api.Event{}, err
 	}
 	return lockVisibleEvent(ctx, tx, userID, eventID)
