@@ -212,6 +212,20 @@ export const eventTypeTones = {
   competition: 'warning',
 } as const satisfies Record<string, Tone>;
 
+/** The colours of real belts, so they are the same in both colour schemes. */
+export const beltColors = {
+  white: '#f5f5f0',
+  grey: '#8e939b',
+  yellow: '#f7d038',
+  orange: '#f2842b',
+  green: '#1f9d4d',
+  blue: '#2160c9',
+  purple: '#7239b8',
+  brown: '#7a4a26',
+  red: '#d42a2a',
+  black: '#08080a',
+} as const;
+
 const monogramTones: Tone[] = ['blue', 'teal', 'orange', 'pink', 'purple', 'warning', 'indigo'];
 
 /** Returns the same tone for the same `name` on every screen. */

@@ -98,6 +98,7 @@ export function getRosterQueryOptions(userId: string, sessionId: string) {
         { type: 'attendance_changed', session_id: sessionId },
         { type: 'session_changed', session_id: sessionId },
         { type: 'schedule_changed' },
+        { type: 'rank_changed' },
       ],
     },
   });

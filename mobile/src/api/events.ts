@@ -134,7 +134,11 @@ export function useEventAttendees(eventId: string): UseInfiniteQueryResult<Event
         .data,
     select: flattenPages,
     meta: {
-      invalidatedBy: [{ type: 'event_changed', event_id: eventId }, { type: 'membership_changed' }],
+      invalidatedBy: [
+        { type: 'event_changed', event_id: eventId },
+        { type: 'membership_changed' },
+        { type: 'rank_changed' },
+      ],
     },
   });
 }

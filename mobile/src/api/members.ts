@@ -48,7 +48,12 @@ export function useMembers(
       (await listMembers({ path: { id: gymId }, query: { ...filter, cursor } })).data,
     select: flattenPages,
     placeholderData: keepPreviousData,
-    meta: { invalidatedBy: [{ type: 'membership_changed', gym_id: gymId }] },
+    meta: {
+      invalidatedBy: [
+        { type: 'membership_changed', gym_id: gymId },
+        { type: 'rank_changed', gym_id: gymId },
+      ],
+    },
   });
 }
 
@@ -56,7 +61,7 @@ export function useMember(membershipId: string): UseQueryResult<Member> {
   return useQuery({
     queryKey: memberKeys.detail(membershipId),
     queryFn: async () => (await getMember({ path: { id: membershipId } })).data,
-    meta: { invalidatedBy: [{ type: 'membership_changed' }] },
+    meta: { invalidatedBy: [{ type: 'membership_changed' }, { type: 'rank_changed' }] },
   });
 }
 

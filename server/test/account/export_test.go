@@ -25,6 +25,8 @@ var exportSectionByReference = map[userReference]string{
 	{"notifications", "subject_user_id"}:  "mentions_in_notifications",
 	{"notifications", "user_id"}:          "notifications",
 	{"push_tokens", "user_id"}:            "devices",
+	{"rank_awards", "awarded_by"}:         "granted_rank_awards",
+	{"rank_awards", "user_id"}:            "rank_awards",
 	{"recurring_bookings", "user_id"}:     "recurring_bookings",
 	{"sessions", "instructor_id"}:         "taught_sessions",
 	{"users", "guardian_id"}:              "child_profiles",

@@ -65,6 +65,10 @@ func (u *activeUser) addTrainingData() {
 	u.CreateRecurringBooking(u.gym.CreateClassTemplate(testserver.TemplateOptions{}).ID)
 	u.SignUpForEvent(u.gym.CreateEvent(testserver.EventOptions{}).ID)
 	u.gym.CreateAttendedSession(testserver.SessionOptions{}, u.User, u.child, u.otherMember)
+	system := u.gym.CreateRankSystem()
+	for _, recipient := range []*testserver.User{u.User, u.child, u.otherMember} {
+		u.TryAwardRanks(system.ID, u.gym.NewAwardRanksRequest(testserver.NewMemberStep(recipient, system.Ranks[0], 1))).RequireSuccess()
+	}
 }
 
 func listUserReferences(server *testserver.Server) []userReference {

@@ -6,6 +6,7 @@ import type { MarkHandler } from '../../hooks/useRosterMarking';
 import { createThemedStyles, radius, sizes } from '../../theme';
 import type { RosterMember } from '../../utils/roster';
 import { GuardianName } from '../family/GuardianName';
+import { SmallBelts } from '../ranks/SmallBelts';
 import { Avatar, Icon, ListRow, StatusPill, Touchable, useIsNarrowLayout } from '../ui';
 
 const STATUSES: AttendanceStatus[] = ['absent', 'present'];
@@ -76,6 +77,7 @@ export const RosterRow = memo(function RosterRow({
       }
     >
       <GuardianName name={member.guardian_name} />
+      <SmallBelts belts={member.belts} />
     </ListRow>
   );
 });

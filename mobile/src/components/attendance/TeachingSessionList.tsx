@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Session } from '../../api/generated';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { spacing } from '../../theme';
 import { getSessionPhase, SESSION_PHASES } from '../../utils/teachingSessions';
-import { List, RowGroupItem, Text } from '../ui';
+import { GroupedList } from '../ui';
 import { TeachingSessionRow } from './TeachingSessionRow';
 
 interface TeachingSessionListProps {
@@ -29,41 +27,18 @@ export function TeachingSessionList({
   const rows = SESSION_PHASES.flatMap((phase) =>
     sessions
       .filter((session) => getSessionPhase(session, currentTime) === phase)
-      .map((session, index, group) => ({
-        session,
-        phase,
-        isFirst: index === 0,
-        isLast: index === group.length - 1,
-      })),
+      .map((session) => ({ session, phase })),
   );
 
   return (
-    <List
+    <GroupedList
       {...listProps}
-      variant="plain"
       data={rows}
       keyExtractor={({ session }) => session.id}
-      renderItem={({ item: { session, phase, isFirst, isLast }, index }) => (
-        <>
-          {isFirst && (
-            <Text
-              role="heading"
-              variant="overline"
-              style={[styles.heading, index > 0 && styles.laterHeading]}
-            >
-              {t(`sessions.phases.${phase}`)}
-            </Text>
-          )}
-          <RowGroupItem isFirst={isFirst} isLast={isLast}>
-            <TeachingSessionRow session={session} detail={getDetail(session)} />
-          </RowGroupItem>
-        </>
+      getGroupTitle={({ phase }) => t(`sessions.phases.${phase}`)}
+      renderRow={({ session }) => (
+        <TeachingSessionRow session={session} detail={getDetail(session)} />
       )}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.sm, paddingBottom: spacing.md },
-  laterHeading: { paddingTop: spacing.xl },
-});

@@ -13,7 +13,7 @@ import { IconTile, ListRow, RowGroup, SectionHeader } from '../ui';
 
 /** The attendee list for the staff of the event's gym, and editing for its admins. */
 export function EventStaffActions({ event }: { event: Event }) {
-  const { t } = useTranslation('events');
+  const { t } = useTranslation(['events', 'ranks']);
   const navigation = useNavigation();
   const membership = useGymMembership(event.gym_id);
   const currentTime = useCurrentTime();
@@ -34,6 +34,13 @@ export function EventStaffActions({ event }: { event: Event }) {
           leading={<IconTile icon="people" />}
           onPress={() => navigation.navigate('EventAttendees', { eventId })}
         />
+        {event.type === 'grading' && (
+          <ListRow
+            title={t('ranks:grading.title')}
+            leading={<IconTile icon="ribbon" tone="pink" />}
+            onPress={() => navigation.navigate('GradeEvent', { gymId: event.gym_id, eventId })}
+          />
+        )}
         {isAdmin && event.signup_count > 0 && (
           <SendAnnouncementRow audience={{ type: 'event', id: eventId, name: event.title }} />
         )}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GymOverview } from '../../api/generated';
+import { RanksMenuRow } from '../ranks/RanksMenuRow';
 import { RecurringShareRow } from '../recurring/RecurringShareRow';
 import { IconTile, ListRow, RowGroup, SectionHeader, StatusPill } from '../ui';
 
@@ -91,6 +92,7 @@ export function TrainingMenu({ gymId, overview }: MenuGroupProps): ReactNode {
           subtitle={overview && t('menu.upcoming', { count: overview.upcoming_event_count })}
           onPress={() => navigation.navigate('ManageEvents', { gymId })}
         />
+        <RanksMenuRow gymId={gymId} />
       </RowGroup>
     </>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Member } from '../../api/generated';
 import { GuardianName } from '../family/GuardianName';
+import { SmallBelts } from '../ranks/SmallBelts';
 import { Avatar, ListRow, Text } from '../ui';
 import { RolePill } from './RolePill';
 
@@ -20,6 +21,7 @@ export function MemberRow({ member, onPress }: { member: Member; onPress: () => 
           {member.email}
         </Text>
       )}
+      <SmallBelts belts={member.belts} />
     </ListRow>
   );
 }

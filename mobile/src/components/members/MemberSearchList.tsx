@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Member } from '../../api/generated';
 import { useMembers } from '../../api/members';
+import { useGymMembership } from '../../api/memberships';
 import { getPaginationProps } from '../../api/pagination';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { QueryState } from '../query/QueryState';
@@ -26,6 +27,7 @@ export function MemberSearchList({
 }: MemberSearchListProps): ReactNode {
   const { t } = useTranslation('manage');
   const navigation = useNavigation();
+  const isAdmin = useGymMembership(gymId)?.role === 'admin';
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim()) || undefined;
   const query = useMembers(gymId, { search });
@@ -51,10 +53,14 @@ export function MemberSearchList({
                 icon={search ? 'search' : 'people'}
                 title={t(`members.${emptyReason}.title`)}
                 message={t(`members.${emptyReason}.message`)}
-                action={{
-                  label: t('members.invite'),
-                  onPress: () => navigation.navigate('InviteCodes', { gymId }),
-                }}
+                action={
+                  isAdmin
+                    ? {
+                        label: t('members.invite'),
+                        onPress: () => navigation.navigate('InviteCodes', { gymId }),
+                      }
+                    : undefined
+                }
               />
             }
           />

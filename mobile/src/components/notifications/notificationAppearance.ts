@@ -26,6 +26,7 @@ const APPEARANCES: Partial<Record<NotificationType, NotificationAppearance>> = {
   event_reminder: { icon: 'alarm', tone: 'primary' },
   attendance_reminder: { icon: 'clipboard', tone: 'warning' },
   announcement: { icon: 'megaphone', tone: 'primary' },
+  rank_awarded: { icon: 'ribbon', tone: 'success' },
   gym_closed: { icon: 'lock-closed', tone: 'danger' },
 };
 

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Progress } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
+import { MyRankCards } from '../ranks/MyRankCards';
 import { Card, Row, SectionHeader, Stat } from '../ui';
 import { DisciplineTotals } from './DisciplineTotals';
 import { MilestoneCard } from './MilestoneCard';
@@ -31,6 +32,7 @@ export function ProgressFigures({ progress }: ProgressFiguresProps): ReactNode {
         </Card>
       </Row>
       {totalCount > 0 && <TrainingHeatmap progress={progress} />}
+      <MyRankCards />
       {totalCount > 0 && (
         <>
           {milestone !== undefined && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSelectedGym } from '../../api/memberships';
 import { useAttendedSessions, useProgress } from '../../api/progress';
+import { useMyRanks } from '../../api/ranks';
 import { SectionHeader } from '../ui';
 import { ProgressSummaryCard } from './ProgressSummaryCard';
 
@@ -12,8 +13,9 @@ export function ProgressSummarySection(): ReactNode {
   const { t } = useTranslation('progress');
   const navigation = useNavigation();
   const { data: progress } = useProgress();
-  // Caches the history, so that the Progress tab works offline before its first visit.
+  // Caches the rest of the Progress tab, so that it works offline before its first visit.
   useAttendedSessions();
+  useMyRanks();
   const { gym } = useSelectedGym();
   if (!progress || (!gym && progress.total_attendance_count === 0)) return null;
 

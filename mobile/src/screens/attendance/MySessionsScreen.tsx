@@ -7,16 +7,42 @@ import { useSelectedGym } from '../../api/memberships';
 import { getPaginationProps } from '../../api/pagination';
 import { TeachingSessionList } from '../../components/attendance/TeachingSessionList';
 import { QueryState } from '../../components/query/QueryState';
-import { EmptyState, Screen, SegmentedControl, type ButtonProps } from '../../components/ui';
+import {
+  EmptyState,
+  IconButton,
+  Screen,
+  SegmentedControl,
+  type ButtonProps,
+} from '../../components/ui';
+import type { RootScreenProps } from '../../navigation/types';
 
-export function MySessionsScreen(): ReactNode {
-  const { t } = useTranslation('attendance');
+export function MySessionsScreen({ navigation }: RootScreenProps<'MySessions'>): ReactNode {
+  const { t } = useTranslation(['attendance', 'manage', 'ranks']);
   const { gym, isAdmin } = useSelectedGym();
   const [scope, setScope] = useState<'own' | 'gym'>('own');
   const showGymAction = { label: t('sessions.showGym'), onPress: () => setScope('gym') };
 
   return (
-    <Screen layout="list" title={t('sessions.title')}>
+    <Screen
+      layout="list"
+      title={t('sessions.title')}
+      actions={
+        gym && (
+          <>
+            <IconButton
+              icon="people-outline"
+              label={t('manage:members.title')}
+              onPress={() => navigation.navigate('Members', { gymId: gym.id })}
+            />
+            <IconButton
+              icon="ribbon-outline"
+              label={t('ranks:title')}
+              onPress={() => navigation.navigate('Ranks', { gymId: gym.id })}
+            />
+          </>
+        )
+      }
+    >
       {isAdmin && (
         <SegmentedControl
           value={scope}

@@ -6,7 +6,9 @@ import { useGymMembership } from '../../api/memberships';
 import { MemberSummary } from '../../components/members/MemberSummary';
 import { RemoveMemberButton } from '../../components/members/RemoveMemberButton';
 import { RoleSection } from '../../components/members/RoleSection';
+import { MemberAttendanceSection } from '../../components/progress/MemberAttendanceSection';
 import { getAccessibleData, QueryState } from '../../components/query/QueryState';
+import { MemberRanksSection } from '../../components/ranks/MemberRanksSection';
 import { DetailSkeleton } from '../../components/session/DetailSkeleton';
 import { Screen } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
@@ -36,6 +38,8 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
   return (
     <>
       <MemberSummary member={member} />
+      <MemberRanksSection member={member} />
+      <MemberAttendanceSection membershipId={member.id} />
       {isAdmin && !isChild && <RoleSection member={member} />}
       {isAdmin && ownMembership.id !== member.id && <RemoveMemberButton member={member} />}
     </>

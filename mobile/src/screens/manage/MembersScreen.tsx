@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGymOverview } from '../../api/gyms';
+import { useGymMembership } from '../../api/memberships';
 import { MemberSearchList } from '../../components/members/MemberSearchList';
 import { IconButton, Screen } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
@@ -9,7 +10,8 @@ import type { RootScreenProps } from '../../navigation/types';
 export function MembersScreen({ route, navigation }: RootScreenProps<'Members'>): ReactNode {
   const { gymId } = route.params;
   const { t } = useTranslation('manage');
-  const { data: overview } = useGymOverview(gymId);
+  const isAdmin = useGymMembership(gymId)?.role === 'admin';
+  const { data: overview } = useGymOverview(isAdmin ? gymId : undefined);
 
   return (
     <Screen
@@ -17,11 +19,13 @@ export function MembersScreen({ route, navigation }: RootScreenProps<'Members'>)
       title={t('members.title')}
       subtitle={overview && t('menu.active', { count: overview.active_member_count })}
       actions={
-        <IconButton
-          icon="person-add-outline"
-          label={t('members.invite')}
-          onPress={() => navigation.navigate('InviteCodes', { gymId })}
-        />
+        isAdmin && (
+          <IconButton
+            icon="person-add-outline"
+            label={t('members.invite')}
+            onPress={() => navigation.navigate('InviteCodes', { gymId })}
+          />
+        )
       }
     >
       <MemberSearchList

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { GradingCandidate } from '../../api/generated';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRankFormatters } from '../../hooks/useRankFormatters';
+import { Avatar, ListRow, StatusPill, Text } from '../ui';
+import { SmallBelts } from './SmallBelts';
+
+interface GradingCandidateRowProps {
+  candidate: GradingCandidate;
+  showsDiscipline: boolean;
+}
+
+export function GradingCandidateRow({
+  candidate,
+  showsDiscipline,
+}: GradingCandidateRowProps): ReactNode {
+  const { t } = useTranslation('ranks');
+  const { formatDiscipline } = useFormatters();
+  const { formatTraining } = useRankFormatters();
+  const navigation = useNavigation();
+  const { type, class_count, day_count } = candidate.next_step;
+  return (
+    <ListRow
+      leading={<Avatar name={candidate.display_name} photoUrl={candidate.photo_url} />}
+      title={candidate.display_name}
+      subtitle={formatTraining(class_count, day_count)}
+      status={
+        <StatusPill tone={type === 'rank' ? 'pink' : 'success'} label={t(`candidates.${type}`)} />
+      }
+      onPress={() => navigation.navigate('MemberDetail', { membershipId: candidate.membership_id })}
+    >
+      {showsDiscipline && <Text variant="caption">{formatDiscipline(candidate.discipline)}</Text>}
+      <SmallBelts belts={[candidate.belt]} />
+    </ListRow>
+  );
+}

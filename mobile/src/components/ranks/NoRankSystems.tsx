@@ -1,0 +1,26 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useGymMembership } from '../../api/memberships';
+import { EmptyState } from '../ui';
+import { PresetSheet } from './PresetSheet';
+
+export function NoRankSystems({ gymId }: { gymId: string }): ReactNode {
+  const { t } = useTranslation('ranks');
+  const isAdmin = useGymMembership(gymId)?.role === 'admin';
+  const [isChoosing, setIsChoosing] = useState(false);
+  return (
+    <>
+      <EmptyState
+        icon="ribbon"
+        tone="pink"
+        title={t('empty.title')}
+        message={t(isAdmin ? 'empty.adminMessage' : 'empty.trainerMessage')}
+        action={
+          isAdmin ? { label: t('empty.action'), onPress: () => setIsChoosing(true) } : undefined
+        }
+      />
+      <PresetSheet gymId={gymId} visible={isChoosing} onClose={() => setIsChoosing(false)} />
+    </>
+  );
+}
