@@ -1,6 +1,5 @@
 import type { PickedPhoto } from '../services/imagePicker';
-
-const UPLOAD_TIMEOUT_MS = 60_000;
+import { TRANSFER_TIMEOUT_MS } from './httpClient';
 
 /** Returns the options that make a generated upload function send photo as a multipart form. */
 export function getPhotoUploadOptions(photo: PickedPhoto) {
@@ -13,6 +12,6 @@ export function getPhotoUploadOptions(photo: PickedPhoto) {
     bodySerializer: () => form,
     // Android rejects a form with axios's default content type.
     headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: UPLOAD_TIMEOUT_MS,
+    timeout: TRANSFER_TIMEOUT_MS,
   };
 }

@@ -21,7 +21,7 @@ export function MembershipCard({ membership }: { membership: Membership }): Reac
     <>
       <RowGroup>
         <ListRow
-          leading={<Avatar shape="square" size={48} name={gym.name} photoUrl={gym.photo_url} />}
+          leading={<Avatar shape="square" name={gym.name} photoUrl={gym.photo_url} />}
           title={gym.name}
           subtitle={joinDetails(t(`roles.${role}`), gym.city)}
           onPress={() => navigation.navigate('GymProfile', { gymId: gym.id })}

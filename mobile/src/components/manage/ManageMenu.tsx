@@ -99,13 +99,19 @@ export function TrainingMenu({ gymId, overview }: MenuGroupProps): ReactNode {
 }
 
 export function GymMenu({ gymId }: Pick<MenuGroupProps, 'gymId'>): ReactNode {
-  const { t } = useTranslation(['manage', 'announcements']);
+  const { t } = useTranslation(['manage', 'announcements', 'insights']);
   const navigation = useNavigation();
 
   return (
     <>
       <SectionHeader variant="overline" title={t('menu.gym')} />
       <RowGroup>
+        <ListRow
+          leading={<IconTile icon="bar-chart" tone="success" />}
+          title={t('insights:title')}
+          subtitle={t('insights:summary')}
+          onPress={() => navigation.navigate('Insights', { gymId })}
+        />
         <ListRow
           leading={<IconTile icon="megaphone" tone="pink" />}
           title={t('announcements:title')}

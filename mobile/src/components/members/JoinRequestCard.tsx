@@ -7,6 +7,7 @@ import { useUpdateMember } from '../../api/members';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { showErrorToast, showSuccessToast } from '../../services/feedback';
+import { toDeviceTimestamp } from '../../utils/dates';
 import { GuardianName } from '../family/GuardianName';
 import { Avatar, Button, Card, Column, Row, Text } from '../ui';
 
@@ -14,11 +15,12 @@ type Answer = 'active' | 'rejected';
 
 export function JoinRequestCard({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation('manage');
-  const { formatRecentTime } = useFormatters();
+  const { formatRelativeDay, formatTime } = useFormatters();
   const currentTime = useCurrentTime();
   const { mutateAsync: updateMember, isPending, variables } = useUpdateMember();
   const pendingAnswer = isPending ? variables.state : undefined;
   const name = member.display_name;
+  const requestedAt = toDeviceTimestamp(member.joined_at);
 
   async function answerRequest(state: Answer): Promise<void> {
     try {
@@ -39,7 +41,7 @@ export function JoinRequestCard({ member }: { member: Member }): ReactNode {
           <GuardianName name={member.guardian_name} />
           {member.email !== undefined && <Text variant="caption">{member.email}</Text>}
           <Text variant="caption">
-            {t('requests.requestedAt', { time: formatRecentTime(member.joined_at, currentTime) })}
+            {`${formatRelativeDay(requestedAt, currentTime, 'short')}, ${formatTime(requestedAt)}`}
           </Text>
         </Column>
       </Row>

@@ -2,6 +2,8 @@ import { ChooseSuccessorScreen } from '../../screens/gyms/ChooseSuccessorScreen'
 import { CreateGymScreen } from '../../screens/gyms/CreateGymScreen';
 import { JoinWithCodeScreen } from '../../screens/gyms/JoinWithCodeScreen';
 import { MyGymsScreen } from '../../screens/gyms/MyGymsScreen';
+import { InactiveMembersScreen } from '../../screens/insights/InactiveMembersScreen';
+import { InsightsScreen } from '../../screens/insights/InsightsScreen';
 import { EditGymScreen } from '../../screens/manage/EditGymScreen';
 import { InviteCodesScreen } from '../../screens/manage/InviteCodesScreen';
 import { JoinRequestsScreen } from '../../screens/manage/JoinRequestsScreen';
@@ -19,6 +21,8 @@ export type GymParamList = {
   Members: { gymId: string };
   MemberDetail: { membershipId: string };
   InviteCodes: { gymId: string };
+  Insights: { gymId: string };
+  InactiveMembers: { gymId: string };
 };
 
 export const gymRoutes = (
@@ -32,5 +36,7 @@ export const gymRoutes = (
     <Stack.Screen name="Members" component={MembersScreen} />
     <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
     <Stack.Screen name="InviteCodes" component={InviteCodesScreen} />
+    <Stack.Screen name="Insights" component={InsightsScreen} />
+    <Stack.Screen name="InactiveMembers" component={InactiveMembersScreen} />
   </Stack.Group>
 );

@@ -1,0 +1,56 @@
+import type { Page } from '@playwright/test';
+
+import { createGym } from '../../testing/api/gyms';
+import { failRequests, goOffline, stallRequests } from '../../testing/browser/network';
+import { captureScreen, test } from '../fixtures';
+
+async function openInsights(page: Page, tabName: string, rowName: string) {
+  await page.getByRole('tab', { name: tabName }).click();
+  await page.getByRole('button', { name: rowName }).click();
+}
+
+test('insights', async ({ demo, openApp, t }) => {
+  const page = await openApp(demo.admin);
+  await openInsights(page, t('tabs.Manage'), t('insights:title'));
+  await captureScreen(page, 'twelve-weeks', { isFullHeight: true });
+
+  await page.getByRole('tab', { name: t('insights:period.year') }).click();
+  await captureScreen(page, 'year');
+
+  await page.getByRole('tab', { name: t('insights:period.weeks', { weekCount: 4 }) }).click();
+  await page.getByRole('button', { name: t('insights:definitions.title') }).click();
+  await captureScreen(page, 'definitions');
+
+  await page.getByRole('button', { name: t('ui:done') }).click();
+  await goOffline(page);
+  await captureScreen(page, 'offline');
+
+  await page.getByRole('button', { name: t('insights:export.title') }).click();
+  await captureScreen(page, 'export');
+});
+
+test('inactive members', async ({ demo, openApp, t }) => {
+  const page = await openApp(demo.admin);
+  await openInsights(page, t('tabs.Manage'), t('insights:title'));
+  const name = new RegExp(t('insights:inactive.showAll', { totalCount: '\\d+' }));
+  await page.getByRole('button', { name }).click();
+  await captureScreen(page, 'inactive-members');
+});
+
+test('new gym', async ({ server, openApp, t }) => {
+  const page = await openApp((await createGym(server)).admin);
+  await openInsights(page, t('tabs.Manage'), t('insights:title'));
+  await captureScreen(page, 'empty');
+});
+
+for (const [name, interceptRequests] of [
+  ['loading', stallRequests],
+  ['error', failRequests],
+] as const) {
+  test(name, async ({ demo, openApp, t }) => {
+    const page = await openApp(demo.admin);
+    await interceptRequests(page, /\/insights$/);
+    await openInsights(page, t('tabs.Manage'), t('insights:title'));
+    await captureScreen(page, name);
+  });
+}
