@@ -12,6 +12,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"matspot/server/test/testserver"
 )
@@ -128,22 +129,28 @@ func TestInvalidValueIsRefusedByFieldNameAndWritesNothing(t *testing.T) {
 func TestExtremeValueCausesNoServerError(t *testing.T) {
 	t.Parallel()
 	runForOperations(t, operation.hasFields, func(t *testing.T, operation operation) {
-		f := newAllowedFixture(t, operation)
-		assertNoServerError := func(raw rawRequest) {
-			response := operation.sendRequest(f.caller, raw)
+		require.NotEmpty(t, operation.allowed, "the operation has no row")
+		f := newFixture(t)
+		// Each value gets a new gym, so that no per-gym or per-user limit refuses it early.
+		assertNoServerError := func(setValue func(rawRequest, string, any) rawRequest, name string, value any) {
+			gymFixture := createGymFixture(f.Server)
+			gymFixture.caller = gymFixture.createActor(operation.allowed[len(operation.allowed)-1])
+			raw := setValue(operation.buildValidRequest(gymFixture), name, value)
+			response := operation.sendRequest(gymFixture.caller, raw)
 			assert.NoError(t, response.Err)
 			assert.Less(t, response.Status, http.StatusInternalServerError, "%s", raw)
 		}
 
 		for _, parameter := range operation.listQueryParameters() {
 			for _, value := range listExtremeValues(parameter.Schema.Value, nil) {
-				assertNoServerError(operation.buildValidRequest(f).withQueryParameter(parameter.Name, value))
+				assertNoServerError(rawRequest.withQueryParameter, parameter.Name, value)
 			}
 		}
 		if schema := operation.getBodySchema("application/json"); schema != nil {
+			validBody := operation.buildValidRequest(f).body
 			for name, property := range schema.Properties {
-				for _, value := range listExtremeValues(property.Value, operation.buildValidRequest(f).body[name]) {
-					assertNoServerError(operation.buildValidRequest(f).withProperty(name, value))
+				for _, value := range listExtremeValues(property.Value, validBody[name]) {
+					assertNoServerError(rawRequest.withProperty, name, value)
 				}
 			}
 		}

@@ -3,8 +3,6 @@ package contract_test
 import (
 	"testing"
 
-	"github.com/stretchr/testify/require"
-
 	"matspot/server/api"
 	"matspot/server/test/testserver"
 )
@@ -44,17 +42,13 @@ type fixture struct {
 func newFixture(t *testing.T) *fixture {
 	t.Helper()
 	// Without workers, only a request can change the database.
-	gym := testserver.NewWithOptions(t, testserver.Options{DisableWorkers: true}).CreateGym()
-	return &fixture{Gym: gym, instructor: gym.AddTrainer(), caller: gym.Admin}
+	return createGymFixture(testserver.NewWithOptions(t, testserver.Options{DisableWorkers: true}))
 }
 
-// newAllowedFixture returns a fixture whose caller is the most privileged actor that operation allows.
-func newAllowedFixture(t *testing.T, operation operation) *fixture {
-	t.Helper()
-	require.NotEmpty(t, operation.allowed, "the operation has no row")
-	f := newFixture(t)
-	f.caller = f.createActor(operation.allowed[len(operation.allowed)-1])
-	return f
+func createGymFixture(server *testserver.Server) *fixture {
+	server.T.Helper()
+	gym := server.CreateGym()
+	return &fixture{Gym: gym, instructor: gym.AddTrainer(), caller: gym.Admin}
 }
 
 func (f *fixture) createActor(kind actor) *testserver.User {

@@ -31,13 +31,9 @@ var scheduleRows = rows{
 	"getSuggestedSession":    {allowed: signedIn},
 
 	"listGymClosures": {allowed: adminOnly, buildRequest: buildGymRequest},
-	"createGymClosure": {allowed: adminOnly, buildRequest: func(f *fixture) request {
-		// Closures cannot overlap.
-		for _, closure := range f.ListClosures() {
-			f.DeleteClosure(closure.ID)
-		}
-		return request{id: f.ID, body: api.CreateGymClosureRequest{FirstDate: closureDate, LastDate: closureDate, Reason: "Holiday"}}
-	}},
+	"createGymClosure": {allowed: adminOnly, buildRequest: withBody(buildGymRequest, api.CreateGymClosureRequest{
+		FirstDate: closureDate, LastDate: closureDate, Reason: "Holiday",
+	})},
 	"previewGymClosure": {allowed: adminOnly, buildRequest: withBody(buildGymRequest, api.PreviewGymClosureRequest{
 		FirstDate: closureDate, LastDate: closureDate,
 	})},
