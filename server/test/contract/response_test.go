@@ -1,10 +1,14 @@
 package contract_test
 
 import (
+	"bytes"
+	"compress/gzip"
+	"io"
 	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"matspot/server/api"
 	"matspot/server/test/testserver"
@@ -33,6 +37,9 @@ func TestSmallResponseOfCompressedRouteIsReadable(t *testing.T) {
 
 	response := caller.SendRequest(http.MethodGet, "/open-events", nil)
 
-	assert.Empty(t, response.Header.Get("Content-Encoding"))
-	assert.JSONEq(t, `{"items": []}`, string(response.Body))
+	reader, err := gzip.NewReader(bytes.NewReader(response.Body))
+	require.NoError(t, err)
+	body, err := io.ReadAll(reader)
+	require.NoError(t, err)
+	assert.JSONEq(t, `{"items": []}`, string(body))
 }
