@@ -24,7 +24,7 @@ linters:
       require-specific: true
     depguard:
       # Dependencies point one way: entry point, app, httpapi, features, infrastructure.
-      # Among features: account, gym, membership, schedule, booking and event, notification.
+      # Among features: account, gym, membership, schedule, recurring, booking and event, notification.
       rules:
         production:
           files: ['**/server/{api,cmd,internal,migrations}/**', '!$test']

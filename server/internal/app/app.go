@@ -9,31 +9,16 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
-	"matspot/server/internal/account"
-	"matspot/server/internal/announcement"
-	"matspot/server/internal/attendance"
-	"matspot/server/internal/auth"
-	"matspot/server/internal/booking"
 	"matspot/server/internal/clock"
 	"matspot/server/internal/config"
-	"matspot/server/internal/event"
-	"matspot/server/internal/family"
-	"matspot/server/internal/gym"
 	"matspot/server/internal/httpapi"
-	"matspot/server/internal/insights"
 	"matspot/server/internal/jobs"
 	"matspot/server/internal/mail"
-	"matspot/server/internal/membership"
 	"matspot/server/internal/metrics"
-	"matspot/server/internal/notification"
-	"matspot/server/internal/progress"
 	"matspot/server/internal/push"
-	"matspot/server/internal/rank"
 	"matspot/server/internal/ratelimit"
 	"matspot/server/internal/realtime"
-	"matspot/server/internal/recurring"
 	"matspot/server/internal/reminder"
-	"matspot/server/internal/schedule"
 	"matspot/server/internal/upload"
 )
 
@@ -66,36 +51,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	}
 	publisher := realtime.NewPublisher(pool, logger)
 	limiter := ratelimit.NewLimiter(pool, clock, settings.DeriveKey(config.KeyPurposeRateLimits), settings.MaxHourlyAttemptsPerIP)
-
-	var services httpapi.Services
-	services.Auth = auth.NewService(pool, clock, limiter, dependencies.Mailer, publisher, auth.Config{
-		TokenKey:    settings.DeriveKey(config.KeyPurposeAuthTokens),
-		CodeHashKey: settings.DeriveKey(config.KeyPurposeLoginCodes),
-		BcryptCost:  settings.BcryptCost,
-	})
-	services.Notifications = notification.NewService(pool, clock, logger, publisher, dependencies.PushGateway, dependencies.Mailer)
-	services.Bookings = booking.NewService(pool, clock, publisher, services.Notifications)
-	services.RecurringBookings = recurring.NewService(pool, clock, services.Notifications, services.Bookings)
-	services.Schedule = schedule.NewService(pool, clock, publisher, services.Notifications, services.Bookings, services.RecurringBookings)
-	services.Events = event.NewService(pool, clock, publisher, services.Notifications)
-	services.Announcements = announcement.NewService(pool, clock, limiter, services.Notifications, services.Events)
-	services.Memberships = membership.NewService(pool, clock, membership.Dependencies{
-		Limiter: limiter, Publisher: publisher, Notifications: services.Notifications,
-		Schedule: services.Schedule, Events: services.Events,
-	})
-	services.Gyms = gym.NewService(pool, clock, gym.Dependencies{
-		Uploads: photos, Publisher: publisher, Notifications: services.Notifications,
-		Memberships: services.Memberships, Schedule: services.Schedule, Events: services.Events,
-	})
-	services.Attendance = attendance.NewService(pool, clock, publisher)
-	services.Insights = insights.NewService(pool, clock)
-	services.Progress = progress.NewService(pool, clock, services.Memberships)
-	services.Ranks = rank.NewService(pool, clock, publisher, services.Notifications, services.Memberships)
-	services.Accounts = account.NewService(pool, clock, account.Dependencies{
-		Auth: services.Auth, Uploads: photos, Notifications: services.Notifications,
-		Memberships: services.Memberships, Events: services.Events,
-	})
-	services.Families = family.NewService(pool, clock, publisher, services.Accounts)
+	services := newServices(settings, dependencies, photos, publisher, limiter)
 
 	hub := realtime.NewHub(pool, clock, logger, func(ctx context.Context, token string) (realtime.Identity, error) {
 		principal, err := services.Auth.Authenticate(ctx, token)
