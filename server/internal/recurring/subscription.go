@@ -7,6 +7,7 @@ import (
 
 	"matspot/server/api"
 	"matspot/server/internal/authz"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/postgres"
 )
 
@@ -79,7 +80,7 @@ func checkAvailability(availability templateAvailability) error {
 
 func (s *Service) runWithGymLock(ctx context.Context, gymID uuid.UUID, operation func(tx *postgres.Tx) error) error {
 	return postgres.RunInTx(ctx, s.pool, func(tx *postgres.Tx) error {
-		if err := lockGym(ctx, tx, gymID); err != nil {
+		if _, err := gymview.LockGym(ctx, tx, gymID); err != nil {
 			return err
 		}
 		return operation(tx)

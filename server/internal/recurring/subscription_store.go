@@ -32,13 +32,6 @@ type templateAvailability struct {
 	SubscriberLimit int
 }
 
-func lockGym(ctx context.Context, tx *postgres.Tx, gymID uuid.UUID) error {
-	if _, err := tx.Exec(ctx, `SELECT FROM gyms WHERE id = $1 FOR NO KEY UPDATE`, gymID); err != nil {
-		return fmt.Errorf("lock gym %s: %w", gymID, err)
-	}
-	return nil
-}
-
 func getTemplateGymID(ctx context.Context, db postgres.Querier, templateID uuid.UUID) (uuid.UUID, error) {
 	var gymID uuid.UUID
 	err := db.QueryRow(ctx, `SELECT gym_id FROM class_templates WHERE id = $1`, templateID).Scan(&gymID)

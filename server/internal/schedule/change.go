@@ -8,6 +8,7 @@ import (
 
 	"matspot/server/api"
 	"matspot/server/internal/booking"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/postgres"
 	"matspot/server/internal/realtime"
 	"matspot/server/internal/recurring"
@@ -68,7 +69,7 @@ type affectedUsers struct {
 }
 
 // applyChanges saves the changes that actorID made, and sends each affected user one notification.
-func (s *Service) applyChanges(ctx context.Context, tx *postgres.Tx, actorID uuid.UUID, gym lockedGym, changes []sessionChange, now time.Time) error {
+func (s *Service) applyChanges(ctx context.Context, tx *postgres.Tx, actorID uuid.UUID, gym gymview.LockedGym, changes []sessionChange, now time.Time) error {
 	users, err := s.saveChanges(ctx, tx, gym.ID, changes, now)
 	if err != nil {
 		return err

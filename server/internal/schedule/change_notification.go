@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/notification"
 	"matspot/server/internal/postgres"
 )
@@ -29,7 +30,7 @@ type impact struct {
 
 // buildDrafts returns one notification per user id, however many sessions affect that user.
 func buildDrafts(
-	ctx context.Context, db postgres.Querier, actorID uuid.UUID, gym lockedGym, changes []sessionChange, users affectedUsers,
+	ctx context.Context, db postgres.Querier, actorID uuid.UUID, gym gymview.LockedGym, changes []sessionChange, users affectedUsers,
 ) (map[uuid.UUID]notification.Draft, error) {
 	impactsByUser := map[uuid.UUID][]impact{}
 	var instructorIDs []uuid.UUID
@@ -92,7 +93,7 @@ func isNotifiedEdit(before, after sessionRow) bool {
 }
 
 // buildDraft describes the earliest of one user's highest-priority impacts, and counts the others.
-func buildDraft(gym lockedGym, impacts []impact, instructorNames map[uuid.UUID]string) notification.Draft {
+func buildDraft(gym gymview.LockedGym, impacts []impact, instructorNames map[uuid.UUID]string) notification.Draft {
 	primary := slices.MinFunc(impacts, func(a, b impact) int {
 		return cmp.Or(cmp.Compare(a.Kind, b.Kind), a.Change.After.StartsAt.Compare(b.Change.After.StartsAt))
 	})
@@ -125,7 +126,7 @@ func buildDraft(gym lockedGym, impacts []impact, instructorNames map[uuid.UUID]s
 	}
 }
 
-func describeEdit(gym lockedGym, before, after sessionRow, instructorNames map[uuid.UUID]string) notification.SessionChanged {
+func describeEdit(gym gymview.LockedGym, before, after sessionRow, instructorNames map[uuid.UUID]string) notification.SessionChanged {
 	draft := notification.SessionChanged{Session: newSessionInfo(gym, after)}
 	if after.Discipline != before.Discipline {
 		draft.PreviousDiscipline = &before.Discipline
@@ -145,7 +146,7 @@ func describeEdit(gym lockedGym, before, after sessionRow, instructorNames map[u
 	return draft
 }
 
-func newSessionInfo(gym lockedGym, session sessionRow) notification.SessionInfo {
+func newSessionInfo(gym gymview.LockedGym, session sessionRow) notification.SessionInfo {
 	return notification.SessionInfo{
 		ID:         session.ID,
 		GymName:    gym.Name,

@@ -8,6 +8,7 @@ import (
 
 	"matspot/server/api"
 	"matspot/server/internal/authz"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/postgres"
 )
 
@@ -26,7 +27,7 @@ func (s *Service) ListClassTemplates(ctx context.Context, userID, gymID uuid.UUI
 // and returns the one for request.Weekday. userID must be an admin of gymID.
 func (s *Service) CreateClassTemplate(ctx context.Context, userID, gymID uuid.UUID, request api.CreateClassTemplateRequest) (api.ClassTemplate, error) {
 	return postgres.RunInTxWithResult(ctx, s.pool, func(tx *postgres.Tx) (api.ClassTemplate, error) {
-		gym, err := lockGymAsAdmin(ctx, tx, userID, gymID)
+		gym, err := gymview.LockGymAsAdmin(ctx, tx, userID, gymID)
 		if err != nil {
 			return api.ClassTemplate{}, err
 		}

@@ -9,6 +9,7 @@ import (
 
 	"matspot/server/api"
 	"matspot/server/internal/authz"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/localtime"
 	"matspot/server/internal/postgres"
 )
@@ -66,7 +67,7 @@ func (s *Service) DeleteGymClosure(ctx context.Context, userID, closureID uuid.U
 		return err
 	}
 	err = postgres.RunInTx(ctx, s.pool, func(tx *postgres.Tx) error {
-		gym, err := lockGymAsAdmin(ctx, tx, userID, closure.GymID)
+		gym, err := gymview.LockGymAsAdmin(ctx, tx, userID, closure.GymID)
 		if err != nil {
 			return err
 		}
@@ -90,13 +91,13 @@ func (s *Service) DeleteGymClosure(ctx context.Context, userID, closureID uuid.U
 
 // closurePlan holds the unsaved cancellations of a new closure.
 type closurePlan struct {
-	Gym     lockedGym
+	Gym     gymview.LockedGym
 	Changes []sessionChange
 	Now     time.Time
 }
 
 func (s *Service) planClosure(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, closure api.GymClosure) (closurePlan, error) {
-	gym, err := lockGymAsAdmin(ctx, tx, userID, closure.GymID)
+	gym, err := gymview.LockGymAsAdmin(ctx, tx, userID, closure.GymID)
 	if err != nil {
 		return closurePlan{}, err
 	}

@@ -9,6 +9,7 @@ import (
 	"github.com/oapi-codegen/nullable"
 
 	"matspot/server/internal/authz"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/postgres"
 )
 
@@ -34,7 +35,7 @@ type detailsPatch struct {
 
 // applyDetailsPatch returns current with patch applied. It validates changed values
 // only, so a class stays editable after the gym has removed its discipline.
-func applyDetailsPatch(ctx context.Context, tx *postgres.Tx, gym lockedGym, current classDetails, patch detailsPatch) (classDetails, error) {
+func applyDetailsPatch(ctx context.Context, tx *postgres.Tx, gym gymview.LockedGym, current classDetails, patch detailsPatch) (classDetails, error) {
 	details := current
 	setIfPresent(&details.Discipline, patch.Discipline)
 	setIfPresent(&details.Title, patch.Title)

@@ -9,7 +9,6 @@ import (
 
 // Refusals of this package.
 var (
-	ErrGymNotFound      = apperror.NewNotFound("gym")
 	ErrTemplateNotFound = apperror.NewNotFound("class template")
 	ErrClosureNotFound  = apperror.NewNotFound("gym closure")
 

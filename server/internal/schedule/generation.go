@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/localtime"
 	"matspot/server/internal/postgres"
 )
@@ -32,7 +33,7 @@ func (s *Service) generateAllSessions(ctx context.Context) error {
 
 func (s *Service) generateGymSessions(ctx context.Context, gymID uuid.UUID) error {
 	err := postgres.RunInTx(ctx, s.pool, func(tx *postgres.Tx) error {
-		gym, err := lockGym(ctx, tx, gymID)
+		gym, err := gymview.LockGym(ctx, tx, gymID)
 		if err != nil {
 			return err
 		}
@@ -59,7 +60,7 @@ func (s *Service) generateGymSessions(ctx context.Context, gymID uuid.UUID) erro
 
 // planMissingSessions returns a new session for each upcoming occurrence of templates that
 // has none. A cancelled or moved session still counts as the occurrence of its week.
-func planMissingSessions(ctx context.Context, tx *postgres.Tx, gym lockedGym, templates []templateRow, now time.Time) ([]sessionChange, error) {
+func planMissingSessions(ctx context.Context, tx *postgres.Tx, gym gymview.LockedGym, templates []templateRow, now time.Time) ([]sessionChange, error) {
 	var occurrences []sessionRow
 	for _, template := range templates {
 		occurrences = append(occurrences, listUpcomingOccurrences(template, gym.Location, now)...)

@@ -9,44 +9,12 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
-	"matspot/server/internal/authz"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/localtime"
 	"matspot/server/internal/postgres"
 )
 
-// lockedGym is a gym whose row the current transaction has locked.
-type lockedGym struct {
-	ID          uuid.UUID
-	Name        string
-	Disciplines []string
-	Location    *time.Location
-}
-
-func lockGym(ctx context.Context, tx *postgres.Tx, gymID uuid.UUID) (lockedGym, error) {
-	gym := lockedGym{ID: gymID}
-	var timezone string
-	err := tx.QueryRow(ctx, `SELECT name, disciplines, timezone FROM gyms WHERE id = $1 FOR NO KEY UPDATE`, gymID).
-		Scan(&gym.Name, &gym.Disciplines, &timezone)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return lockedGym{}, ErrGymNotFound
-	}
-	if err != nil {
-		return lockedGym{}, fmt.Errorf("lock gym %s: %w", gymID, err)
-	}
-	gym.Location, err = localtime.LoadLocation(timezone)
-	return gym, err
-}
-
-// lockGymAsAdmin is lockGym for a caller who must be an admin of gymID.
-func lockGymAsAdmin(ctx context.Context, tx *postgres.Tx, userID, gymID uuid.UUID) (lockedGym, error) {
-	gym, err := lockGym(ctx, tx, gymID)
-	if err != nil {
-		return lockedGym{}, err
-	}
-	return gym, authz.RequireAdmin(ctx, tx, userID, gymID)
-}
-
-// getVisibleGymLocation returns ErrGymNotFound unless gymID is listed or userID is its member.
+// getVisibleGymLocation returns gymview.ErrNotFound unless gymID is listed or userID is its member.
 func getVisibleGymLocation(ctx context.Context, db postgres.Querier, userID, gymID uuid.UUID) (*time.Location, error) {
 	var timezone string
 	err := db.QueryRow(ctx, `
@@ -55,7 +23,7 @@ func getVisibleGymLocation(ctx context.Context, db postgres.Querier, userID, gym
 		gymID, userID,
 	).Scan(&timezone)
 	if errors.Is(err, pgx.ErrNoRows) {
-		return nil, ErrGymNotFound
+		return nil, gymview.ErrNotFound
 	}
 	if err != nil {
 		return nil, fmt.Errorf("read gym %s: %w", gymID, err)

@@ -9,6 +9,7 @@ import (
 	"matspot/server/api"
 	"matspot/server/internal/authz"
 	"matspot/server/internal/booking"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/localtime"
 	"matspot/server/internal/postgres"
 	"matspot/server/internal/sessionview"
@@ -17,7 +18,7 @@ import (
 // CreateSession creates a future session without a template. userID must be an admin of gymID.
 func (s *Service) CreateSession(ctx context.Context, userID, gymID uuid.UUID, request api.CreateSessionRequest) (api.Session, error) {
 	return postgres.RunInTxWithResult(ctx, s.pool, func(tx *postgres.Tx) (api.Session, error) {
-		gym, err := lockGymAsAdmin(ctx, tx, userID, gymID)
+		gym, err := gymview.LockGymAsAdmin(ctx, tx, userID, gymID)
 		if err != nil {
 			return api.Session{}, err
 		}
@@ -70,7 +71,7 @@ func (s *Service) CancelSession(ctx context.Context, userID, sessionID uuid.UUID
 
 // editTarget is a locked session with the caller's role and the time, both read after the lock.
 type editTarget struct {
-	Gym     lockedGym
+	Gym     gymview.LockedGym
 	Session sessionRow
 	Role    api.Role
 	Now     time.Time
@@ -102,7 +103,7 @@ func (s *Service) lockEditTarget(ctx context.Context, tx *postgres.Tx, userID, s
 	if err != nil {
 		return editTarget{}, err
 	}
-	gym, err := lockGym(ctx, tx, gymID)
+	gym, err := gymview.LockGym(ctx, tx, gymID)
 	if err != nil {
 		return editTarget{}, err
 	}
@@ -134,7 +135,7 @@ func checkUpdatePermission(userID uuid.UUID, target editTarget, request api.Upda
 
 // applySessionRequest returns session with the validated fields of request.
 func applySessionRequest(
-	ctx context.Context, tx *postgres.Tx, gym lockedGym, session sessionRow, now time.Time, request api.UpdateSessionRequest,
+	ctx context.Context, tx *postgres.Tx, gym gymview.LockedGym, session sessionRow, now time.Time, request api.UpdateSessionRequest,
 ) (sessionRow, error) {
 	details, err := applyDetailsPatch(ctx, tx, gym, session.classDetails, detailsPatch{
 		Discipline: request.Discipline, Title: request.Title, Room: request.Room,

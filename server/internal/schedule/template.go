@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"matspot/server/api"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/localtime"
 )
 
@@ -33,7 +34,7 @@ func (t templateRow) includesWeek(week time.Time) bool {
 
 // templateEdit applies an edit of a template to its future sessions.
 type templateEdit struct {
-	Gym      lockedGym
+	Gym      gymview.LockedGym
 	Before   templateRow
 	After    templateRow
 	Closures []api.GymClosure

@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/notification"
 	"matspot/server/internal/postgres"
 )
@@ -40,7 +41,7 @@ func (s *Service) DeleteClassTemplate(ctx context.Context, userID, templateID uu
 
 // cancelTemplateSessions cancels the future sessions of templateID, and returns the unsent notifications by user id.
 func (s *Service) cancelTemplateSessions(
-	ctx context.Context, tx *postgres.Tx, actorID uuid.UUID, gym lockedGym, templateID uuid.UUID,
+	ctx context.Context, tx *postgres.Tx, actorID uuid.UUID, gym gymview.LockedGym, templateID uuid.UUID,
 ) (map[uuid.UUID]notification.Draft, error) {
 	now := s.clock.Now()
 	sessions, err := lockFutureTemplateSessions(ctx, tx, templateID, now)

@@ -8,13 +8,14 @@ import (
 	"github.com/oapi-codegen/runtime/types"
 
 	"matspot/server/api"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/localtime"
 	"matspot/server/internal/postgres"
 )
 
 // applyTemplateRequest returns current with the validated fields of request.
 func applyTemplateRequest(
-	ctx context.Context, tx *postgres.Tx, gym lockedGym, current templateRow, now time.Time, request api.UpdateClassTemplateRequest,
+	ctx context.Context, tx *postgres.Tx, gym gymview.LockedGym, current templateRow, now time.Time, request api.UpdateClassTemplateRequest,
 ) (templateRow, error) {
 	template := current
 	var err error

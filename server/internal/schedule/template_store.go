@@ -11,6 +11,7 @@ import (
 	"github.com/oapi-codegen/runtime/types"
 
 	"matspot/server/api"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/postgres"
 )
 
@@ -35,14 +36,14 @@ const selectTemplateViewsSQL = `
 	WHERE t.deleted_at IS NULL`
 
 // lockTemplateAsAdmin locks the gym of templateID, and returns the template as it is under that lock.
-func lockTemplateAsAdmin(ctx context.Context, tx *postgres.Tx, userID, templateID uuid.UUID) (lockedGym, templateRow, error) {
+func lockTemplateAsAdmin(ctx context.Context, tx *postgres.Tx, userID, templateID uuid.UUID) (gymview.LockedGym, templateRow, error) {
 	unlockedTemplate, err := getTemplate(ctx, tx, templateID)
 	if err != nil {
-		return lockedGym{}, templateRow{}, err
+		return gymview.LockedGym{}, templateRow{}, err
 	}
-	gym, err := lockGymAsAdmin(ctx, tx, userID, unlockedTemplate.GymID)
+	gym, err := gymview.LockGymAsAdmin(ctx, tx, userID, unlockedTemplate.GymID)
 	if err != nil {
-		return lockedGym{}, templateRow{}, err
+		return gymview.LockedGym{}, templateRow{}, err
 	}
 	template, err := getTemplate(ctx, tx, templateID)
 	return gym, template, err
