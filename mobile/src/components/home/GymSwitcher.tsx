@@ -6,8 +6,16 @@ import type { Gym } from '../../api/generated';
 import { useMyMemberships } from '../../api/memberships';
 import { useIsActingForChild } from '../../store/authStore';
 import { selectGym } from '../../store/selectedGymStore';
-import { radius, spacing } from '../../theme';
-import { Dropdown, type DropdownAction, Icon, Row, Text, Touchable } from '../ui';
+import { radius, sizes, spacing } from '../../theme';
+import {
+  Dropdown,
+  type DropdownAction,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+  useIsNarrowLayout,
+} from '../ui';
 
 interface GymSwitcherProps {
   gym: Gym;
@@ -23,6 +31,7 @@ export function GymSwitcher({ gym, caption, title }: GymSwitcherProps) {
   const navigation = useNavigation();
   const isActingForChild = useIsActingForChild();
   const { data: memberships = [] } = useMyMemberships();
+  const nameVariant = useIsNarrowLayout() ? 'section' : 'heading';
 
   const options = memberships
     .filter(({ state }) => state === 'active')
@@ -68,7 +77,7 @@ export function GymSwitcher({ gym, caption, title }: GymSwitcherProps) {
           )}
           <Row gap="xs">
             <Text
-              variant={title ? 'caption' : 'heading'}
+              variant={title ? 'caption' : nameVariant}
               numberOfLines={1}
               maxFontSizeMultiplier={1.3}
               style={styles.name}
@@ -90,6 +99,7 @@ export function GymSwitcher({ gym, caption, title }: GymSwitcherProps) {
 
 const styles = StyleSheet.create({
   trigger: {
+    minHeight: sizes.touchTarget,
     flexShrink: 1,
     marginLeft: -spacing.sm,
     paddingLeft: spacing.sm,

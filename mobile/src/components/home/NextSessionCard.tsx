@@ -14,6 +14,7 @@ import { SessionStatusPill } from '../booking/SessionStatusPill';
 import { Column, GradientCard, Icon, type IconName, Row, Text } from '../ui';
 
 const MAX_COUNTDOWN_MINUTES = 12 * 60;
+const NO_BREAK_SPACE = '\u00a0';
 
 interface NextSessionCardProps {
   session: Session;
@@ -32,7 +33,8 @@ export function NextSessionCard({ session }: NextSessionCardProps) {
     const minutes = Math.ceil((Date.parse(session.starts_at) - currentTime.getTime()) / MINUTE_MS);
     if (minutes <= 0) return t('nextClass.inProgress');
     if (minutes > MAX_COUNTDOWN_MINUTES) return t('nextClass.title');
-    return t('nextClass.countdown', { duration: formatDuration(minutes) });
+    const duration = formatDuration(minutes).replaceAll(' ', NO_BREAK_SPACE);
+    return t('nextClass.countdown', { duration });
   }
 
   const day = formatRelativeDay(session.starts_at, currentTime);

@@ -8,6 +8,7 @@ import { BookingRow } from '../booking/BookingRow';
 import { IconTile, ListRow, RowGroup, SectionHeader } from '../ui';
 import { NextSessionCard } from './NextSessionCard';
 
+/** Waitlist entries are listed beyond this limit. */
 const MAX_ROW_COUNT = 3;
 
 interface UpcomingBookingsProps {
@@ -25,7 +26,11 @@ export function UpcomingBookings({ sessions }: UpcomingBookingsProps) {
   const nextSession = unfinishedSessions.find(
     (session) => getSessionStatus(session, currentTime) === 'booked',
   );
-  const otherSessions = unfinishedSessions.filter((session) => session !== nextSession);
+  const otherSessions = unfinishedSessions
+    .filter((session) => session !== nextSession)
+    .filter(
+      (session, index) => index < MAX_ROW_COUNT || session.my_booking?.state === 'waitlisted',
+    );
 
   return (
     <>
@@ -37,7 +42,7 @@ export function UpcomingBookings({ sessions }: UpcomingBookingsProps) {
             action={{ label: t('allBookings'), onPress: openBookings }}
           />
           <RowGroup>
-            {otherSessions.slice(0, MAX_ROW_COUNT).map((session) => (
+            {otherSessions.map((session) => (
               <BookingRow key={session.id} session={session} />
             ))}
           </RowGroup>

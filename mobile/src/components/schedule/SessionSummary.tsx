@@ -29,12 +29,14 @@ export function SessionSummary({ session, showsDay = false }: SessionSummaryProp
   const isMuted = isCancelled || hasEnded(session, currentTime);
   const textColor = isMuted ? 'textSecondary' : 'text';
   const barColor = isMuted ? 'borderStrong' : getDisciplineTone(session.discipline);
+  // AM or PM gets its own line, which keeps the column equally wide in every row.
+  const startTime = formatTime(session.starts_at).replace(/\s/, '\n');
 
   return (
     <Row>
       <Column style={showsDay ? styles.timeWithDay : styles.time}>
         <Text variant="row" color={textColor} maxFontSizeMultiplier={1.3}>
-          {formatTime(session.starts_at)}
+          {startTime}
         </Text>
         <Text variant="caption" maxFontSizeMultiplier={1.3}>
           {showsDay

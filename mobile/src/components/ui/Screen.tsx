@@ -58,6 +58,8 @@ export function Screen({
   const bottomPadding = spacing.xl + (footer ? 0 : bottomInset);
   const scrollProps = {
     refreshControl,
+    // A hardware keyboard can then scroll content that has no control.
+    tabIndex: 0 as const,
     keyboardShouldPersistTaps: 'handled' as const,
     contentContainerStyle: [styles.content, { paddingBottom: bottomPadding }],
     children,

@@ -113,6 +113,7 @@ function SheetPanel({ visible, onClose, title, message, layout, footer, children
         </View>
       ) : (
         <ScrollView
+          tabIndex={0}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { createThemedStyles, radius, sizes, spacing, type Tone } from '../../theme';
+import { createThemedStyles, radius, spacing, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -40,22 +40,22 @@ const toastConfig: ToastConfig = {
 /** Renders the toasts of `Toast.show`. Mount it once, after the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />;
+  return <Toast config={toastConfig} topOffset={insets.top + 2} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   toast: {
-    minHeight: sizes.control,
+    minHeight: 60,
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginHorizontal: sizes.screenMargin,
+    marginHorizontal: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderWidth: 1,
     borderColor: colors.borderStrong,
-    borderRadius: radius.card,
+    borderRadius: radius.control,
     backgroundColor: colors.raised,
     boxShadow: `0 6px 20px -6px ${colors.backdrop}`,
   },
