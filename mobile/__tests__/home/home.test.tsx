@@ -77,6 +77,16 @@ test("books one of the gym's next classes", async () => {
   expect(await findNextClassCard()).toHaveTextContent(/Muay Thai/);
 });
 
+test('does not offer an instructor their own class', async () => {
+  const gym = await createGym(server);
+  await createSession(gym, { discipline: 'Muay Thai', instructor_id: gym.admin.id });
+  await createSession(gym, { discipline: 'Boxing', instructor_id: null });
+
+  await renderApp({ account: gym.admin });
+
+  expect(await screen.findAllByRole('button', { name: 'Book' })).toHaveLength(1);
+});
+
 test('keeps a row in place after booking it', async () => {
   const gym = await createGym(server);
   await createSession(gym);
