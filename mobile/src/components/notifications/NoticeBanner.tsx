@@ -27,7 +27,8 @@ export function NoticeBanner({ fallback }: NoticeBannerProps) {
   return (
     <Banner
       {...getNotificationAppearance(type)}
-      message={isBodyComplete ? body : `${title}\n${body}`}
+      title={isBodyComplete ? undefined : title}
+      message={body}
       onPress={() => openNotification(notice)}
       onDismiss={() => markRead({ ids: [id] }, { onError: showErrorToast })}
     />

@@ -28,7 +28,7 @@ export function RecurringShareRow({ gymId }: RecurringShareRowProps) {
             ? t('share.off')
             : t('share.summary', { share: formatPercent(sharePercent / 100) })
         }
-        leading={<IconTile icon="bookmarks" tone="indigo" />}
+        leading={<IconTile icon="bookmarks" tone="lime" />}
         onPress={() => setIsSheetOpen(true)}
       />
       <RecurringShareSheet visible={isSheetOpen} gym={gym} onClose={() => setIsSheetOpen(false)} />

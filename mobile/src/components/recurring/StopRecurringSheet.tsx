@@ -24,6 +24,8 @@ export function StopRecurringSheet({
   const mutation = useDeleteRecurringBooking(templateId);
 
   function closeSheet(): void {
+    // The open sheet is the only place that can show the failure of a pending request.
+    if (mutation.isPending) return;
     mutation.reset();
     onClose();
   }
@@ -37,7 +39,7 @@ export function StopRecurringSheet({
         mutation.mutate(variables, {
           onSuccess: () => {
             playSuccessHaptic();
-            closeSheet();
+            onClose();
           },
         }),
     };

@@ -21,6 +21,7 @@ const defaultIcons = {
 export type BannerTone = keyof typeof defaultIcons;
 
 interface BannerProps {
+  title?: string;
   message: string;
   /** A `danger` banner is announced by screen readers. */
   tone?: BannerTone;
@@ -33,6 +34,7 @@ interface BannerProps {
 }
 
 export function Banner({
+  title,
   message,
   tone = 'primary',
   icon = defaultIcons[tone],

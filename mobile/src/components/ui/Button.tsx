@@ -45,7 +45,7 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const color = labelColors[variant];
+  const color = disabled ? 'textSecondary' : labelColors[variant];
   const filledTextVariant = compact ? 'bodyStrong' : 'row';
   return (
     <Touchable
@@ -57,7 +57,7 @@ export function Button({
         styles.button,
         compact && styles.compact,
         styles[variant],
-        disabled && styles.disabled,
+        disabled && variant !== 'link' && styles.disabled,
         style,
       ]}
     >
@@ -105,7 +105,7 @@ const useStyles = createThemedStyles(({ colors, getTint }) => ({
     paddingHorizontal: spacing.sm,
     marginHorizontal: -spacing.sm,
   },
-  disabled: { opacity: 0.45 },
+  disabled: { borderColor: colors.fill, backgroundColor: colors.fill },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,11 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, type ReactNode, useContext, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, sizes, spacing, type Tone, useTheme } from '../../theme';
+import { applyOpacity, createThemedStyles, sizes, spacing, type Tone, useTheme } from '../../theme';
 import { type ScreenHeaderProps, StackHeader, TabHeader } from './ScreenHeader';
 import { type RefreshHandler, useRefreshControl } from './useRefreshControl';
 
@@ -52,15 +52,18 @@ export function Screen({
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   // The tab bar already covers the bottom inset.
   const bottomInset = isTab ? 0 : insets.bottom;
   const bottomPadding = spacing.xl + (footer ? 0 : bottomInset);
-  const scrollProps = {
+  const scrollProps: ScrollViewProps = {
     refreshControl,
     // A hardware keyboard can then scroll content that has no control.
-    tabIndex: 0 as const,
-    keyboardShouldPersistTaps: 'handled' as const,
+    tabIndex: 0,
+    keyboardShouldPersistTaps: 'handled',
+    onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.xs),
+    scrollEventThrottle: 16,
     contentContainerStyle: [styles.content, { paddingBottom: bottomPadding }],
     children,
   };
@@ -75,6 +78,7 @@ export function Screen({
       {gradient && <LinearGradient colors={getGradient(gradient)} style={styles.gradient} />}
       {isTab ? <TabHeader {...headerProps} /> : <StackHeader {...headerProps} />}
       {Boolean(toolbar) && <View style={styles.toolbar}>{toolbar}</View>}
+      <View style={[styles.scrollEdge, isScrolled && styles.visibleScrollEdge]} />
       {layout === 'scroll' && <ScrollView {...scrollProps} />}
       {layout === 'form' && (
         <KeyboardAwareScrollView
@@ -105,6 +109,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: 300 },
   toolbar: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.sm },
+  scrollEdge: { height: 1, marginTop: -1 },
+  visibleScrollEdge: { backgroundColor: applyOpacity(colors.text, 0.12) },
   content: {
     flexGrow: 1,
     gap: spacing.md,
