@@ -10,6 +10,7 @@ import (
 
 	"matspot/server/api"
 	"matspot/server/internal/authz"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/localtime"
 	"matspot/server/internal/notification"
 	"matspot/server/internal/postgres"
@@ -23,7 +24,7 @@ func (s *Service) AwardRanks(ctx context.Context, userID, systemID uuid.UUID, re
 	if slices.ContainsFunc(request.Awards, func(award api.MemberStep) bool { return award.UserID == userID }) {
 		checkRole = authz.CheckAdmin
 	}
-	return s.editSystem(ctx, userID, systemID, checkRole, func(tx *postgres.Tx, gym api.Gym, system api.RankSystem) error {
+	return s.editSystem(ctx, userID, systemID, checkRole, func(tx *postgres.Tx, gym gymview.LockedGym, system api.RankSystem) error {
 		if err := s.checkAwards(ctx, tx, gym, system, request.AwardedOn.Time, request.Awards); err != nil {
 			return err
 		}
@@ -50,7 +51,7 @@ func (s *Service) AwardRanks(ctx context.Context, userID, systemID uuid.UUID, re
 // SetExistingRank records a step that a member already holds, without a notification. For the
 // member's current step it replaces awarded_on and earlier_class_count.
 func (s *Service) SetExistingRank(ctx context.Context, userID, systemID uuid.UUID, request api.ExistingRankRequest) error {
-	return s.editSystem(ctx, userID, systemID, authz.CheckAdmin, func(tx *postgres.Tx, gym api.Gym, system api.RankSystem) error {
+	return s.editSystem(ctx, userID, systemID, authz.CheckAdmin, func(tx *postgres.Tx, gym gymview.LockedGym, system api.RankSystem) error {
 		step := api.MemberStep{UserID: request.UserID, RankID: request.RankID, StripeCount: request.StripeCount}
 		if err := s.checkAwards(ctx, tx, gym, system, request.AwardedOn.Time, []api.MemberStep{step}); err != nil {
 			return err
@@ -66,20 +67,16 @@ func (s *Service) DeleteAward(ctx context.Context, userID, awardID uuid.UUID) er
 	if err != nil {
 		return err
 	}
-	return s.editGym(ctx, userID, gymID, authz.CheckAdmin, func(tx *postgres.Tx, _ api.Gym) error {
+	return s.editGym(ctx, userID, gymID, authz.CheckAdmin, func(tx *postgres.Tx, _ gymview.LockedGym) error {
 		s.publishChange(tx, gymID, realtime.GymStaffTopic(gymID), realtime.UserTopic(memberID))
 		return deleteAward(ctx, tx, awardID)
 	})
 }
 
 func (s *Service) checkAwards(
-	ctx context.Context, tx *postgres.Tx, gym api.Gym, system api.RankSystem, awardedOn time.Time, steps []api.MemberStep,
+	ctx context.Context, tx *postgres.Tx, gym gymview.LockedGym, system api.RankSystem, awardedOn time.Time, steps []api.MemberStep,
 ) error {
-	location, err := localtime.LoadLocation(gym.Timezone)
-	if err != nil {
-		return err
-	}
-	if awardedOn.After(localtime.GetDate(s.clock.Now(), location)) {
+	if awardedOn.After(localtime.GetDate(s.clock.Now(), gym.Location)) {
 		return ErrFutureAwardDate
 	}
 	var userIDs []uuid.UUID

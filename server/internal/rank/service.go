@@ -12,6 +12,7 @@ import (
 	"matspot/server/api"
 	"matspot/server/internal/authz"
 	"matspot/server/internal/clock"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/membership"
 	"matspot/server/internal/notification"
 	"matspot/server/internal/postgres"
@@ -35,11 +36,12 @@ func NewService(
 }
 
 // editGym runs edit under the lock of gymID, provided that the role of userID passes checkRole.
+// The lock serializes rank writes with each other and with membership changes.
 func (s *Service) editGym(
-	ctx context.Context, userID, gymID uuid.UUID, checkRole func(api.Role) error, edit func(*postgres.Tx, api.Gym) error,
+	ctx context.Context, userID, gymID uuid.UUID, checkRole func(api.Role) error, edit func(*postgres.Tx, gymview.LockedGym) error,
 ) error {
 	return postgres.RunInTx(ctx, s.pool, func(tx *postgres.Tx) error {
-		gym, err := lockGym(ctx, tx, gymID, s.clock.Now())
+		gym, err := gymview.LockGym(ctx, tx, gymID)
 		if err != nil {
 			return err
 		}

@@ -9,6 +9,7 @@ import (
 
 	"matspot/server/api"
 	"matspot/server/internal/authz"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/postgres"
 	"matspot/server/internal/realtime"
 )
@@ -30,7 +31,7 @@ func (s *Service) ListSystems(ctx context.Context, userID, gymID uuid.UUID) (api
 
 // UpdateSettings replaces the rank settings of gymID.
 func (s *Service) UpdateSettings(ctx context.Context, userID, gymID uuid.UUID, settings api.RankSettings) error {
-	return s.editGym(ctx, userID, gymID, authz.CheckAdmin, func(tx *postgres.Tx, _ api.Gym) error {
+	return s.editGym(ctx, userID, gymID, authz.CheckAdmin, func(tx *postgres.Tx, _ gymview.LockedGym) error {
 		s.publishChange(tx, gymID, realtime.GymTopic(gymID))
 		return updateSettings(ctx, tx, gymID, settings)
 	})
@@ -38,7 +39,7 @@ func (s *Service) UpdateSettings(ctx context.Context, userID, gymID uuid.UUID, s
 
 // CreateSystem adds a rank system to gymID.
 func (s *Service) CreateSystem(ctx context.Context, userID, gymID uuid.UUID, request api.RankSystemRequest) (system api.RankSystem, err error) {
-	err = s.editGym(ctx, userID, gymID, authz.CheckAdmin, func(tx *postgres.Tx, gym api.Gym) error {
+	err = s.editGym(ctx, userID, gymID, authz.CheckAdmin, func(tx *postgres.Tx, gym gymview.LockedGym) error {
 		systems, err := selectSystems(ctx, tx, gymID)
 		if err != nil {
 			return err
@@ -55,7 +56,7 @@ func (s *Service) CreateSystem(ctx context.Context, userID, gymID uuid.UUID, req
 // ReplaceSystem replaces the fields and ranks of systemID. It returns ErrRankInUse when request
 // omits a rank or stripe that has been awarded.
 func (s *Service) ReplaceSystem(ctx context.Context, userID, systemID uuid.UUID, request api.RankSystemRequest) (system api.RankSystem, err error) {
-	err = s.editSystem(ctx, userID, systemID, authz.CheckAdmin, func(tx *postgres.Tx, gym api.Gym, current api.RankSystem) (err error) {
+	err = s.editSystem(ctx, userID, systemID, authz.CheckAdmin, func(tx *postgres.Tx, gym gymview.LockedGym, current api.RankSystem) (err error) {
 		system, err = s.saveSystem(ctx, tx, gym, current, request)
 		return err
 	})
@@ -64,7 +65,7 @@ func (s *Service) ReplaceSystem(ctx context.Context, userID, systemID uuid.UUID,
 
 // DeleteSystem deletes systemID, or returns ErrRankInUse when one of its ranks has been awarded.
 func (s *Service) DeleteSystem(ctx context.Context, userID, systemID uuid.UUID) error {
-	return s.editSystem(ctx, userID, systemID, authz.CheckAdmin, func(tx *postgres.Tx, gym api.Gym, system api.RankSystem) error {
+	return s.editSystem(ctx, userID, systemID, authz.CheckAdmin, func(tx *postgres.Tx, gym gymview.LockedGym, system api.RankSystem) error {
 		if err := checkRankChanges(system.Ranks, nil); err != nil {
 			return err
 		}
@@ -75,13 +76,13 @@ func (s *Service) DeleteSystem(ctx context.Context, userID, systemID uuid.UUID) 
 
 // editSystem is editGym for the gym of systemID. It reads the system again under the lock.
 func (s *Service) editSystem(
-	ctx context.Context, userID, systemID uuid.UUID, checkRole func(api.Role) error, edit func(*postgres.Tx, api.Gym, api.RankSystem) error,
+	ctx context.Context, userID, systemID uuid.UUID, checkRole func(api.Role) error, edit func(*postgres.Tx, gymview.LockedGym, api.RankSystem) error,
 ) error {
 	unlockedSystem, err := selectSystem(ctx, s.pool, systemID)
 	if err != nil {
 		return err
 	}
-	return s.editGym(ctx, userID, unlockedSystem.GymID, checkRole, func(tx *postgres.Tx, gym api.Gym) error {
+	return s.editGym(ctx, userID, unlockedSystem.GymID, checkRole, func(tx *postgres.Tx, gym gymview.LockedGym) error {
 		system, err := selectSystem(ctx, tx, systemID)
 		if err != nil {
 			return err
@@ -91,7 +92,7 @@ func (s *Service) editSystem(
 }
 
 func (s *Service) saveSystem(
-	ctx context.Context, tx *postgres.Tx, gym api.Gym, current api.RankSystem, request api.RankSystemRequest,
+	ctx context.Context, tx *postgres.Tx, gym gymview.LockedGym, current api.RankSystem, request api.RankSystemRequest,
 ) (api.RankSystem, error) {
 	// A system keeps counting a discipline that the gym no longer offers.
 	request, err := normalizeDisciplines(request, slices.Concat(gym.Disciplines, current.CountedDisciplines))

@@ -5,28 +5,13 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"matspot/server/api"
-	"matspot/server/internal/gymview"
-	"matspot/server/internal/membership"
 	"matspot/server/internal/postgres"
 )
-
-// lockGym serializes the gym's rank writes with each other and with its membership changes.
-func lockGym(ctx context.Context, tx *postgres.Tx, gymID uuid.UUID, now time.Time) (api.Gym, error) {
-	gym, err := gymview.ScanGym(tx.QueryRow(ctx, `SELECT `+gymview.Columns+` FROM gyms g WHERE g.id = $1 FOR NO KEY UPDATE`, gymID), now)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return gym, membership.ErrGymNotFound
-	}
-	if err != nil {
-		return gym, fmt.Errorf("lock gym %s: %w", gymID, err)
-	}
-	return gym, nil
-}
 
 func selectSettings(ctx context.Context, db postgres.Querier, gymID uuid.UUID) (api.RankSettings, error) {
 	var settings api.RankSettings
