@@ -7,7 +7,6 @@ import { getServerTime, setServerTime } from './clock';
 import { createGym, type TestGym } from './gyms';
 import { addMember, type TestMember } from './members';
 import { createSession, type SessionOptions } from './sessions';
-import type { TestUser } from './users';
 
 export interface TaughtSession {
   gym: TestGym;
