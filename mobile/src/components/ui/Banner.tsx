@@ -52,9 +52,16 @@ export function Banner({
   const content = (
     <>
       <Icon name={icon} size={ICON_SIZE} color={tone} />
-      <Text variant="label" color={tone} numberOfLines={numberOfLines} style={styles.flexible}>
-        {message}
-      </Text>
+      <View style={styles.flexible}>
+        {Boolean(title) && (
+          <Text variant="bodyStrong" color={tone}>
+            {title}
+          </Text>
+        )}
+        <Text variant="label" color={title ? 'text' : tone} numberOfLines={numberOfLines}>
+          {message}
+        </Text>
+      </View>
     </>
   );
 
