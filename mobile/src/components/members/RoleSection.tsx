@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Member, Role } from '../../api/generated';
 import { useGymMembership } from '../../api/memberships';
-import { Banner, Icon, IconTile, ListRow, RowGroup, SectionHeader, type IconName } from '../ui';
+import { Banner, IconTile, RadioRow, RowGroup, SectionHeader, type IconName } from '../ui';
 import { ChangeRoleSheet } from './ChangeRoleSheet';
 import { ROLE_TONES } from './RolePill';
 
@@ -35,22 +35,12 @@ export function RoleSection({ member }: { member: Member }): ReactNode {
         {ROLE_OPTIONS.map(({ role, icon }) => {
           const isCurrent = role === member.role;
           return (
-            <ListRow
+            <RadioRow
               key={role}
-              role="radio"
-              aria-checked={isCurrent}
-              aria-label={t(`gyms:roles.${role}`)}
-              accessibilityHint={t(`role.${role}.summary`)}
+              selected={isCurrent}
               leading={<IconTile icon={icon} tone={ROLE_TONES[role]} />}
               title={t(`gyms:roles.${role}`)}
               subtitle={t(`role.${role}.summary`)}
-              trailing={
-                isCurrent ? (
-                  <Icon name="checkmark-circle" size={24} color="primary" />
-                ) : (
-                  <Icon name="ellipse-outline" size={24} />
-                )
-              }
               disabled={isLastAdmin && !isCurrent}
               onPress={() => setNewRole(isCurrent ? undefined : role)}
             />

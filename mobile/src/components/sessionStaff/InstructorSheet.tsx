@@ -7,7 +7,7 @@ import { useUpdateSession } from '../../api/sessionManagement';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { showSuccessToast } from '../../services/feedback';
 import { QueryState } from '../query/QueryState';
-import { Avatar, Banner, Button, Icon, ListRow, RowGroup, Sheet } from '../ui';
+import { Avatar, Banner, Button, RadioRow, RowGroup, Sheet } from '../ui';
 
 interface InstructorSheetProps {
   session: Session;
@@ -73,22 +73,12 @@ function InstructorOptions({ session, selected, onSelect }: InstructorOptionsPro
   const query = useInstructors(session.gym_id);
 
   function renderOption(instructor: Instructor) {
-    const isSelected = instructor.user_id === selected?.user_id;
     return (
-      <ListRow
+      <RadioRow
         key={instructor.user_id}
-        role="radio"
-        aria-label={instructor.display_name}
-        aria-checked={isSelected}
+        selected={instructor.user_id === selected?.user_id}
         title={instructor.display_name}
         leading={<Avatar name={instructor.display_name} photoUrl={instructor.photo_url} />}
-        trailing={
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            color={isSelected ? 'primary' : 'textSecondary'}
-            size={24}
-          />
-        }
         onPress={() => onSelect(instructor)}
       />
     );

@@ -18,6 +18,7 @@ export { ListRow } from './ListRow';
 export { PickerField } from './PickerField';
 export { PillDropdown } from './PillDropdown';
 export { ProgressBar } from './ProgressBar';
+export { RadioRow } from './RadioRow';
 export { RowGroup } from './RowGroup';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';
