@@ -38,7 +38,8 @@ linters:
             - { pkg: matspot/server/internal/app$ }
             - { pkg: matspot/server/internal/httpapi$ }
         below-account:
-          files: ['**/internal/{auth,gym,membership,schedule,recurring,booking,event,notification}/*']
+          files:
+            ['**/internal/{auth,gym,membership,schedule,recurring,booking,event,notification}/*']
           deny:
             - { pkg: matspot/server/internal/account$ }
         below-gym:
