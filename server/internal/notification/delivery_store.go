@@ -36,6 +36,8 @@ type claimQuery struct {
 	limit          int
 }
 
+// claimDueNotifications wraps the time and the limit in subqueries. When PostgreSQL
+// sees their values, it plans the statement again for every call.
 func claimDueNotifications(ctx context.Context, db postgres.Querier, query claimQuery) ([]claimedNotification, error) {
 	return postgres.QueryRows(ctx, db, pgx.RowToStructByName[claimedNotification], `
 		UPDATE notifications n
@@ -43,9 +45,9 @@ func claimDueNotifications(ctx context.Context, db postgres.Querier, query claim
 		FROM users u
 		WHERE u.id = n.user_id AND n.id = ANY (ARRAY(
 			SELECT id FROM notifications
-			WHERE delivery_channel = $1 AND next_attempt_at <= $2 AND id <> ALL (coalesce($4::uuid[], '{}'))
+			WHERE delivery_channel = $1 AND next_attempt_at <= (SELECT $2::timestamptz) AND id <> ALL (coalesce($4::uuid[], '{}'))
 			ORDER BY next_attempt_at
-			LIMIT $5
+			LIMIT (SELECT $5::integer)
 			FOR UPDATE SKIP LOCKED))
 		RETURNING n.id, n.user_id, n.type, n.params, n.link, n.attempt_count, $2::timestamptz AS claimed_at, n.retry_until,
 			coalesce(n.child_profile_id, n.user_id) AS profile_id,

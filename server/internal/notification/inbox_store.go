@@ -26,6 +26,8 @@ type newNotification struct {
 
 // insertNotifications skips deleted users, and stores the notification of a child profile in its
 // guardian's inbox. It returns the owner of each inbox.
+//
+// The planner assumes 100 rows for $1. LATERAL with LIMIT keeps it from scanning all users for them.
 func insertNotifications(ctx context.Context, tx *postgres.Tx, rows []newNotification, currentTime time.Time) ([]uuid.UUID, error) {
 	userIDs, err := postgres.QueryRows(ctx, tx, pgx.RowTo[uuid.UUID], `
 		INSERT INTO notifications (
@@ -36,7 +38,7 @@ func insertNotifications(ctx context.Context, tx *postgres.Tx, rows []newNotific
 			CASE WHEN u.guardian_id IS NOT NULL THEN u.id END,
 			CASE WHEN u.guardian_id IS NOT NULL THEN n.link || '?profile_id=' || u.id ELSE n.link END
 		FROM jsonb_populate_recordset(NULL::notifications, $1) n
-		JOIN users u ON u.id = n.user_id AND u.deletion_requested_at IS NULL
+		JOIN LATERAL (SELECT * FROM users WHERE id = n.user_id LIMIT 1) u ON u.deletion_requested_at IS NULL
 		RETURNING user_id`, rows, currentTime)
 	if err != nil {
 		return nil, fmt.Errorf("insert %d notifications: %w", len(rows), err)

@@ -19,8 +19,9 @@ var sessionParameters = map[string]string{
 	"timezone":                            "UTC",
 	"lock_timeout":                        "5s",
 	"idle_in_transaction_session_timeout": "60s",
-	// JIT compilation takes longer than any query of this server.
-	"jit": "off",
+	// JIT compilation and starting parallel workers both take longer than this server's queries.
+	"jit":                             "off",
+	"max_parallel_workers_per_gather": "0",
 }
 
 // Querier runs SQL on a pool or in a transaction.

@@ -133,3 +133,17 @@ func TestClosingTheGymEndsSubscriptionsWithoutASecondNotification(t *testing.T) 
 	assert.Empty(t, subscription.Student.ListRecurringBookings())
 	assert.Len(t, subscription.Student.ListNotifications(), 1)
 }
+
+func TestEndNotificationIsTranslated(t *testing.T) {
+	t.Parallel()
+	subscription := createSubscription(t, testserver.TemplateOptions{})
+	subscription.Gym.RemoveMember(subscription.Student)
+
+	for language, expectedBody := range map[api.Language]string{
+		api.LanguageDe:   "Deine wöchentliche Buchung für Muay Thai dienstags um 18:00 ist beendet. Du bist nicht mehr Mitglied in diesem Gym.",
+		api.LanguagePtBR: "Sua reserva semanal de Muay Thai às terças, às 18:00, foi encerrada. Você não é mais membro desta academia.",
+	} {
+		subscription.Student.UpdateAccount(api.UpdateAccountRequest{Language: &language})
+		assert.Equal(t, []string{expectedBody}, subscription.Student.ListNotificationBodies())
+	}
+}
