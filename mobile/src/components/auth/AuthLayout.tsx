@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Column, IconTile, Screen, Text, type IconName } from '../ui';
+import { Column, IconTile, Screen, Text, useIsNarrowLayout, type IconName } from '../ui';
 
 interface AuthLayoutProps {
   icon: IconName;
@@ -13,9 +13,10 @@ interface AuthLayoutProps {
 
 /** The frame of one step of signing in: an introduction above a short form. */
 export function AuthLayout({ icon, title, message, children }: AuthLayoutProps): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   return (
     <Screen layout="form" gradient="primary">
-      <IconTile icon={icon} size={56} />
+      {!isNarrow && <IconTile icon={icon} size={56} />}
       <Column gap="sm" style={styles.introduction}>
         <Text role="heading" variant="title">
           {title}

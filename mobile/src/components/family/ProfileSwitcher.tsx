@@ -7,12 +7,13 @@ import { playSelectionHaptic } from '../../services/feedback';
 import { selectProfile, useProfileId } from '../../store/authStore';
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { getShortName } from '../../utils/familyNames';
-import { Avatar, Text, Touchable } from '../ui';
+import { Avatar, Text, Touchable, useIsNarrowLayout } from '../ui';
 
 /** Selects the acting family member. It renders nothing for a user without child profiles. */
 export function ProfileSwitcher(): ReactNode {
   const { t } = useTranslation('family');
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const actingProfileId = useProfileId();
   const profiles = useFamilyProfiles();
   if (profiles.length === 1) return null;
@@ -34,7 +35,7 @@ export function ProfileSwitcher(): ReactNode {
               selectProfile(id);
             }}
           >
-            <Avatar name={name} photoUrl={photoUrl} size={32} />
+            {!isNarrow && <Avatar name={name} photoUrl={photoUrl} size={32} />}
             <Text
               variant={isSelected ? 'bodyStrong' : 'body'}
               color={isSelected ? 'primary' : 'text'}
@@ -57,14 +58,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.xs,
-    paddingRight: spacing.md,
+    paddingHorizontal: spacing.xs,
     borderWidth: 2,
     borderColor: colors.card,
     borderRadius: radius.round,
     backgroundColor: colors.card,
   },
   selectedOption: { borderColor: colors.primary },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, paddingHorizontal: spacing.sm },
 }));

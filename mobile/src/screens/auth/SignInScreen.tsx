@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { signInWithPassword } from '../../api/auth';
 import { zEmail, zLogInRequest } from '../../api/generated/zod.gen';
-import { Logo } from '../../components/auth/Logo';
+import { BrandHeader } from '../../components/auth/BrandHeader';
 import { FormTextField } from '../../components/form/FormTextField';
 import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT } from '../../components/form/inputPresets';
 import { SubmitButton } from '../../components/form/SubmitButton';
@@ -40,15 +40,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
 
   return (
     <Screen layout="form" gradient="primary">
-      <Logo />
-      <Column gap="sm" style={styles.introduction}>
-        <Text role="heading" variant="display">
-          Matspot
-        </Text>
-        <Text variant="input" color="neutral">
-          {t('tagline')}
-        </Text>
-      </Column>
+      <BrandHeader />
       {hasTokenExpired && <Banner tone="warning" message={t('errors:codes.unauthenticated')} />}
       <FormTextField
         {...EMAIL_INPUT}
@@ -98,7 +90,6 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
 }
 
 const styles = StyleSheet.create({
-  introduction: { marginTop: spacing.md, marginBottom: spacing.xl },
   forgotPassword: { alignSelf: 'flex-end', marginBottom: -spacing.xs },
   signUpPrompt: { marginTop: 'auto' },
 });
