@@ -46,6 +46,18 @@ func TestAttendanceCountsForChildOnly(t *testing.T) {
 	assert.Zero(t, f.guardian.GetProgress().TotalAttendanceCount)
 }
 
+func TestRankAwardBelongsToChildOnly(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	system := f.gym.CreateRankSystem()
+	request := f.gym.NewAwardRanksRequest(testserver.NewMemberStep(f.child, system.Ranks[0], 1))
+
+	f.gym.Admin.TryAwardRanks(system.ID, request).RequireSuccess()
+
+	assert.Len(t, f.child.ListRanks(), 1)
+	assert.Empty(t, f.guardian.ListRanks())
+}
+
 func TestPromotionPushGoesToGuardianAndNamesChild(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

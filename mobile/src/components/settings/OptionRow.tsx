@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Icon, ListRow, RowGroup, Sheet, type DropdownOption } from '../ui';
+import { ListRow, RadioRow, RowGroup, Sheet, type DropdownOption } from '../ui';
 
 interface OptionRowProps<Value> {
   title: string;
@@ -36,13 +36,10 @@ export function OptionRow<Value extends string>({
       <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <RowGroup>
           {options.map((option) => (
-            <ListRow
+            <RadioRow
               key={option.value}
-              role="radio"
-              aria-checked={option.value === value}
               title={option.label}
-              trailing={option.value === value && <Icon name="checkmark" color="primary" />}
-              chevron={false}
+              selected={option.value === value}
               onPress={() => selectOption(option.value)}
             />
           ))}
