@@ -3,6 +3,7 @@ package progress
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -46,31 +47,43 @@ func scanAttendanceGroup(row pgx.CollectableRow) (attendanceGroup, error) {
 	return group, err
 }
 
-// selectAttendedSessions requires afterKey.Time in its gym's offset, which determines its session_date.
+// historyKey is the sort key of attended sessions. SessionDate cannot be derived from Time,
+// because a past session keeps its session_date when the gym's time zone changes.
+type historyKey struct {
+	pagination.TimeKey
+	SessionDate time.Time `json:"session_date"`
+}
+
+var maxHistoryKey = historyKey{TimeKey: pagination.MaxTimeKey, SessionDate: pagination.MaxTimeKey.Time}
+
+type attendedSessionRow struct {
+	api.AttendedSession
+	sessionDate time.Time
+}
+
 func selectAttendedSessions(
-	ctx context.Context, db postgres.Querier, scope attendanceScope, afterKey pagination.TimeKey, limit int,
-) ([]api.AttendedSession, error) {
-	afterDate := localtime.GetDate(afterKey.Time, afterKey.Time.Location())
+	ctx context.Context, db postgres.Querier, scope attendanceScope, afterKey historyKey, limit int,
+) ([]attendedSessionRow, error) {
 	sessions, err := postgres.QueryRows(ctx, db, scanAttendedSession, `
-		SELECT s.id, g.id, g.name, g.timezone, s.discipline, s.title, s.starts_at, s.ends_at
+		SELECT s.id, g.id, g.name, g.timezone, s.discipline, s.title, s.starts_at, s.ends_at, a.session_date
 		FROM attendance a
 		JOIN sessions s ON s.id = a.session_id
 		JOIN gyms g ON g.id = a.gym_id
 		WHERE `+scopeCondition+` AND a.session_date <= $3
 		  AND (a.session_date, s.starts_at, s.id) < ($3, $4, $5)
 		ORDER BY a.session_date DESC, s.starts_at DESC, s.id DESC
-		LIMIT $6`, scope.userID, scope.gymID, afterDate, afterKey.Time, afterKey.ID, limit)
+		LIMIT $6`, scope.userID, scope.gymID, afterKey.SessionDate, afterKey.Time, afterKey.ID, limit)
 	if err != nil {
 		return nil, fmt.Errorf("list attended sessions of user %s: %w", scope.userID, err)
 	}
 	return sessions, nil
 }
 
-func scanAttendedSession(row pgx.CollectableRow) (api.AttendedSession, error) {
-	var session api.AttendedSession
+func scanAttendedSession(row pgx.CollectableRow) (attendedSessionRow, error) {
+	var session attendedSessionRow
 	var timezone string
 	err := row.Scan(&session.SessionID, &session.GymID, &session.GymName, &timezone,
-		&session.Discipline, &session.Title, &session.StartsAt, &session.EndsAt)
+		&session.Discipline, &session.Title, &session.StartsAt, &session.EndsAt, &session.sessionDate)
 	if err != nil {
 		return session, err
 	}

@@ -62,16 +62,20 @@ func (s *Service) ListMemberAttendedSessions(ctx context.Context, userID, member
 }
 
 func (s *Service) listHistoryPage(ctx context.Context, scope attendanceScope, page pagination.Request) (api.AttendedSessionPage, error) {
-	afterKey, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
+	afterKey, err := pagination.DecodeCursor(page, maxHistoryKey)
 	if err != nil {
 		return api.AttendedSessionPage{}, err
 	}
-	sessions, err := selectAttendedSessions(ctx, s.pool, scope, afterKey, page.QueryLimit())
+	rows, err := selectAttendedSessions(ctx, s.pool, scope, afterKey, page.QueryLimit())
 	if err != nil {
 		return api.AttendedSessionPage{}, err
 	}
-	items, nextCursor, err := pagination.BuildPage(page, sessions, func(session api.AttendedSession) pagination.TimeKey {
-		return pagination.TimeKey{Time: session.StartsAt, ID: session.SessionID}
+	rows, nextCursor, err := pagination.BuildPage(page, rows, func(row attendedSessionRow) historyKey {
+		return historyKey{TimeKey: pagination.TimeKey{Time: row.StartsAt, ID: row.SessionID}, SessionDate: row.sessionDate}
 	})
+	items := make([]api.AttendedSession, len(rows))
+	for index, row := range rows {
+		items[index] = row.AttendedSession
+	}
 	return api.AttendedSessionPage{Items: items, NextCursor: nextCursor}, err
 }

@@ -41,3 +41,15 @@ func TestHistoryOmitsAbsentMarks(t *testing.T) {
 
 	assert.Empty(t, student.ListAttendedSessions(api.ListAttendedSessionsParams{}).Items)
 }
+
+func TestHistoryPagesSkipNothingAfterATimezoneChange(t *testing.T) {
+	t.Parallel()
+	gym, student := createGymWithStudent(t)
+	attendSessions(gym, student, "2026-12-02 06:00", "2026-12-02 08:00")
+	gym.Update(api.UpdateGymRequest{Timezone: new("America/Los_Angeles")})
+
+	firstPage := student.ListAttendedSessions(api.ListAttendedSessionsParams{Limit: new(1)})
+	secondPage := student.ListAttendedSessions(api.ListAttendedSessionsParams{Cursor: firstPage.NextCursor})
+
+	assert.Equal(t, student.ListAttendedSessions(api.ListAttendedSessionsParams{}).Items[1:], secondPage.Items)
+}
