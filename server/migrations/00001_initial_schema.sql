@@ -222,10 +222,11 @@ CREATE INDEX attendance_gym_idx ON attendance (gym_id, session_date) INCLUDE (st
 CREATE INDEX attendance_marked_by_idx ON attendance (marked_by);
 
 -- Marking opens before a session starts, so a session with marks can still be cancelled or moved.
+-- A postponement by more than 12 hours deletes the marks, as a cancellation does.
 -- +goose StatementBegin
 CREATE FUNCTION update_session_attendance() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    IF NEW.state = 'cancelled' THEN
+    IF NEW.state = 'cancelled' OR NEW.starts_at > OLD.starts_at + interval '12 hours' THEN
         DELETE FROM attendance WHERE session_id = NEW.id;
     ELSE
         UPDATE attendance

@@ -148,3 +148,13 @@ func TestSessionMovedAfterMarkCountsOnItsNewDate(t *testing.T) {
 
 	assert.Equal(t, []api.DailyAttendance{{Date: newDate, AttendanceCount: 1}}, student.GetProgress().RecentDays)
 }
+
+func TestSessionPostponedByADayAfterMarkDoesNotCount(t *testing.T) {
+	t.Parallel()
+	gym, student := createGymWithStudent(t)
+	session := markPresentBeforeStart(gym, student, "2026-12-02 18:00")
+
+	gym.UpdateSession(session.ID, api.UpdateSessionRequest{StartDate: new(testserver.MustParseDate("2026-12-03"))})
+
+	assert.Zero(t, student.GetProgress().TotalAttendanceCount)
+}
