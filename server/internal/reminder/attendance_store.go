@@ -12,8 +12,11 @@ import (
 )
 
 const isUnmarkedSQL = `
-	s.booked_count > 0 AND s.instructor_id IS NOT NULL AND NOT s.is_instructor_reminded
-	AND NOT EXISTS (SELECT FROM attendance WHERE session_id = s.id)`
+	s.booked_count > 0 AND NOT s.is_instructor_reminded
+	AND NOT EXISTS (SELECT FROM attendance WHERE session_id = s.id)
+	AND EXISTS (
+		SELECT FROM memberships WHERE user_id = s.instructor_id AND gym_id = s.gym_id AND state = 'active' AND role <> 'student'
+	)`
 
 func listUnmarkedSessionIDs(ctx context.Context, db postgres.Querier, endsAfter, currentTime time.Time) ([]uuid.UUID, error) {
 	sessionIDs, err := postgres.QueryRows(ctx, db, pgx.RowTo[uuid.UUID],

@@ -62,3 +62,17 @@ func TestNoAttendanceReminderAfterTheMarkingWindow(t *testing.T) {
 
 	assert.Empty(t, listRemindersAt(f.gym.Admin, f.session.EndsAt.Add(24*time.Hour)))
 }
+
+func TestNoAttendanceReminderForAnInstructorRemovedDuringTheSession(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	trainer := f.gym.AddTrainer()
+	var substitution api.UpdateSessionRequest
+	substitution.InstructorID.Set(trainer.ID)
+	f.gym.UpdateSession(f.session.ID, substitution)
+	f.gym.Server.Clock.SetTime(f.session.StartsAt)
+
+	f.gym.RemoveMember(trainer)
+
+	assert.Empty(t, listRemindersAt(trainer, f.session.EndsAt))
+}
