@@ -3,6 +3,7 @@ package account
 import (
 	"context"
 	"errors"
+	"fmt"
 	"slices"
 	"time"
 
@@ -40,7 +41,7 @@ func (s *Service) DeleteChildProfile(ctx context.Context, guardianID, childID uu
 		if !slices.Contains(childIDs, childID) {
 			return ErrChildProfileNotFound
 		}
-		return s.disableProfile(ctx, tx, childID)
+		return s.disableProfiles(ctx, tx, []uuid.UUID{childID})
 	})
 }
 
@@ -55,25 +56,28 @@ func (s *Service) disableAccount(ctx context.Context, tx *postgres.Tx, userID uu
 	if err != nil {
 		return err
 	}
-	for _, profileID := range append([]uuid.UUID{userID}, childIDs...) {
-		if err := s.disableProfile(ctx, tx, profileID); err != nil {
+	return s.disableProfiles(ctx, tx, append([]uuid.UUID{userID}, childIDs...))
+}
+
+// disableProfiles finishes each step for all of profileIDs before the next one, which keeps the lock order.
+func (s *Service) disableProfiles(ctx context.Context, tx *postgres.Tx, profileIDs []uuid.UUID) error {
+	for _, profileID := range profileIDs {
+		if err := s.memberships.EndAllMemberships(ctx, tx, profileID); err != nil {
+			return err
+		}
+	}
+	if err := s.events.WithdrawFutureSignups(ctx, tx, profileIDs); err != nil {
+		return err
+	}
+	for _, profileID := range profileIDs {
+		if err := s.notifications.DeleteUserNotifications(ctx, tx, profileID); err != nil {
+			return err
+		}
+		if err := markUserDeleted(ctx, tx, profileID, s.clock.Now()); err != nil {
 			return err
 		}
 	}
 	return nil
-}
-
-func (s *Service) disableProfile(ctx context.Context, tx *postgres.Tx, profileID uuid.UUID) error {
-	if err := s.memberships.EndAllMemberships(ctx, tx, profileID); err != nil {
-		return err
-	}
-	if err := s.events.WithdrawFutureSignups(ctx, tx, profileID); err != nil {
-		return err
-	}
-	if err := s.notifications.DeleteUserNotifications(ctx, tx, profileID); err != nil {
-		return err
-	}
-	return markUserDeleted(ctx, tx, profileID, s.clock.Now())
 }
 
 func (s *Service) purgeDeletedUsers(ctx context.Context) error {
@@ -83,9 +87,15 @@ func (s *Service) purgeDeletedUsers(ctx context.Context) error {
 	}
 	var purgeErrors []error
 	for _, user := range users {
-		// The row is the only reference to the file, so it is deleted last.
-		s.uploads.DeletePhoto(user.PhotoURL)
-		purgeErrors = append(purgeErrors, deleteUser(ctx, s.pool, user.ID))
+		purgeErrors = append(purgeErrors, s.purgeUser(ctx, user))
 	}
 	return errors.Join(purgeErrors...)
+}
+
+// purgeUser keeps the row until the photo file is deleted, because the row is the only reference to that file.
+func (s *Service) purgeUser(ctx context.Context, user deletedUser) error {
+	if err := s.uploads.TryDeletePhoto(user.PhotoURL); err != nil {
+		return fmt.Errorf("purge user %s: %w", user.ID, err)
+	}
+	return deleteUser(ctx, s.pool, user.ID)
 }

@@ -49,7 +49,7 @@ func markUserDeleted(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, now
 	return nil
 }
 
-// listDeletedUsers lists child profiles first, because deleting a guardian cascades to them.
+// listDeletedUsers lists child profiles first, because deleteUser skips a guardian who has any.
 func listDeletedUsers(ctx context.Context, db postgres.Querier, deletedBefore time.Time) ([]deletedUser, error) {
 	users, err := postgres.QueryRows(ctx, db, pgx.RowToStructByPos[deletedUser],
 		`SELECT id, photo_url FROM users WHERE deletion_requested_at <= $1 ORDER BY guardian_id NULLS LAST, id`, deletedBefore)
@@ -59,9 +59,11 @@ func listDeletedUsers(ctx context.Context, db postgres.Querier, deletedBefore ti
 	return users, nil
 }
 
-// deleteUser relies on the foreign keys to users, each of which cascades or sets null.
+// deleteUser relies on the foreign keys to users, each of which cascades or sets null. It skips a
+// guardian who still has a child profile, whose photo file the cascade would orphan.
 func deleteUser(ctx context.Context, db postgres.Querier, userID uuid.UUID) error {
-	if _, err := db.Exec(ctx, `DELETE FROM users WHERE id = $1`, userID); err != nil {
+	_, err := db.Exec(ctx, `DELETE FROM users WHERE id = $1 AND NOT EXISTS (SELECT FROM users WHERE guardian_id = $1)`, userID)
+	if err != nil {
 		return fmt.Errorf("delete user %s: %w", userID, err)
 	}
 	return nil

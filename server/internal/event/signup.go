@@ -54,17 +54,17 @@ func (s *Service) Withdraw(ctx context.Context, userID, eventID uuid.UUID) (api.
 		}
 		event.IsSignedUp = false
 		event.SignupCount--
-		return event, s.withdrawFromEvents(ctx, tx, userID, []eventKey{getKey(event)})
+		return event, s.withdrawFromEvents(ctx, tx, []eventKey{getKey(event)}, userID)
 	})
 }
 
-// WithdrawFutureSignups withdraws userID from every event that has not started.
-func (s *Service) WithdrawFutureSignups(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
-	keys, err := lockSignedUpEvents(ctx, tx, userID, s.clock.Now())
+// WithdrawFutureSignups withdraws userIDs from every event that has not started.
+func (s *Service) WithdrawFutureSignups(ctx context.Context, tx *postgres.Tx, userIDs []uuid.UUID) error {
+	keys, err := lockSignedUpEvents(ctx, tx, userIDs, s.clock.Now())
 	if err != nil {
 		return err
 	}
-	return s.withdrawFromEvents(ctx, tx, userID, keys)
+	return s.withdrawFromEvents(ctx, tx, keys, userIDs...)
 }
 
 // WithdrawMembersOnlySignups withdraws userID from the members-only events of gymID that have not started.
@@ -73,17 +73,17 @@ func (s *Service) WithdrawMembersOnlySignups(ctx context.Context, tx *postgres.T
 	if err != nil {
 		return err
 	}
-	return s.withdrawFromEvents(ctx, tx, userID, keys)
+	return s.withdrawFromEvents(ctx, tx, keys, userID)
 }
 
-func (s *Service) withdrawFromEvents(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, keys []eventKey) error {
+func (s *Service) withdrawFromEvents(ctx context.Context, tx *postgres.Tx, keys []eventKey, userIDs ...uuid.UUID) error {
 	if len(keys) == 0 {
 		return nil
 	}
 	eventIDs := make([]uuid.UUID, len(keys))
 	for index, key := range keys {
 		eventIDs[index] = key.ID
-		s.publishChange(tx, key, userID)
+		s.publishChange(tx, key, userIDs...)
 	}
-	return withdrawUserSignups(ctx, tx, userID, eventIDs)
+	return withdrawUserSignups(ctx, tx, userIDs, eventIDs)
 }

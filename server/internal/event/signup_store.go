@@ -45,17 +45,17 @@ func saveSignup(ctx context.Context, tx *postgres.Tx, userID, eventID uuid.UUID,
 const selectSignedUpEventsSQL = `
 	SELECT e.id, e.gym_id
 	FROM events e
-	JOIN event_signups s ON s.event_id = e.id AND s.user_id = $1 AND s.state = 'signed_up'
-	WHERE e.starts_at > $2`
+	WHERE e.id IN (SELECT event_id FROM event_signups WHERE user_id = ANY($1) AND state = 'signed_up')
+		AND e.starts_at > $2`
 
-func lockSignedUpEvents(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, startsAfter time.Time) ([]eventKey, error) {
-	return lockEventKeys(ctx, tx, selectSignedUpEventsSQL, userID, startsAfter)
+func lockSignedUpEvents(ctx context.Context, tx *postgres.Tx, userIDs []uuid.UUID, startsAfter time.Time) ([]eventKey, error) {
+	return lockEventKeys(ctx, tx, selectSignedUpEventsSQL, userIDs, startsAfter)
 }
 
 func lockSignedUpMembersOnlyEvents(
 	ctx context.Context, tx *postgres.Tx, userID, gymID uuid.UUID, startsAfter time.Time,
 ) ([]eventKey, error) {
-	return lockEventKeys(ctx, tx, selectSignedUpEventsSQL+` AND e.gym_id = $3 AND NOT e.is_open`, userID, startsAfter, gymID)
+	return lockEventKeys(ctx, tx, selectSignedUpEventsSQL+` AND e.gym_id = $3 AND NOT e.is_open`, []uuid.UUID{userID}, startsAfter, gymID)
 }
 
 func lockEventKeys(ctx context.Context, tx *postgres.Tx, selectSQL string, args ...any) ([]eventKey, error) {
@@ -66,10 +66,10 @@ func lockEventKeys(ctx context.Context, tx *postgres.Tx, selectSQL string, args 
 	return keys, nil
 }
 
-func withdrawUserSignups(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, eventIDs []uuid.UUID) error {
-	_, err := tx.Exec(ctx, `UPDATE event_signups SET state = 'withdrawn' WHERE user_id = $1 AND event_id = ANY($2)`, userID, eventIDs)
+func withdrawUserSignups(ctx context.Context, tx *postgres.Tx, userIDs, eventIDs []uuid.UUID) error {
+	_, err := tx.Exec(ctx, `UPDATE event_signups SET state = 'withdrawn' WHERE user_id = ANY($1) AND event_id = ANY($2)`, userIDs, eventIDs)
 	if err != nil {
-		return fmt.Errorf("withdraw event signups of user %s: %w", userID, err)
+		return fmt.Errorf("withdraw event signups of users %v: %w", userIDs, err)
 	}
 	return nil
 }

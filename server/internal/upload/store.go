@@ -68,16 +68,24 @@ func (s *Store) SavePhoto(ctx context.Context, form *multipart.Reader, maxEdge i
 	return URLPrefix + fileName, nil
 }
 
-// DeletePhoto deletes the file of photoURL, if any. It runs after the row that referred to
-// the file has changed, so a failure is logged instead of failing the request.
+// DeletePhoto is TryDeletePhoto for a file that no row refers to any longer. A failure is
+// logged instead of failing the request.
 func (s *Store) DeletePhoto(photoURL *string) {
+	if err := s.TryDeletePhoto(photoURL); err != nil {
+		slog.Error("delete photo", "error", err)
+	}
+}
+
+// TryDeletePhoto deletes the file of photoURL. A nil photoURL or a missing file is not an error.
+func (s *Store) TryDeletePhoto(photoURL *string) error {
 	if photoURL == nil {
-		return
+		return nil
 	}
 	err := os.Remove(filepath.Join(s.directory, path.Base(*photoURL)))
 	if err != nil && !errors.Is(err, fs.ErrNotExist) {
-		slog.Error("delete photo", "error", err)
+		return fmt.Errorf("delete photo file: %w", err)
 	}
+	return nil
 }
 
 // ServeHTTP serves the photo that the last segment of the request path names.

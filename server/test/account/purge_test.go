@@ -1,10 +1,14 @@
 package account_test
 
 import (
+	"os"
+	"path/filepath"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"matspot/server/test/testserver"
 )
@@ -77,4 +81,25 @@ func TestPurgeKeepsProgressThatDeletedUserRecordedForOthers(t *testing.T) {
 	runPurge(user.Server)
 
 	assert.Equal(t, 1, user.otherMember.GetProgress().TotalAttendanceCount)
+}
+
+func TestPurgeRetriesAPhotoFileThatItCouldNotDelete(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	guardian := server.CreateUser()
+	photoURL := guardian.UploadSamplePhoto("/children/" + guardian.AddChild("Emma").ID.String() + "/photo")
+	photoPath := filepath.Join(server.Config.UploadDirectory, filepath.Base(photoURL))
+	guardian.DeleteAccount()
+	server.Clock.Advance(time.Hour)
+	// os.Remove fails on a non-empty directory, even for root.
+	require.NoError(t, os.Remove(photoPath))
+	require.NoError(t, os.MkdirAll(filepath.Join(photoPath, "entry"), 0o750))
+	require.Error(t, server.App.RunJobs(t.Context()))
+	require.NoError(t, os.RemoveAll(photoPath))
+	require.NoError(t, os.WriteFile(photoPath, nil, 0o600))
+
+	runPurge(server)
+
+	assert.Empty(t, listUploadedFiles(server))
+	assert.Zero(t, server.CountRows("users"))
 }
