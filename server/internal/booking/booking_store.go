@@ -54,7 +54,8 @@ func insertBooking(ctx context.Context, tx *postgres.Tx, userID, sessionID uuid.
 }
 
 func markBookingCancelled(ctx context.Context, tx *postgres.Tx, bookingID uuid.UUID, now time.Time) error {
-	_, err := tx.Exec(ctx, `UPDATE bookings SET state = 'cancelled', updated_at = $2 WHERE id = $1`, bookingID, now)
+	_, err := tx.Exec(ctx,
+		`UPDATE bookings SET state = 'cancelled', cancelled_individually_at = $2, updated_at = $2 WHERE id = $1`, bookingID, now)
 	if err != nil {
 		return fmt.Errorf("cancel booking %s: %w", bookingID, err)
 	}

@@ -9,6 +9,8 @@ import (
 type SessionRestored struct {
 	Session           SessionInfo `json:"session"`
 	OtherSessionCount int         `json:"other_session_count"`
+	// IsRebooked means that the recipient's recurring booking books Session again.
+	IsRebooked bool `json:"is_rebooked,omitempty"`
 }
 
 func (d SessionRestored) getHeader() header {
@@ -16,6 +18,10 @@ func (d SessionRestored) getHeader() header {
 }
 
 func (d SessionRestored) renderContent(localizer *translation.Localizer) content {
-	return d.Session.buildContent(localizer, "closure.session_restored",
+	messageID := "closure.session_restored"
+	if d.IsRebooked {
+		messageID = "closure.session_rebooked"
+	}
+	return d.Session.buildContent(localizer, messageID,
 		describeOtherSessions(localizer, "closure.session_restored_others", d.OtherSessionCount))
 }

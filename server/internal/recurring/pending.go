@@ -35,6 +35,11 @@ func (s *Service) bookPendingSession(ctx context.Context, gymID uuid.UUID, pendi
 		if err != nil || !wasPending {
 			return err
 		}
+		// A subscriber can book and cancel a session while the gym's share keeps it pending.
+		hasCancelled, err := hasCancelledSession(ctx, tx, pending)
+		if err != nil || hasCancelled {
+			return err
+		}
 		return s.bookings.BookOrJoinWaitlist(ctx, tx, pending.UserID, pending.SessionID)
 	})
 }

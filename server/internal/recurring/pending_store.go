@@ -47,17 +47,35 @@ func recordBookedSession(ctx context.Context, tx *postgres.Tx, pending pendingSe
 	return result.RowsAffected() > 0, nil
 }
 
-// MarkSessionsPending lets recurring bookings book restored sessions again, for
-// the users whose bookings were cancelled with those sessions.
-func MarkSessionsPending(ctx context.Context, tx *postgres.Tx, formerParticipants booking.UserIDsBySession) error {
-	for sessionID, userIDs := range formerParticipants {
-		_, err := tx.Exec(ctx, `
-			DELETE FROM recurring_booking_sessions
-			WHERE session_id = $1 AND recurring_booking_id IN (SELECT id FROM recurring_bookings WHERE user_id = ANY($2))`,
-			sessionID, userIDs)
-		if err != nil {
-			return fmt.Errorf("reset recurring bookings of session %s: %w", sessionID, err)
-		}
+// hasCancelledSession reports whether a booking of the subscriber in the session was cancelled after they subscribed.
+func hasCancelledSession(ctx context.Context, tx *postgres.Tx, pending pendingSession) (bool, error) {
+	var hasCancelled bool
+	err := tx.QueryRow(ctx, `
+		SELECT EXISTS (
+			SELECT FROM bookings
+			WHERE user_id = $1 AND session_id = $2
+				AND cancelled_individually_at > (SELECT created_at FROM recurring_bookings WHERE id = $3)
+		)`, pending.UserID, pending.SessionID, pending.RecurringBookingID,
+	).Scan(&hasCancelled)
+	if err != nil {
+		return false, fmt.Errorf("read cancellations of user %s in session %s: %w", pending.UserID, pending.SessionID, err)
 	}
-	return nil
+	return hasCancelled, nil
+}
+
+// MarkSessionsPending lets recurring bookings book restored sessions again, for the users
+// whose bookings were cancelled with those sessions. It returns the subscribers among them.
+func MarkSessionsPending(ctx context.Context, tx *postgres.Tx, formerParticipants booking.UserIDsBySession) (booking.UserIDsBySession, error) {
+	subscribers := booking.UserIDsBySession{}
+	for sessionID, userIDs := range formerParticipants {
+		subscriberIDs, err := postgres.QueryRows(ctx, tx, pgx.RowTo[uuid.UUID], `
+			DELETE FROM recurring_booking_sessions USING recurring_bookings r
+			WHERE session_id = $1 AND recurring_booking_id = r.id AND r.user_id = ANY($2)
+			RETURNING r.user_id`, sessionID, userIDs)
+		if err != nil {
+			return nil, fmt.Errorf("reset recurring bookings of session %s: %w", sessionID, err)
+		}
+		subscribers[sessionID] = subscriberIDs
+	}
+	return subscribers, nil
 }

@@ -25,7 +25,8 @@ func buildChanges(sessions []sessionRow, edit func(sessionRow) sessionRow) []ses
 	var changes []sessionChange
 	for _, before := range sessions {
 		after := edit(before)
-		if after.classDetails != before.classDetails || !after.StartsAt.Equal(before.StartsAt) || after.CancelCause != before.CancelCause {
+		if after.classDetails != before.classDetails || !after.StartsAt.Equal(before.StartsAt) ||
+			after.CancelCause != before.CancelCause || after.IsCapacityClamped != before.IsCapacityClamped {
 			changes = append(changes, sessionChange{Before: before, After: after})
 		}
 	}
@@ -65,7 +66,9 @@ type affectedUsers struct {
 	Participants booking.UserIDsBySession
 	// FormerParticipants lost their booking when a session that is now restored was cancelled.
 	FormerParticipants booking.UserIDsBySession
-	Promoted           booking.UserIDsBySession
+	// Rebooked are the FormerParticipants whose recurring booking books the restored session again.
+	Rebooked booking.UserIDsBySession
+	Promoted booking.UserIDsBySession
 }
 
 // applyChanges saves the changes that actorID made, and sends each affected user one notification.
@@ -106,7 +109,8 @@ func updateBookings(ctx context.Context, tx *postgres.Tx, changes []sessionChang
 	if err != nil {
 		return affectedUsers{}, err
 	}
-	if err := recurring.MarkSessionsPending(ctx, tx, formerParticipants); err != nil {
+	rebooked, err := recurring.MarkSessionsPending(ctx, tx, formerParticipants)
+	if err != nil {
 		return affectedUsers{}, err
 	}
 
@@ -118,7 +122,7 @@ func updateBookings(ctx context.Context, tx *postgres.Tx, changes []sessionChang
 			}
 		}
 	}
-	return affectedUsers{Participants: participants, FormerParticipants: formerParticipants, Promoted: promoted}, nil
+	return affectedUsers{Participants: participants, FormerParticipants: formerParticipants, Rebooked: rebooked, Promoted: promoted}, nil
 }
 
 func (s *Service) publishScheduleChange(tx *postgres.Tx, gymID uuid.UUID) {

@@ -21,6 +21,7 @@ const (
 	impactAssigned
 	impactEdited
 	impactRestored
+	impactRebooked
 )
 
 type impact struct {
@@ -81,7 +82,13 @@ func classifyImpacts(change sessionChange, users affectedUsers, actorID uuid.UUI
 	if after.isScheduled() && (!before.isScheduled() || after.InstructorID != before.InstructorID) {
 		addInstructor(impactAssigned, after.InstructorID)
 	}
-	addUsers(impactRestored, users.FormerParticipants[after.ID]...)
+	for _, userID := range users.FormerParticipants[after.ID] {
+		if slices.Contains(users.Rebooked[after.ID], userID) {
+			addUsers(impactRebooked, userID)
+		} else {
+			addUsers(impactRestored, userID)
+		}
+	}
 	addUsers(impactPromoted, users.Promoted[after.ID]...)
 	return kinds
 }
@@ -117,8 +124,12 @@ func buildDraft(gym gymview.LockedGym, impacts []impact, instructorNames map[uui
 		return notification.WaitlistPromotion{Session: newSessionInfo(gym, after), ChangedSessionCount: len(impacts) - 1}
 	case impactAssigned:
 		return notification.InstructorAssigned{Session: newSessionInfo(gym, after), OtherSessionCount: sameKindCount - 1}
-	case impactRestored:
-		return notification.SessionRestored{Session: newSessionInfo(gym, after), OtherSessionCount: sameKindCount - 1}
+	case impactRestored, impactRebooked:
+		return notification.SessionRestored{
+			Session:           newSessionInfo(gym, after),
+			OtherSessionCount: len(impacts) - 1,
+			IsRebooked:        primary.Kind == impactRebooked,
+		}
 	default:
 		draft := describeEdit(gym, before, after, instructorNames)
 		draft.OtherSessionCount = len(impacts) - 1

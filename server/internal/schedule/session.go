@@ -32,6 +32,8 @@ type sessionRow struct {
 	CancelCause    cancelCause
 	CancelReason   string
 	BookedCount    int
+	// IsCapacityClamped means that a template edit set Capacity to BookedCount instead of a lower value.
+	IsCapacityClamped bool
 }
 
 func newSessionRow(details classDetails, startsAt time.Time) sessionRow {

@@ -48,7 +48,7 @@ func lockFutureTemplateSessions(ctx context.Context, tx *postgres.Tx, templateID
 func lockSessions(ctx context.Context, tx *postgres.Tx, condition string, args ...any) ([]sessionRow, error) {
 	sessions, err := postgres.QueryRows(ctx, tx, pgx.RowToStructByName[sessionRow], `
 		SELECT id, template_id, occurrence_week, starts_at, state, cancel_cause, cancel_reason, booked_count,
-			discipline, title, room, capacity, instructor_id,
+			discipline, title, room, capacity, instructor_id, is_capacity_clamped,
 			(extract(epoch FROM ends_at - starts_at) / 60)::integer AS duration_min
 		FROM sessions
 		WHERE `+condition+`
@@ -68,15 +68,15 @@ func upsertSessions(ctx context.Context, tx *postgres.Tx, gymID uuid.UUID, chang
 		batch.Queue(`
 			INSERT INTO sessions (
 				id, gym_id, template_id, occurrence_week, starts_at, ends_at, state, cancel_cause, cancel_reason,
-				discipline, title, room, capacity, instructor_id
+				discipline, title, room, capacity, instructor_id, is_capacity_clamped
 			)
-			VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
+			VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
 			ON CONFLICT (id) DO UPDATE SET
 				starts_at = $5, ends_at = $6, state = $7, cancel_cause = $8, cancel_reason = $9,
-				discipline = $10, title = $11, room = $12, capacity = $13, instructor_id = $14`,
+				discipline = $10, title = $11, room = $12, capacity = $13, instructor_id = $14, is_capacity_clamped = $15`,
 			session.ID, gymID, session.TemplateID, session.OccurrenceWeek,
 			session.StartsAt, session.getEndsAt(), session.State, session.CancelCause, session.CancelReason,
-			session.Discipline, session.Title, session.Room, session.Capacity, session.InstructorID)
+			session.Discipline, session.Title, session.Room, session.Capacity, session.InstructorID, session.IsCapacityClamped)
 	}
 	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return fmt.Errorf("save %d sessions of gym %s: %w", len(changes), gymID, err)

@@ -157,6 +157,9 @@ func applySessionRequest(
 			return sessionRow{}, err
 		}
 	}
+	if details.Capacity != session.Capacity {
+		session.IsCapacityClamped = false
+	}
 	session.classDetails = details
 	session.StartsAt = localtime.ResolveInstant(date, timeOfDay, gym.Location)
 	return session, checkFutureStart(session.StartsAt, now, gym.Location)

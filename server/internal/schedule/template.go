@@ -59,7 +59,10 @@ func (e templateEdit) applyToSession(session sessionRow) sessionRow {
 	replaceInherited(&edited.Room, e.Before.Room, e.After.Room)
 	replaceInherited(&edited.DurationMin, e.Before.DurationMin, e.After.DurationMin)
 	replaceInherited(&edited.InstructorID, e.Before.InstructorID, e.After.InstructorID)
-	replaceInherited(&edited.Capacity, e.Before.Capacity, max(e.After.Capacity, session.BookedCount))
+	if e.changesCapacity(session) {
+		edited.Capacity = max(e.After.Capacity, session.BookedCount)
+		edited.IsCapacityClamped = edited.Capacity > e.After.Capacity
+	}
 
 	if !e.After.includesWeek(*session.OccurrenceWeek) {
 		return edited.withCancellation(cancelCauseDateRange, "")
@@ -69,6 +72,11 @@ func (e templateEdit) applyToSession(session sessionRow) sessionRow {
 		return edited
 	}
 	return applyClosures(edited, e.Closures, e.Gym.Location)
+}
+
+// changesCapacity reports whether the edit has a new capacity, and session has none of its own.
+func (e templateEdit) changesCapacity(session sessionRow) bool {
+	return e.After.Capacity != e.Before.Capacity && (session.Capacity == e.Before.Capacity || session.IsCapacityClamped)
 }
 
 // calculateStart treats the session's date and its time of day as separate fields.

@@ -118,7 +118,7 @@ func countDistinctUsers(participants booking.UserIDsBySession, sessionIDs []uuid
 func countOverCapacitySessions(edit templateEdit, sessions []sessionRow) int {
 	sessionCount := 0
 	for _, session := range sessions {
-		if session.Capacity == edit.Before.Capacity && session.BookedCount > edit.After.Capacity && edit.applyToSession(session).isScheduled() {
+		if edit.changesCapacity(session) && session.BookedCount > edit.After.Capacity && edit.applyToSession(session).isScheduled() {
 			sessionCount++
 		}
 	}
