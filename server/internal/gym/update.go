@@ -2,6 +2,7 @@ package gym
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -42,6 +43,11 @@ func (s *Service) lockGymAsAdmin(ctx context.Context, tx *postgres.Tx, userID, g
 
 // propagateChanges applies the settings that affect the gym's sessions, bookings and events.
 func (s *Service) propagateChanges(ctx context.Context, tx *postgres.Tx, previous, updated api.Gym) error {
+	if !slices.Equal(updated.Disciplines, previous.Disciplines) {
+		if err := s.respellDisciplines(ctx, tx, updated); err != nil {
+			return err
+		}
+	}
 	if updated.Timezone != previous.Timezone {
 		if err := s.changeTimezone(ctx, tx, updated.ID, previous.Timezone, updated.Timezone); err != nil {
 			return err
