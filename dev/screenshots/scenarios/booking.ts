@@ -87,12 +87,6 @@ test('schedule', async ({ demo, openApp, t }) => {
   await captureScreen(page, 'schedule-booking-offline');
 });
 
-test('schedule with a 12-hour clock', async ({ demo, openApp }) => {
-  const page = await openApp(demo.student, { link: 'matspot://schedule', locale: 'en-US' });
-  await page.getByRole('button', { name: 'Next week' }).waitFor();
-  await captureScreen(page, 'schedule-12-hour', { isFullHeight: true });
-});
-
 for (const [state, interceptRequests] of Object.entries({
   loading: stallRequests,
   error: failRequests,
