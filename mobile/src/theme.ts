@@ -110,16 +110,35 @@ export interface Theme {
   colors: Record<ColorName, string>;
   /** Returns the translucent background for text or an icon in `tone`. */
   getTint: (tone: Tone) => string;
+  /** Returns the tint composited over `surface`, so that a gradient behind it cannot lower contrast. */
+  getOpaqueTint: (tone: Tone, surface: 'background' | 'card') => string;
   /** Returns the two stops of a gradient that fades `tone` out. */
   getGradient: (tone: Tone) => [string, string];
   paper: MD3Theme;
   navigation: NavigationTheme;
 }
 
+function parseChannel(color: string, channelIndex: number): number {
+  const offset = 1 + 2 * channelIndex;
+  return parseInt(color.slice(offset, offset + 2), 16);
+}
+
+function formatChannel(value: number): string {
+  return Math.round(value).toString(16).padStart(2, '0');
+}
+
 /** Appends `opacity` (0 to 1) to a `#rrggbb` colour. */
 export function applyOpacity(color: string, opacity: number): string {
-  const alpha = Math.round(opacity * 255);
-  return `${color}${alpha.toString(16).padStart(2, '0')}`;
+  return `${color}${formatChannel(opacity * 255)}`;
+}
+
+/** Composites a `#rrggbbaa` colour over a `#rrggbb` backdrop. */
+function compositeColor(color: string, backdrop: string): string {
+  const alpha = parseChannel(color, 3) / 255;
+  const channels = [0, 1, 2].map((index) =>
+    formatChannel(alpha * parseChannel(color, index) + (1 - alpha) * parseChannel(backdrop, index)),
+  );
+  return `#${channels.join('')}`;
 }
 
 function createPaperTheme(base: MD3Theme, colors: Theme['colors']): MD3Theme {
@@ -154,10 +173,12 @@ function createTheme(colorScheme: ColorScheme): Theme {
   const colors = isDark ? darkColors : lightColors;
   const tintOpacity = isDark ? 0.16 : 0.1;
   const gradientOpacity = isDark ? 0.26 : 0.16;
+  const getTint = (tone: Tone) => applyOpacity(colors[tone], tintOpacity);
   return {
     colorScheme,
     colors,
-    getTint: (tone) => applyOpacity(colors[tone], tintOpacity),
+    getTint,
+    getOpaqueTint: (tone, surface) => compositeColor(getTint(tone), colors[surface]),
     getGradient: (tone) => [
       applyOpacity(colors[tone], gradientOpacity),
       applyOpacity(colors[tone], 0),

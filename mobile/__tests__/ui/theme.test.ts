@@ -25,12 +25,20 @@ function getContrastRatio(textColor: string, background: string, backdrop?: stri
   return Math.max(ratio, 1 / ratio);
 }
 
-describe.each(Object.values(themes))('$colorScheme theme', ({ colors, getTint, getGradient }) => {
+describe.each(Object.values(themes))('$colorScheme theme', (theme) => {
+  const { colors, getTint, getOpaqueTint, getGradient } = theme;
+
   describe.each(['background', 'card'] as const)('on the %s', (surface) => {
     test.each(TONES)('%s text is legible on its tint', (tone) => {
       const ratio = getContrastRatio(colors[tone], getTint(tone), colors[surface]);
 
       expect(ratio).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+    });
+
+    test.each(TONES)('the opaque %s tint matches the translucent one', (tone) => {
+      const expected = getLuminance(getTint(tone), colors[surface]);
+
+      expect(getLuminance(getOpaqueTint(tone, surface))).toBeCloseTo(expected);
     });
 
     test.each(TONES)('neutral text is legible at the start of a %s gradient', (tone) => {

@@ -44,7 +44,7 @@ export function Banner({
   onDismiss,
 }: BannerProps) {
   const { t } = useTranslation('ui');
-  const { getTint } = useTheme();
+  const { getOpaqueTint } = useTheme();
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? message : undefined);
 
@@ -66,7 +66,7 @@ export function Banner({
   );
 
   return (
-    <View style={[styles.banner, { backgroundColor: getTint(tone) }]}>
+    <View style={[styles.banner, { backgroundColor: getOpaqueTint(tone, 'background') }]}>
       <View style={styles.flexible}>
         {onPress ? (
           <Touchable onPress={onPress} style={bodyStyle}>

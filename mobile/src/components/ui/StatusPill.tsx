@@ -13,9 +13,9 @@ export interface StatusPillProps {
 
 /** A status or tag. Inside a column, wrap it in a `Row` so that it keeps its own width. */
 export function StatusPill({ label, tone = 'neutral', icon }: StatusPillProps) {
-  const { getTint } = useTheme();
+  const { getOpaqueTint } = useTheme();
   return (
-    <Row gap="xs" style={[styles.pill, { backgroundColor: getTint(tone) }]}>
+    <Row gap="xs" style={[styles.pill, { backgroundColor: getOpaqueTint(tone, 'card') }]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
       <Text variant="pill" color={tone} style={styles.label}>
         {label}
