@@ -36,8 +36,8 @@ type claimQuery struct {
 	limit          int
 }
 
-// claimDueNotifications wraps the time and the limit in subqueries. When PostgreSQL
-// sees their values, it plans the statement again for every call.
+// claimDueNotifications wraps the channel, time and limit in subqueries. When
+// PostgreSQL sees their values, it plans the statement again for every call.
 func claimDueNotifications(ctx context.Context, db postgres.Querier, query claimQuery) ([]claimedNotification, error) {
 	return postgres.QueryRows(ctx, db, pgx.RowToStructByName[claimedNotification], `
 		UPDATE notifications n
@@ -45,7 +45,8 @@ func claimDueNotifications(ctx context.Context, db postgres.Querier, query claim
 		FROM users u
 		WHERE u.id = n.user_id AND n.id = ANY (ARRAY(
 			SELECT id FROM notifications
-			WHERE delivery_channel = $1 AND next_attempt_at <= (SELECT $2::timestamptz) AND id <> ALL (coalesce($4::uuid[], '{}'))
+			WHERE delivery_channel = (SELECT $1::text) AND next_attempt_at <= (SELECT $2::timestamptz)
+				AND id <> ALL (coalesce($4::uuid[], '{}'))
 			ORDER BY next_attempt_at
 			LIMIT (SELECT $5::integer)
 			FOR UPDATE SKIP LOCKED))
