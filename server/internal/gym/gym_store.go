@@ -11,7 +11,6 @@ import (
 
 	"matspot/server/api"
 	"matspot/server/internal/gymview"
-	"matspot/server/internal/membership"
 	"matspot/server/internal/postgres"
 )
 
@@ -23,7 +22,7 @@ func selectVisibleGym(ctx context.Context, db postgres.Querier, userID, gymID uu
 		gymID, userID)
 	gym, err := gymview.ScanGym(row, now)
 	if errors.Is(err, pgx.ErrNoRows) {
-		return gym, membership.ErrGymNotFound
+		return gym, gymview.ErrNotFound
 	}
 	if err != nil {
 		return gym, fmt.Errorf("read gym %s: %w", gymID, err)

@@ -7,8 +7,8 @@ import (
 	"github.com/google/uuid"
 
 	"matspot/server/api"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/localtime"
-	"matspot/server/internal/membership"
 	"matspot/server/internal/postgres"
 )
 
@@ -35,7 +35,7 @@ func (s *Service) UpdateGym(ctx context.Context, userID, gymID uuid.UUID, reques
 
 // lockGymAsAdmin locks gymID and returns its profile, provided that userID is its admin.
 func (s *Service) lockGymAsAdmin(ctx context.Context, tx *postgres.Tx, userID, gymID uuid.UUID) (api.Gym, error) {
-	if err := membership.LockGymAsAdmin(ctx, tx, userID, gymID); err != nil {
+	if _, err := gymview.LockGymAsAdmin(ctx, tx, userID, gymID); err != nil {
 		return api.Gym{}, err
 	}
 	return selectVisibleGym(ctx, tx, userID, gymID, s.clock.Now())

@@ -25,7 +25,7 @@ func (s *Service) ListInactiveMembers(ctx context.Context, userID, gymID uuid.UU
 	if err != nil {
 		return api.InactiveMemberPage{}, err
 	}
-	before, err := pagination.DecodeCursor(request, pagination.TimeKey{Time: scope.Today})
+	before, err := pagination.DecodeCursor(request, pagination.MaxTimeKey)
 	if err != nil {
 		return api.InactiveMemberPage{}, err
 	}

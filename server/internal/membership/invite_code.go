@@ -15,6 +15,7 @@ import (
 
 	"matspot/server/api"
 	"matspot/server/internal/authz"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/pagination"
 	"matspot/server/internal/postgres"
 	"matspot/server/internal/realtime"
@@ -46,7 +47,7 @@ func (s *Service) CreateInviteCode(
 	ctx context.Context, userID, gymID uuid.UUID, request api.CreateInviteCodeRequest,
 ) (api.InviteCode, error) {
 	return postgres.RunInTxWithResult(ctx, s.pool, func(tx *postgres.Tx) (api.InviteCode, error) {
-		if err := LockGymAsAdmin(ctx, tx, userID, gymID); err != nil {
+		if _, err := gymview.LockGymAsAdmin(ctx, tx, userID, gymID); err != nil {
 			return api.InviteCode{}, err
 		}
 		inviteCode, err := newInviteCode(gymID, request, s.clock.Now())
@@ -63,7 +64,7 @@ func (s *Service) ListInviteCodes(ctx context.Context, userID, gymID uuid.UUID, 
 	if err := authz.RequireAdmin(ctx, s.pool, userID, gymID); err != nil {
 		return api.InviteCodePage{}, err
 	}
-	before, err := pagination.DecodeCursor(request, pagination.TimeKey{Time: s.clock.Now().AddDate(maxExpiryYears, 0, 0)})
+	before, err := pagination.DecodeCursor(request, pagination.MaxTimeKey)
 	if err != nil {
 		return api.InviteCodePage{}, err
 	}
@@ -84,7 +85,7 @@ func (s *Service) RevokeInviteCode(ctx context.Context, userID, inviteCodeID uui
 		if err != nil {
 			return err
 		}
-		if err := LockGymAsAdmin(ctx, tx, userID, gymID); err != nil {
+		if _, err := gymview.LockGymAsAdmin(ctx, tx, userID, gymID); err != nil {
 			return err
 		}
 		s.publishInviteCodeChange(tx, gymID)

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"matspot/server/api"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/notification"
 	"matspot/server/internal/postgres"
 	"matspot/server/internal/ratelimit"
@@ -33,7 +34,7 @@ func (s *Service) CreateJoinRequest(ctx context.Context, userID, gymID uuid.UUID
 		if err != nil {
 			return api.Membership{}, fmt.Errorf("list admins of gym %s: %w", gymID, err)
 		}
-		draft := notification.JoinRequestReceived{Gym: applicant.Gym.GymInfo, UserID: userID, UserName: applicant.DisplayName}
+		draft := notification.JoinRequestReceived{Gym: getGymInfo(applicant.Gym), UserID: userID, UserName: applicant.DisplayName}
 		if err := s.notifications.CreateNotifications(ctx, tx, draft, adminUserIDs); err != nil {
 			return api.Membership{}, err
 		}
@@ -48,23 +49,27 @@ func checkJoinRequest(applicant applicant) error {
 	case applicant.State == api.MembershipStatePending:
 		return ErrRequestPending
 	case !applicant.Gym.IsListed:
-		return ErrGymNotFound
+		return gymview.ErrNotFound
 	default:
 		return nil
 	}
 }
 
-func (s *Service) approveJoinRequest(ctx context.Context, tx *postgres.Tx, gym lockedGym, member api.Member) error {
+func (s *Service) approveJoinRequest(ctx context.Context, tx *postgres.Tx, gym gymview.LockedGym, member api.Member) error {
 	if _, err := s.startMembership(ctx, tx, member.UserID, gym.ID, api.RoleStudent, api.MembershipStateActive); err != nil {
 		return err
 	}
-	return s.notifications.CreateNotifications(ctx, tx, notification.JoinRequestApproved{Gym: gym.GymInfo}, []uuid.UUID{member.UserID})
+	return s.notifications.CreateNotifications(ctx, tx, notification.JoinRequestApproved{Gym: getGymInfo(gym)}, []uuid.UUID{member.UserID})
 }
 
-func (s *Service) rejectJoinRequest(ctx context.Context, tx *postgres.Tx, gym lockedGym, member api.Member) error {
+func (s *Service) rejectJoinRequest(ctx context.Context, tx *postgres.Tx, gym gymview.LockedGym, member api.Member) error {
 	if err := updateState(ctx, tx, member.ID, api.MembershipStateRejected); err != nil {
 		return err
 	}
 	s.publishMembershipChange(tx, member.UserID, gym.ID)
-	return s.notifications.CreateNotifications(ctx, tx, notification.JoinRequestRejected{Gym: gym.GymInfo}, []uuid.UUID{member.UserID})
+	return s.notifications.CreateNotifications(ctx, tx, notification.JoinRequestRejected{Gym: getGymInfo(gym)}, []uuid.UUID{member.UserID})
+}
+
+func getGymInfo(gym gymview.LockedGym) notification.GymInfo {
+	return notification.GymInfo{ID: gym.ID, Name: gym.Name}
 }

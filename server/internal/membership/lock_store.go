@@ -10,30 +10,16 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"matspot/server/api"
-	"matspot/server/internal/authz"
-	"matspot/server/internal/notification"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/postgres"
 )
 
-type lockedGym struct {
-	notification.GymInfo
-	IsListed bool
-}
-
 // applicant is a user who asks to join Gym. State is empty when they never have before.
 type applicant struct {
-	Gym              lockedGym
+	Gym              gymview.LockedGym
 	DisplayName      string
 	State            api.MembershipState
 	RemovedByAdminAt *time.Time
-}
-
-// LockGymAsAdmin locks gymID, and then returns authz.ErrForbidden unless userID is its admin.
-func LockGymAsAdmin(ctx context.Context, tx *postgres.Tx, userID, gymID uuid.UUID) error {
-	if _, err := lockGym(ctx, tx, gymID); err != nil {
-		return err
-	}
-	return authz.RequireAdmin(ctx, tx, userID, gymID)
 }
 
 // LockUser locks userID against account deletion and returns its display name.
@@ -51,20 +37,6 @@ func LockUser(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) (string, e
 	return displayName, nil
 }
 
-func lockGym(ctx context.Context, tx *postgres.Tx, gymID uuid.UUID) (lockedGym, error) {
-	var gym lockedGym
-	err := tx.QueryRow(ctx,
-		`SELECT id, name, is_listed FROM gyms WHERE id = $1 FOR NO KEY UPDATE`, gymID,
-	).Scan(&gym.ID, &gym.Name, &gym.IsListed)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return gym, ErrGymNotFound
-	}
-	if err != nil {
-		return gym, fmt.Errorf("lock gym %s: %w", gymID, err)
-	}
-	return gym, nil
-}
-
 // lockUserGyms locks the gyms at which userID has an active or pending membership.
 func lockUserGyms(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error {
 	_, err := tx.Exec(ctx, `
@@ -79,12 +51,12 @@ func lockUserGyms(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error 
 }
 
 // lockMember locks the gym of membershipID, and reads the member again under that lock.
-func lockMember(ctx context.Context, tx *postgres.Tx, membershipID uuid.UUID) (lockedGym, api.Member, error) {
+func lockMember(ctx context.Context, tx *postgres.Tx, membershipID uuid.UUID) (gymview.LockedGym, api.Member, error) {
 	member, err := selectMember(ctx, tx, membershipID)
 	if err != nil {
-		return lockedGym{}, member, err
+		return gymview.LockedGym{}, member, err
 	}
-	gym, err := lockGym(ctx, tx, member.GymID)
+	gym, err := gymview.LockGym(ctx, tx, member.GymID)
 	if err != nil {
 		return gym, member, err
 	}
@@ -94,7 +66,7 @@ func lockMember(ctx context.Context, tx *postgres.Tx, membershipID uuid.UUID) (l
 
 // lockApplicant locks gymID and userID, and reads the user's earlier membership under those locks.
 func lockApplicant(ctx context.Context, tx *postgres.Tx, userID, gymID uuid.UUID) (result applicant, err error) {
-	if result.Gym, err = lockGym(ctx, tx, gymID); err != nil {
+	if result.Gym, err = gymview.LockGym(ctx, tx, gymID); err != nil {
 		return result, err
 	}
 	if result.DisplayName, err = LockUser(ctx, tx, userID); err != nil {

@@ -7,6 +7,7 @@ import (
 
 	"matspot/server/api"
 	"matspot/server/internal/authz"
+	"matspot/server/internal/gymview"
 	"matspot/server/internal/postgres"
 )
 
@@ -40,7 +41,7 @@ func (s *Service) UpdateMembership(
 }
 
 func (s *Service) changeState(
-	ctx context.Context, tx *postgres.Tx, adminUserID uuid.UUID, gym lockedGym, member api.Member, newState api.MembershipState,
+	ctx context.Context, tx *postgres.Tx, adminUserID uuid.UUID, gym gymview.LockedGym, member api.Member, newState api.MembershipState,
 ) error {
 	switch {
 	case member.State == api.MembershipStatePending && newState == api.MembershipStateActive:
