@@ -141,7 +141,7 @@ describe('Open events', () => {
 
     await selectOption('Location', 'Near me');
 
-    expect(await screen.findByText(/· 26 km$/)).toBeOnTheScreen();
+    expect(await screen.findByText('26 km')).toBeOnTheScreen();
     expect(screen.queryByText('Munich camp')).not.toBeOnTheScreen();
   });
 

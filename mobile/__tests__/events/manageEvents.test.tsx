@@ -1,10 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { createEvent, signUpForEvent } from '../../../dev/testing/api/events';
+import { createEvent, getEvent, signUpForEvent } from '../../../dev/testing/api/events';
 import { createGym, getGymTime } from '../../../dev/testing/api/gyms';
 import { addMember } from '../../../dev/testing/api/members';
 import { createUser } from '../../../dev/testing/api/users';
-import { listGymEvents } from '../../src/api/generated';
+import { listGymEvents, updateEvent } from '../../src/api/generated';
 import { fillFields, openTab, pressButton } from '../support/interactions';
 import { failRequests } from '../support/network';
 import { pickDateTime, selectOption } from '../support/pickers';
@@ -107,6 +107,23 @@ describe('Edit event', () => {
     expect(await screen.findByRole('heading', { name: 'Knees and sweeps' })).toBeOnTheScreen();
   });
 
+  test("keeps another admin's change to a different field", async () => {
+    const gym = await createGym(server);
+    const { id } = await createEvent(gym);
+    await renderApp({
+      account: await addMember(gym, { role: 'admin' }),
+      link: `matspot://events/${id}`,
+    });
+    await pressButton('Edit event');
+    await fillFields({ Title: 'Knees and sweeps' });
+
+    await updateEvent({ client: gym.admin.client, path: { id }, body: { capacity: 12 } });
+    await pressButton('Save changes');
+
+    await screen.findByRole('heading', { name: 'Knees and sweeps' });
+    expect((await getEvent(gym.admin, id)).capacity).toBe(12);
+  });
+
   test('refuses fewer spots than signups', async () => {
     await renderEventAs('admin');
     await pressButton('Edit event');
@@ -130,7 +147,7 @@ describe('Edit event', () => {
 test('cancels an event after a confirmation that counts its attendees', async () => {
   const { user } = await renderEventAs('admin');
   await pressButton('Cancel event');
-  const sheet = within(await screen.findByLabelText('Cancel this event?'));
+  const sheet = within(await screen.findByLabelText('Cancel “Clinch and elbows”?'));
   expect(sheet.getByText(/^The 2 people who signed up will be told/)).toBeOnTheScreen();
 
   await user.press(sheet.getByRole('button', { name: 'Cancel event' }));

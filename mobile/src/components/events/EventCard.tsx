@@ -23,18 +23,22 @@ export function EventCard({ event, origin }: EventCardProps) {
   const { formatDistance } = useFormatters();
   const { formatEventTime, formatAvailability } = useEventFormatters();
   const status = getEventStatus(event, useCurrentTime());
-  const distance = origin && formatDistance(getEventDistanceKm(event, origin));
 
   return (
     <Card gap="md" onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}>
       <Row gap="md" align="flex-start">
         <EventDateTile event={event} />
         <Column flex>
-          <EventTypeLabel type={event.type} />
+          <Row wrap justify="space-between">
+            <EventTypeLabel type={event.type} />
+            {origin && (
+              <Text variant="captionStrong" color="primary">
+                {formatDistance(getEventDistanceKm(event, origin))}
+              </Text>
+            )}
+          </Row>
           <Text variant="section">{event.title}</Text>
-          <Text variant="caption">
-            {joinDetails(formatEventTime(event), event.gym_name, distance)}
-          </Text>
+          <Text variant="caption">{joinDetails(formatEventTime(event), event.gym_name)}</Text>
         </Column>
       </Row>
       <Divider />

@@ -18,6 +18,9 @@ import { Banner, IconTile, RowGroup, Screen, SelectField, SwitchRow } from '../u
 import { eventFormSchema, getEventValues, getNewEventValues } from './eventFormSchema';
 import { EVENT_TYPE_ICONS } from './EventTypeLabel';
 
+/** Fits a date with its year on one line. */
+const DATE_FIELD_WIDTH = 156;
+
 interface EventFormProps {
   /** The event to edit. Without it, the form creates one. */
   event?: Event;
@@ -71,7 +74,7 @@ export function EventForm({ event, onSave }: EventFormProps) {
         }))}
       />
       <FormTextField control={control} name="title" label={t('form.title')} returnKeyType="done" />
-      <FieldRow>
+      <FieldRow minFieldWidth={DATE_FIELD_WIDTH}>
         <DateTimeField
           {...startDateField}
           mode="date"
@@ -85,7 +88,7 @@ export function EventForm({ event, onSave }: EventFormProps) {
           label={t('form.startTime')}
         />
       </FieldRow>
-      <FieldRow>
+      <FieldRow minFieldWidth={DATE_FIELD_WIDTH}>
         <FormDateTimeField
           control={control}
           name="end_date"

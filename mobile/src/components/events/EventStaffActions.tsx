@@ -64,7 +64,7 @@ export function EventStaffActions({ event }: { event: Event }) {
       <ConfirmActionSheet
         destructive
         visible={isConfirming}
-        title={t('cancel.title')}
+        title={t('cancel.title', { title: event.title })}
         message={
           event.signup_count > 0
             ? t('cancel.message', { count: event.signup_count })

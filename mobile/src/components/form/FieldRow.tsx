@@ -3,12 +3,17 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Row } from '../ui';
 
-const MIN_FIELD_WIDTH = 136;
+const DEFAULT_MIN_FIELD_WIDTH = 136;
+
+interface FieldRowProps {
+  minFieldWidth?: number;
+  children: ReactNode;
+}
 
 /** Places fields side by side at equal widths, and stacks them when large text leaves no room. */
-export function FieldRow({ children }: { children: ReactNode }) {
+export function FieldRow({ minFieldWidth = DEFAULT_MIN_FIELD_WIDTH, children }: FieldRowProps) {
   const { fontScale } = useWindowDimensions();
-  const cellStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
+  const cellStyle = { flexGrow: 1, flexShrink: 1, flexBasis: minFieldWidth * fontScale };
   return (
     <Row wrap gap="md" align="flex-start">
       {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}

@@ -1,21 +1,39 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEvent, useUpdateEvent } from '../../api/events';
+import type { CreateEventRequest, Event } from '../../api/generated';
 import { EventForm } from '../../components/events/EventForm';
+import { getEventValues } from '../../components/events/eventFormSchema';
 import { QueryState } from '../../components/query/QueryState';
 import { Screen } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
+import { getChangedFields } from '../../utils/changedFields';
 
 export function EditEventScreen({ route }: RootScreenProps<'EditEvent'>) {
   const { eventId } = route.params;
   const { t } = useTranslation('events');
   const query = useEvent(eventId);
-  const { mutateAsync: updateEvent } = useUpdateEvent(eventId);
 
-  if (query.data) return <EventForm event={query.data} onSave={updateEvent} />;
+  if (query.data) return <EditEventForm event={query.data} />;
   return (
     <Screen title={t('form.editTitle')}>
       <QueryState query={query}>{() => null}</QueryState>
     </Screen>
+  );
+}
+
+/** Sends only the edited fields, so that it keeps another admin's concurrent changes. */
+function EditEventForm({ event }: { event: Event }) {
+  const [initialRequest] = useState<CreateEventRequest>(() => ({
+    ...getEventValues(event),
+    capacity: event.capacity ?? null,
+  }));
+  const { mutateAsync: updateEvent } = useUpdateEvent(event.id);
+  return (
+    <EventForm
+      event={event}
+      onSave={(request) => updateEvent(getChangedFields(initialRequest, request))}
+    />
   );
 }
