@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createGym } from '../../testing/api/gyms';
+import { createGymWithInactiveMembers } from '../../testing/api/insights';
 import { failRequests, goOffline, stallRequests } from '../../testing/browser/network';
 import { captureScreen, test } from '../fixtures';
 
@@ -29,14 +30,6 @@ test('insights', async ({ demo, openApp, t }) => {
   await captureScreen(page, 'export');
 });
 
-test('inactive members', async ({ demo, openApp, t }) => {
-  const page = await openApp(demo.admin);
-  await openInsights(page, t('tabs.Manage'), t('insights:title'));
-  const name = new RegExp(t('insights:inactive.showAll', { totalCount: '\\d+' }));
-  await page.getByRole('button', { name }).click();
-  await captureScreen(page, 'inactive-members');
-});
-
 test('new gym', async ({ server, openApp, t }) => {
   const page = await openApp((await createGym(server)).admin);
   await openInsights(page, t('tabs.Manage'), t('insights:title'));
@@ -54,3 +47,13 @@ for (const [name, interceptRequests] of [
     await captureScreen(page, name);
   });
 }
+
+// This scenario is last, because it moves the clock past the demo data.
+test('inactive members', async ({ server, openApp, t }) => {
+  const names = ['Felix Braun', 'Jonas Weber', 'Lea Martin', 'Mia Rossi'];
+  const page = await openApp((await createGymWithInactiveMembers(server, names)).admin);
+  await openInsights(page, t('tabs.Manage'), t('insights:title'));
+  const name = t('insights:inactive.showAll', { totalCount: names.length });
+  await page.getByRole('button', { name }).click();
+  await captureScreen(page, 'inactive-members');
+});

@@ -7,7 +7,6 @@ import (
 
 // Refusals of this package.
 var (
-	ErrGymNotFound        = apperror.NewNotFound("gym")
 	ErrMembershipNotFound = apperror.NewNotFound("membership")
 	ErrInviteCodeNotFound = apperror.NewNotFound("invite code")
 

@@ -6,7 +6,7 @@ import type { WeeklyVisits } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { applyOpacity, createThemedStyles, spacing } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';
-import { Column, Row, Text } from '../ui';
+import { Column, Row, Text, useIsNarrowLayout } from '../ui';
 
 const CHART_HEIGHT = 100;
 const MIN_BAR_HEIGHT = 3;
@@ -19,6 +19,7 @@ export function WeeklyVisitsChart({ weeks }: { weeks: WeeklyVisits[] }): ReactNo
   const { t } = useTranslation('insights');
   const { formatDate, formatNumber } = useFormatters();
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const lastIndex = weeks.length - 1;
   const [selectedIndex, setSelectedIndex] = useState(lastIndex);
   const [width, setWidth] = useState(0);
@@ -74,7 +75,7 @@ export function WeeklyVisitsChart({ weeks }: { weeks: WeeklyVisits[] }): ReactNo
       </View>
       <Row wrap justify="space-between">
         <Text variant="caption">{formatDate(firstWeek.week_start_date, 'short')}</Text>
-        <Text variant="caption">{t('chart.title')}</Text>
+        {!isNarrow && <Text variant="caption">{t('chart.title')}</Text>}
         <Text variant="captionStrong">{selectionText}</Text>
       </Row>
     </Column>

@@ -68,7 +68,6 @@ function InviteCodeForm({ initialText }: { initialText: string }): ReactNode {
         control={form.control}
         name="code"
         label={t('join.codeLabel')}
-        placeholder="ABCD-2345"
         autoFocus={initialText === ''}
         autoCapitalize="characters"
         autoComplete="off"

@@ -44,7 +44,7 @@ function AddGymSection(): ReactNode {
 
   return (
     <>
-      <SectionHeader title={t('myGyms.add')} />
+      <SectionHeader variant="overline" title={t('myGyms.add')} />
       <RowGroup>
         <ListRow
           leading={<IconTile icon="key" tone="teal" />}

@@ -37,12 +37,12 @@ ol {
 {{if .Data.Code}}
 <h1>{{.Translate "join.title"}}</h1>
 <p class="secondary">{{.Translate "join.introduction"}}</p>
+<a class="button" href="matspot://join/{{.Data.Code}}">{{.Translate "join.open_app"}}</a>
 <section class="card invitation">
   <h2 class="secondary">{{.Translate "join.code_label"}}</h2>
   <p class="code">{{.Data.FormattedCode}}</p>
   <img class="qr-code" src="data:image/png;base64,{{.Data.QRCodeBase64}}" alt="{{.Translate "join.qr_code"}}" />
 </section>
-<a class="button" href="matspot://join/{{.Data.Code}}">{{.Translate "join.open_app"}}</a>
 <h2>{{.Translate "join.steps.title"}}</h2>
 <ol class="secondary">
   <li>{{.Translate "join.steps.install"}}</li>
