@@ -4,6 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { Row } from '../ui';
 
 const DEFAULT_MIN_FIELD_WIDTH = 136;
+/** The width at which a date with its year fits on one line. */
+export const MIN_DATE_FIELD_WIDTH = 158;
 
 interface FieldRowProps {
   minFieldWidth?: number;

@@ -22,7 +22,8 @@ interface BookableMemberListProps {
 export function BookableMemberList({ session, onBooked }: BookableMemberListProps) {
   const { t } = useTranslation(['templates', 'schedule']);
   const [searchText, setSearchText] = useState('');
-  const query = useMembers(session.gym_id, { search: useDebouncedValue(searchText.trim()) });
+  const search = useDebouncedValue(searchText.trim());
+  const query = useMembers(session.gym_id, { search });
   const { data: bookings = [] } = useSessionBookings(session.id);
   const booking = useBookMember(session.id);
 
@@ -76,6 +77,8 @@ export function BookableMemberList({ session, onBooked }: BookableMemberListProp
       <QueryState query={query}>
         {(members) => (
           <List
+            // A new search starts at the top.
+            key={search}
             {...getPaginationProps(query)}
             data={members}
             keyExtractor={({ id }) => id}

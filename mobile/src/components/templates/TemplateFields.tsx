@@ -6,7 +6,7 @@ import { useFormField } from '../../hooks/useFormField';
 import { useGymDate } from '../../hooks/useGymDate';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import type { TemplateFormOutput, TemplateFormValues } from '../../utils/classForms';
-import { FieldRow } from '../form/FieldRow';
+import { FieldRow, MIN_DATE_FIELD_WIDTH } from '../form/FieldRow';
 import { FormDateTimeField } from '../form/FormDateTimeField';
 import { Button, Row } from '../ui';
 import { ClassFields } from './ClassFields';
@@ -68,7 +68,7 @@ function DateRangeFields({
     );
   }
   return (
-    <FieldRow>
+    <FieldRow minFieldWidth={MIN_DATE_FIELD_WIDTH}>
       <FormDateTimeField
         isClearable
         control={control}

@@ -4,7 +4,7 @@ import { useCreateGymClosure } from '../../api/closures';
 import { zCreateGymClosureRequest } from '../../api/generated/zod.gen';
 import { ClosurePreview } from '../../components/closures/ClosurePreview';
 import { DateTimeField } from '../../components/form/DateTimeField';
-import { FieldRow } from '../../components/form/FieldRow';
+import { FieldRow, MIN_DATE_FIELD_WIDTH } from '../../components/form/FieldRow';
 import { FormTextField } from '../../components/form/FormTextField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
@@ -54,7 +54,7 @@ export function CreateClosureScreen({ navigation, route }: RootScreenProps<'Crea
       title={t('create.title')}
       footer={<SubmitButton form={form} label={t('create.submit')} />}
     >
-      <FieldRow>
+      <FieldRow minFieldWidth={MIN_DATE_FIELD_WIDTH}>
         <DateTimeField
           {...firstDate}
           mode="date"
