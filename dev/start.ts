@@ -8,6 +8,8 @@ import { buildDevServer, DEV_SERVER_BINARY } from './testing/devServer';
 const HTTP_ADDRESS = process.env.HTTP_ADDRESS ?? ':8080';
 const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
+// The project has no Expo account, so Expo CLI need not contact Expo's servers.
+const EXPO_OFFLINE = process.env.EXPO_OFFLINE ?? '1';
 
 /** Returns the address at which a phone on the same network reaches this computer. */
 function getLanHost(): string {
@@ -36,12 +38,12 @@ Ctrl-C stops all three.
       {
         command: `expo start --port ${EXPO_PORT}`,
         cwd: MOBILE_DIRECTORY,
-        env: { API_BASE_URL: lanApiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: lanHost },
+        env: { EXPO_OFFLINE, API_BASE_URL: lanApiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: lanHost },
       },
       {
         command: `expo start --localhost --port ${PREVIEW_PORT}`,
         cwd: PREVIEW_DIRECTORY,
-        env: { EXPO_PUBLIC_API_BASE_URL: localApiUrl },
+        env: { EXPO_OFFLINE, EXPO_PUBLIC_API_BASE_URL: localApiUrl },
         // The terminal's keyboard input belongs to the Expo process for phones.
         raw: false,
       },
