@@ -9,7 +9,7 @@ import { showSuccessToast } from '../../services/feedback';
 import { getCurrentTime } from '../../store/clockStore';
 import { addDaysToDate, countDaysBetween, toLocalDate, type LocalDate } from '../../utils/dates';
 import { DateTimeField } from '../form/DateTimeField';
-import { FieldRow } from '../form/FieldRow';
+import { FieldRow, MIN_DATE_FIELD_WIDTH } from '../form/FieldRow';
 import { FormDateTimeField } from '../form/FormDateTimeField';
 import { FormTextField } from '../form/FormTextField';
 import { SubmitButton } from '../form/SubmitButton';
@@ -17,9 +17,6 @@ import { UnsavedChangesGuard } from '../form/UnsavedChangesGuard';
 import { Banner, IconTile, RowGroup, Screen, SelectField, SwitchRow } from '../ui';
 import { eventFormSchema, getEventValues, getNewEventValues } from './eventFormSchema';
 import { EVENT_TYPE_ICONS } from './EventTypeLabel';
-
-/** Fits a date with its year on one line. */
-const DATE_FIELD_WIDTH = 156;
 
 interface EventFormProps {
   /** The event to edit. Without it, the form creates one. */
@@ -74,7 +71,7 @@ export function EventForm({ event, onSave }: EventFormProps) {
         }))}
       />
       <FormTextField control={control} name="title" label={t('form.title')} returnKeyType="done" />
-      <FieldRow minFieldWidth={DATE_FIELD_WIDTH}>
+      <FieldRow minFieldWidth={MIN_DATE_FIELD_WIDTH}>
         <DateTimeField
           {...startDateField}
           mode="date"
@@ -88,7 +85,7 @@ export function EventForm({ event, onSave }: EventFormProps) {
           label={t('form.startTime')}
         />
       </FieldRow>
-      <FieldRow minFieldWidth={DATE_FIELD_WIDTH}>
+      <FieldRow minFieldWidth={MIN_DATE_FIELD_WIDTH}>
         <FormDateTimeField
           control={control}
           name="end_date"
