@@ -6,6 +6,7 @@ const STATUS_TYPES: NotificationType[] = [
   'booking_created_by_admin',
   'booking_cancelled_by_admin',
   'session_cancelled',
+  'session_restored',
 ];
 
 /** Home's own sections already show what a reminder says. */
