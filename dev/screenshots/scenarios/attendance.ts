@@ -1,3 +1,4 @@
+import { listAttendedSessions } from '../../../mobile/src/api/generated';
 import { createTaughtSession } from '../../testing/api/attendance';
 import { addBookedMember } from '../../testing/api/bookings';
 import { removeMember } from '../../testing/api/members';
@@ -34,7 +35,7 @@ test('taking attendance', async ({ demo, openApp, t }) => {
     .click();
   await page.getByRole('button', { name: t('attendance:walkIn.add') }).click();
   await page.getByRole('searchbox').fill('ma');
-  await page.getByRole('button', { name: 'Omar Said' }).click();
+  await page.getByRole('button', { name: 'Amira Mansour' }).click();
   await captureScreen(page, 'walk-in');
 
   await page.getByRole('searchbox').fill('xyz');
@@ -56,8 +57,18 @@ test('sessions of the whole gym', async ({ demo, openApp, t }) => {
   await captureScreen(page, 'gym-sessions');
 
   await page.getByRole('tab', { name: t('attendance:sessions.scopes.own') }).click();
-  await page.getByRole('button', { name: /\b12 Brazilian|\b12 Brasilian/ }).click();
+  await page.getByRole('button', { name: '19:30' }).nth(1).click();
   await captureScreen(page, 'not-open-yet');
+});
+
+test('marking closed', async ({ demo, openApp, t }) => {
+  const { data: history } = await listAttendedSessions({ client: demo.student.client });
+  const link = `matspot://sessions/${history.items[1]?.session_id}/attendance`;
+  const page = await openApp(demo.admin, { link });
+  await expect(
+    page.getByText(t('attendance:status.present'), { exact: true }).first(),
+  ).toBeVisible();
+  await captureScreen(page, 'closed');
 });
 
 test('no sessions to teach', async ({ server, openApp, t }) => {

@@ -175,7 +175,7 @@ describe('My Sessions', () => {
 
     await pressButton('Show the whole gym');
 
-    expect(await screen.findByText('Nina Berg')).toBeOnTheScreen();
+    expect(await screen.findByText('3 booked · Nina Berg')).toBeOnTheScreen();
   });
 
   test('is not offered to a student', async () => {

@@ -24,6 +24,7 @@ import {
   Skeleton,
   SkeletonRows,
   Text,
+  useIsNarrowLayout,
 } from '../ui';
 import { RejectedMarksBanner } from './RejectedMarksBanner';
 import { SyncBanner } from './SyncBanner';
@@ -96,11 +97,12 @@ function MarkableSessionCard({ session, currentTime }: MarkableSessionCardProps)
   const { formatSessionName, formatSessionTimeRange } = useSessionFormatters();
   const navigation = useNavigation();
   const { id: sessionId, discipline, starts_at } = session;
+  const isNarrow = useIsNarrowLayout();
   const tone = getDisciplineTone(discipline);
   return (
     <GradientCard tone={tone} onPress={() => navigation.navigate('Attendance', { sessionId })}>
       <Row gap="md">
-        <IconTile icon="checkmark-done" tone={tone} size={48} />
+        {!isNarrow && <IconTile icon="checkmark-done" tone={tone} size={48} />}
         <Column flex>
           <Text variant="overline" color={tone}>
             {t('teaching.takeAttendance')}

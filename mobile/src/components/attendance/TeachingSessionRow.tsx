@@ -12,7 +12,7 @@ import { DateTile, ListRow, StatusPill, Text } from '../ui';
 
 interface TeachingSessionRowProps {
   session: Session;
-  /** A line under the subtitle, such as the gym or the instructor. */
+  /** Shown after the booked count, such as the gym or the instructor. */
   detail?: string;
 }
 
@@ -35,11 +35,7 @@ export function TeachingSessionRow({ session, detail }: TeachingSessionRowProps)
   return (
     <ListRow
       title={formatDiscipline(discipline)}
-      subtitle={joinDetails(
-        formatSessionTimeRange(session),
-        session.title,
-        isCancelled ? undefined : t('sessions.bookedCount', { count: session.booked_count }),
-      )}
+      subtitle={joinDetails(formatSessionTimeRange(session), session.title)}
       leading={
         <DateTile
           label={formatDate(starts_at, 'weekdayShort')}
@@ -52,7 +48,11 @@ export function TeachingSessionRow({ session, detail }: TeachingSessionRowProps)
         navigation.navigate(isCancelled ? 'SessionDetail' : 'Attendance', { sessionId })
       }
     >
-      {detail !== undefined && <Text variant="caption">{detail}</Text>}
+      {!isCancelled && (
+        <Text variant="caption">
+          {joinDetails(t('sessions.bookedCount', { count: session.booked_count }), detail)}
+        </Text>
+      )}
     </ListRow>
   );
 }

@@ -96,6 +96,8 @@ function WalkInSearch({ gymId, rosterMembers, onMark }: WalkInSearchProps): Reac
       <QueryState hideStaleBanner query={{ ...namesQuery, data: matchingMembers }}>
         {(members) => (
           <List
+            // A new search starts at the top of the list.
+            key={searchText}
             data={members}
             keyExtractor={(member) => member.user_id}
             renderItem={({ item }) => renderMember(item)}

@@ -16,7 +16,7 @@ export function MemberAttendanceSection({ membershipId }: { membershipId: string
   const sessions = historyQuery.data ?? [];
   return (
     <>
-      <SectionHeader variant="overline" title={t('member.title')} />
+      <SectionHeader title={t('member.title')} />
       <QueryState hideStaleBanner query={progressQuery}>
         {(progress) => (
           <>

@@ -5,9 +5,9 @@ import type { Belt } from '../../api/generated';
 import { beltColors, createThemedStyles } from '../../theme';
 
 const DIMENSIONS = {
-  swatch: { width: 16, height: 12, borderRadius: 3 },
-  small: { width: 48, height: 12, borderRadius: 3 },
-  large: { width: '100%', height: 24, borderRadius: 5 },
+  swatch: { width: 16, height: 12, borderRadius: 3, stripeWidth: 0 },
+  small: { width: 50, height: 12, borderRadius: 3, stripeWidth: 2 },
+  large: { width: '100%', height: 24, borderRadius: 5, stripeWidth: 7 },
 } as const;
 /** The bar is wide enough for this many stripes, and grows for more. */
 const MIN_STRIPE_CAPACITY = 4;
@@ -17,32 +17,27 @@ interface BeltGraphicProps {
   size?: keyof typeof DIMENSIONS;
 }
 
-/** A decorative belt. The second colour runs along its middle, and stripes are on a bar near its end. */
+/** A decorative belt with the second colour along its middle and the stripes on a bar. */
 export function BeltGraphic({ belt, size = 'small' }: BeltGraphicProps): ReactNode {
   const styles = useStyles();
   const { color, secondary_color: secondaryColor, stripe_count: stripeCount } = belt;
-  const stripeCapacity = Math.max(stripeCount, MIN_STRIPE_CAPACITY);
-  const stripeWidth = `${100 / (2 * stripeCapacity + 1)}%` as const;
+  const { stripeWidth, ...frame } = DIMENSIONS[size];
   const bar = {
-    width: `${stripeCapacity * (size === 'large' ? 5 : 8)}%`,
+    width: stripeWidth * (2 * Math.max(stripeCount, MIN_STRIPE_CAPACITY) + 1),
+    paddingLeft: stripeWidth,
+    gap: stripeWidth,
     backgroundColor: color === 'black' ? beltColors.red : beltColors.black,
-  } as const;
+  };
 
   return (
-    <View
-      aria-hidden
-      style={[styles.belt, DIMENSIONS[size], { backgroundColor: beltColors[color] }]}
-    >
+    <View aria-hidden style={[styles.belt, frame, { backgroundColor: beltColors[color] }]}>
       {secondaryColor && (
         <View style={[styles.middle, { backgroundColor: beltColors[secondaryColor] }]} />
       )}
       {belt.max_stripe_count > 0 && (
         <View style={[styles.bar, bar]}>
           {Array.from({ length: stripeCount }, (_, index) => (
-            <View
-              key={index}
-              style={[styles.stripe, { width: stripeWidth, marginLeft: stripeWidth }]}
-            />
+            <View key={index} style={[styles.stripe, { width: stripeWidth }]} />
           ))}
         </View>
       )}

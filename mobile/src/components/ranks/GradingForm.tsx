@@ -12,7 +12,6 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showSuccessToast } from '../../services/feedback';
 import { getLocalDate, type LocalDate } from '../../utils/dates';
 import { findCurrentBelt, listAwardableBelts } from '../../utils/ranks';
-import { FieldRow } from '../form/FieldRow';
 import { FormDateTimeField } from '../form/FormDateTimeField';
 import { FormTextField } from '../form/FormTextField';
 import { SubmitButton } from '../form/SubmitButton';
@@ -83,16 +82,16 @@ export function GradingForm({ event, systems, initialSystem, today }: GradingFor
   const header = (
     <>
       <RankSystemField systems={systems} value={system} onChange={selectSystem} />
-      <FieldRow>
-        <FormDateTimeField
-          control={control}
-          name="awarded_on"
-          mode="date"
-          label={t('award.date')}
-          maximumDate={today}
-        />
-        <FormTextField control={control} name="note" label={t('award.note')} returnKeyType="done" />
-      </FieldRow>
+
+      <FormDateTimeField
+        control={control}
+        name="awarded_on"
+        mode="date"
+        label={t('award.date')}
+        maximumDate={today}
+      />
+      <FormTextField control={control} name="note" label={t('award.note')} returnKeyType="done" />
+
       <SectionHeader variant="overline" title={t('grading.attendees')} />
     </>
   );

@@ -33,7 +33,7 @@ export function MemberRanksSection({ member }: { member: Member }): ReactNode {
 
   return (
     <>
-      <SectionHeader variant="overline" title={t('title')} />
+      <SectionHeader title={t('title')} />
       <QueryState
         hideStaleBanner
         query={ranksQuery}

@@ -28,7 +28,7 @@ export function RankCard({ rank, showsGym = false, onUndo }: RankCardProps): Rea
   return (
     <RowGroup>
       <Column gap="md" style={styles.summary}>
-        <Row wrap gap="xs" justify="space-between">
+        <Row wrap justify="space-between">
           <Text variant="row">{formatBelt(rank.belt)}</Text>
           <Text variant="caption">
             {joinDetails(formatDiscipline(rank.discipline), showsGym && rank.gym_name)}

@@ -11,11 +11,7 @@ export function RankColorStrip({ ranks }: { ranks: PresetRank[] }): ReactNode {
   return (
     <Row wrap gap="xs" style={styles.strip}>
       {ranks.map((rank, index) => (
-        <BeltGraphic
-          key={index}
-          size="swatch"
-          belt={{ ...rank, stripe_count: 0, max_stripe_count: 0 }}
-        />
+        <BeltGraphic key={index} size="swatch" belt={{ ...rank, stripe_count: 0 }} />
       ))}
     </Row>
   );
