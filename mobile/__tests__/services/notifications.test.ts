@@ -21,6 +21,8 @@ jest.mock('expo-notifications', () => ({
 const expoNotifications =
   jest.requireMock<Record<keyof typeof Notifications, jest.Mock>>('expo-notifications');
 
+beforeEach(() => jest.clearAllMocks());
+
 function createResponse(data: object) {
   return { notification: { request: { content: { data } } } };
 }
