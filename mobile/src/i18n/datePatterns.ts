@@ -33,6 +33,8 @@ export const DATE_PATTERNS = {
   weekday: { en: 'cccc', de: 'cccc', 'pt-BR': 'cccc' },
   /** Tue */
   weekdayShort: { en: 'ccc', de: 'ccc', 'pt-BR': 'cccccc' },
+  /** Tu */
+  weekdayNarrow: { en: 'cccccc', de: 'cccccc', 'pt-BR': 'cccccc' },
 } satisfies Record<string, Record<Language, string>>;
 
 export type DateStyle = keyof typeof DATE_PATTERNS;
