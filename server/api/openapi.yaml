@@ -2901,6 +2901,7 @@ components:
       enum:
         - ready
         - session_changed
+        - booking_changed
         - schedule_changed
         - attendance_changed
         - progress_changed

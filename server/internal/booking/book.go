@@ -100,6 +100,6 @@ func (s *Service) createBooking(
 	if view.MyBooking != nil {
 		return view.Session, nil
 	}
-	s.publishSessionChange(tx, view.GymID, view.ID)
+	s.publishBookingChange(tx, userID, view.GymID, view.ID)
 	return insertBooking(ctx, tx, userID, view.ID, state, now)
 }

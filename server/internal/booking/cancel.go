@@ -98,6 +98,6 @@ func (s *Service) cancelViewerBooking(
 	if err := s.notifications.CreateNotifications(ctx, tx, draft, promotedUserIDs); err != nil {
 		return api.Session{}, err
 	}
-	s.publishSessionChange(tx, session.GymID, session.ID)
+	s.publishBookingChange(tx, viewerID, session.GymID, session.ID)
 	return sessionview.GetSession(ctx, tx, viewerID, session.ID)
 }

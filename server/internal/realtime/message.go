@@ -49,6 +49,11 @@ func NewSessionChangedMessage(gymID, sessionID uuid.UUID) Message {
 	return Message{Type: api.RealtimeMessageTypeSessionChanged, GymID: &gymID, SessionID: &sessionID}
 }
 
+// NewBookingChangedMessage reports that a booking of the recipient was created or cancelled.
+func NewBookingChangedMessage() Message {
+	return Message{Type: api.RealtimeMessageTypeBookingChanged}
+}
+
 // NewScheduleChangedMessage reports a change to any number of a gym's sessions.
 func NewScheduleChangedMessage(gymID uuid.UUID) Message {
 	return Message{Type: api.RealtimeMessageTypeScheduleChanged, GymID: &gymID}
