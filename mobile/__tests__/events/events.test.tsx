@@ -253,7 +253,7 @@ describe('Event Detail', () => {
   test('a student has no staff actions', async () => {
     await renderEventDetail();
 
-    expect(screen.queryByText('For staff')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Staff')).not.toBeOnTheScreen();
   });
 
   test('a members-only event is unavailable to a non-member', async () => {

@@ -148,7 +148,7 @@ test('cancels an event after a confirmation that counts its attendees', async ()
   const { user } = await renderEventAs('admin');
   await pressButton('Cancel event');
   const sheet = within(await screen.findByLabelText('Cancel “Clinch and elbows”?'));
-  expect(sheet.getByText(/^The 2 people who signed up will be told/)).toBeOnTheScreen();
+  expect(sheet.getByText(/^The 2 people who signed up will be notified/)).toBeOnTheScreen();
 
   await user.press(sheet.getByRole('button', { name: 'Cancel event' }));
 

@@ -114,7 +114,7 @@ describe('Invitation codes', () => {
     const { user } = await renderManage(await createGym(server), /Invitation codes/);
 
     await pressButton('New code');
-    await fillFields({ 'Use limit (optional)': '1,500' });
+    await fillFields({ 'Maximum uses (optional)': '1,500' });
     await user.press(screen.getByRole('radio', { name: '7 days' }));
     await pressButton('Create code');
 
@@ -125,7 +125,7 @@ describe('Invitation codes', () => {
     await renderManage(await createGym(server), /Invitation codes/);
 
     await pressButton('New code');
-    await fillFields({ 'Use limit (optional)': '0' });
+    await fillFields({ 'Maximum uses (optional)': '0' });
     await pressButton('Create code');
 
     expect(await screen.findByText('Enter 1 or more')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { zErrorCode, zFieldErrorCode } from '../../src/api/generated/zod.gen';
-import { resources } from '../../src/i18n/i18n';
+import { i18n, resources } from '../../src/i18n/i18n';
 
 /** Returns every string of tree by its dotted key. */
 function flattenStrings(tree: object, prefix = ''): [string, string][] {
@@ -8,15 +8,20 @@ function flattenStrings(tree: object, prefix = ''): [string, string][] {
   );
 }
 
+/** Omits the optional _zero forms, which only Portuguese needs: its plural rule treats 0 as singular. */
+function listRequiredStrings(tree: object) {
+  return flattenStrings(tree).filter(([key]) => !key.endsWith('_zero'));
+}
+
 function listKeys(tree: object) {
-  return flattenStrings(tree)
+  return listRequiredStrings(tree)
     .map(([key]) => key)
     .sort();
 }
 
 function getPlaceholdersByKey(tree: object) {
   return Object.fromEntries(
-    flattenStrings(tree).map(([key, text]) => [key, new Set(text.match(/(?<={{)\w+/g))]),
+    listRequiredStrings(tree).map(([key, text]) => [key, new Set(text.match(/(?<={{)\w+/g))]),
   );
 }
 
@@ -28,6 +33,10 @@ describe.each(['de', 'pt-BR'] as const)('%s', (language) => {
   test('has the same placeholders as English', () => {
     expect(getPlaceholdersByKey(resources[language])).toEqual(getPlaceholdersByKey(resources.en));
   });
+});
+
+test('Portuguese uses the plural for a count of zero', () => {
+  expect(i18n.t('progress:classCount', { count: 0, lng: 'pt-BR' })).toBe('0 aulas');
 });
 
 test('no string is empty', () => {

@@ -162,7 +162,7 @@ describe('an existing template', () => {
 
     expect(
       await screen.findByText(
-        `${sessionCount} upcoming classes move to 18:30. 2 people keep their spots and are told.`,
+        `${sessionCount} upcoming classes move to 18:30. 2 people keep their spots and are notified.`,
       ),
     ).toBeOnTheScreen();
     expect(await listClassTemplates(gym)).toMatchObject([{ start_time: '18:00' }]);

@@ -29,7 +29,7 @@ test('previews the sessions and people that a closure affects', async () => {
 
   expect(
     await screen.findByText(
-      '1 upcoming class will be cancelled. 1 person loses their spot and is told.',
+      '1 upcoming class will be cancelled. 1 person loses their spot and is notified.',
     ),
   ).toBeOnTheScreen();
 });

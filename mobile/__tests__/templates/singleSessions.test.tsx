@@ -202,7 +202,7 @@ describe('the booked list', () => {
     await renderBookedList(gym.admin, session.id);
 
     await pressButton('Remove Dana Silva');
-    await screen.findByText('Their spot goes to Jonas Weber, and both are told.');
+    await screen.findByText('Their spot goes to Jonas Weber, and both are notified.');
     await pressButton('Remove from class');
 
     await waitFor(() => expect(screen.queryByText('Dana Silva')).not.toBeOnTheScreen());
