@@ -7,7 +7,7 @@ import { startDevServer, type TestServer } from '../dev/testing/devServer';
 export { expect } from '@playwright/test';
 
 /** Every test starts at this time, a Tuesday noon, on the server and on its phones. */
-export const TEST_START_TIME = new Date('2027-01-12T12:00:00+01:00');
+const TEST_START_TIME = new Date('2027-01-12T12:00:00+01:00');
 
 export const test = base
   .extend<{ server: TestServer }, { workerServer: TestServer }>({

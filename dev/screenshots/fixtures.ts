@@ -11,7 +11,7 @@ export { expect } from '@playwright/test';
 export { captureScreen } from './capture';
 
 /** A Tuesday afternoon at the demo gym, before the evening classes. */
-export const SCREENSHOT_TIME = new Date('2027-01-12T16:20:00+01:00');
+const SCREENSHOT_TIME = new Date('2027-01-12T16:20:00+01:00');
 
 interface ScenarioFixtures {
   server: TestServer;

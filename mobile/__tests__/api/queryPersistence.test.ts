@@ -6,7 +6,7 @@ import {
 
 import { createUser } from '../../../dev/testing/api/users';
 import { createQueryClient } from '../../src/api/queryClient';
-import { createPersistOptions, MAX_SERIALIZED_LENGTH } from '../../src/api/queryPersistence';
+import { createQueryPersistOptions, MAX_SERIALIZED_LENGTH } from '../../src/api/queryPersistence';
 import { setCredentials } from '../../src/store/authStore';
 import { server } from '../support/server';
 
@@ -20,10 +20,10 @@ function createPersistingClient() {
 async function listRestoredQueries(queryClient: QueryClient, restoringUserId?: string) {
   const account = await createUser(server);
   setCredentials(account);
-  await persistQueryClientSave({ queryClient, ...createPersistOptions(account.id) });
+  await persistQueryClientSave({ queryClient, ...createQueryPersistOptions(account.id) });
 
   const restoredClient = createQueryClient();
-  const options = createPersistOptions(restoringUserId ?? account.id);
+  const options = createQueryPersistOptions(restoringUserId ?? account.id);
   await persistQueryClientRestore({ queryClient: restoredClient, ...options });
   return restoredClient.getQueriesData({}).map(([queryKey]) => queryKey.at(-1));
 }

@@ -22,7 +22,7 @@ import {
 } from './generated';
 import { invalidateSchedule } from './sessionManagement';
 
-export const classTemplateKeys = {
+const classTemplateKeys = {
   all: ['classTemplates'] as const,
   list: (gymId: string) => [...classTemplateKeys.all, 'list', gymId] as const,
   preview: (templateId: string, changes: UpdateClassTemplateRequest) =>
@@ -49,7 +49,10 @@ export interface TemplatePreview {
   effect: ClassTemplateUpdateEffect;
 }
 
-export function getTemplatePreviewOptions(templateId: string, changes: UpdateClassTemplateRequest) {
+export function getTemplatePreviewQueryOptions(
+  templateId: string,
+  changes: UpdateClassTemplateRequest,
+) {
   return queryOptions({
     queryKey: classTemplateKeys.preview(templateId, changes),
     queryFn: async (): Promise<TemplatePreview> => {
@@ -70,7 +73,7 @@ export function useTemplatePreview(
   changes: UpdateClassTemplateRequest,
 ): UseQueryResult<TemplatePreview> {
   return useQuery({
-    ...getTemplatePreviewOptions(templateId, changes),
+    ...getTemplatePreviewQueryOptions(templateId, changes),
     placeholderData: keepPreviousData,
   });
 }

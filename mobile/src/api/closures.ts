@@ -19,7 +19,7 @@ import {
 } from './generated';
 import { invalidateSchedule } from './sessionManagement';
 
-export const closureKeys = {
+const closureKeys = {
   all: ['closures'] as const,
   list: (gymId: string) => [...closureKeys.all, gymId, 'list'] as const,
   preview: (gymId: string, dates: PreviewGymClosureRequest | undefined) =>

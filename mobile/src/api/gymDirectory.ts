@@ -8,7 +8,7 @@ import {
   type GymDirectorySnapshot,
 } from './gymDirectoryStorage';
 
-export const gymDirectoryKeys = {
+const gymDirectoryKeys = {
   country: (countryCode: string | null) => ['gymDirectory', countryCode] as const,
 };
 

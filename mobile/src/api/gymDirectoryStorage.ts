@@ -7,7 +7,7 @@ const MANIFEST_KEY = `${KEY_PREFIX}manifest`;
 /** Android reads at most 2 MB per AsyncStorage entry. */
 const GYMS_PER_CHUNK = 500;
 /** Android stores 6 MB in total, which the query cache and the attendance queue share. */
-export const MAX_STORED_LENGTH = 2_000_000;
+const MAX_STORED_LENGTH = 2_000_000;
 
 export interface GymDirectorySnapshot {
   etag: string;

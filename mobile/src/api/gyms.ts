@@ -25,7 +25,7 @@ import {
 import { invalidateGym, invalidateGymMemberships, useGymMembership } from './memberships';
 import { getPhotoUploadOptions } from './photoUpload';
 
-export const gymKeys = {
+const gymKeys = {
   all: ['gyms'] as const,
   detail: (profileId: string, gymId: string) =>
     [...gymKeys.all, gymId, 'detail', profileId] as const,
@@ -82,7 +82,7 @@ export function useUpdateGym(gymId: string): UseMutationResult<Gym, Error, Updat
 }
 
 /** Replaces the gym's photo, or deletes it when the mutation's variable is null. */
-export function useSetGymPhoto(
+export function useSaveGymPhoto(
   gymId: string,
 ): UseMutationResult<unknown, Error, PickedPhoto | null> {
   const queryClient = useQueryClient();

@@ -11,7 +11,7 @@ import { recordServerTime } from '../store/clockStore';
 import { ApiError } from './apiError';
 import { client } from './generated/client.gen';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 /** For photo uploads and CSV exports. */
 export const TRANSFER_TIMEOUT_MS = 60_000;
 const PROFILE_HEADER = 'X-Profile-Id';

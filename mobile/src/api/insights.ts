@@ -17,16 +17,16 @@ import {
 import { TRANSFER_TIMEOUT_MS } from './httpClient';
 import { cursorPagination, flattenPages } from './pagination';
 
-export const insightKeys = {
+const insightKeys = {
   all: ['insights'] as const,
-  figures: (gymId: string, weekCount: number) => [...insightKeys.all, gymId, weekCount] as const,
+  metrics: (gymId: string, weekCount: number) => [...insightKeys.all, gymId, weekCount] as const,
   inactiveMembers: (gymId: string) => [...insightKeys.all, gymId, 'inactiveMembers'] as const,
 };
 
 /** Returns the figures of the last weekCount weeks. The previous period stays while they load. */
 export function useInsights(gymId: string, weekCount: number): UseQueryResult<GymInsights> {
   return useQuery({
-    queryKey: insightKeys.figures(gymId, weekCount),
+    queryKey: insightKeys.metrics(gymId, weekCount),
     queryFn: async () =>
       (await getGymInsights({ path: { id: gymId }, query: { week_count: weekCount } })).data,
     placeholderData: keepPreviousData,

@@ -16,7 +16,7 @@ import {
 import { invalidateGymMemberships } from './memberships';
 import { cursorPagination, flattenPages } from './pagination';
 
-export const inviteCodeKeys = {
+const inviteCodeKeys = {
   all: ['inviteCodes'] as const,
   list: (gymId: string) => [...inviteCodeKeys.all, gymId] as const,
 };

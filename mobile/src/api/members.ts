@@ -28,7 +28,7 @@ interface MemberFilter {
   search?: string;
 }
 
-export const memberKeys = {
+const memberKeys = {
   all: ['members'] as const,
   list: (gymId: string, filter: MemberFilter) =>
     [...memberKeys.all, 'list', gymId, filter] as const,

@@ -21,7 +21,7 @@ import {
 import { getProfileHeaders } from './httpClient';
 import { invalidateAffectedQueries } from './realtime/invalidation';
 
-export const membershipKeys = {
+const membershipKeys = {
   all: ['memberships'] as const,
   list: (profileId: string) => [...membershipKeys.all, profileId] as const,
 };

@@ -18,7 +18,7 @@ export const MAX_SERIALIZED_LENGTH = 600_000;
 const CACHE_VERSION = 1;
 
 /** Serializes the most recently updated queries that fit in MAX_SERIALIZED_LENGTH. */
-export function serializeBoundedCache(client: PersistedClient): string {
+function serializeBoundedCache(client: PersistedClient): string {
   let remainingLength = MAX_SERIALIZED_LENGTH;
   const queries = client.clientState.queries
     // A query whose last refetch failed is restored with its data and without the error.
@@ -37,7 +37,7 @@ export function serializeBoundedCache(client: PersistedClient): string {
 }
 
 /** Returns the persistence options for the cache of userId. Another user's cache is discarded. */
-export function createPersistOptions(
+export function createQueryPersistOptions(
   userId: string | undefined,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   const persister = createAsyncStoragePersister({

@@ -34,7 +34,7 @@ import { cursorPagination, flattenPages } from './pagination';
 import { invalidateAffectedQueries } from './realtime/invalidation';
 
 type RankMutation<Variables> = UseMutationResult<unknown, Error, Variables>;
-type InSystem<Request> = Request & { systemId: string };
+type WithSystemId<Request> = Request & { systemId: string };
 
 interface GradingCandidates {
   items: GradingCandidate[];
@@ -124,11 +124,11 @@ export function useUpdateRankSettings(gymId: string): RankMutation<RankSettings>
   return useRankMutation((body) => updateRankSettings({ path: { id: gymId }, body }));
 }
 
-export function useAwardRanks(): RankMutation<InSystem<AwardRanksRequest>> {
+export function useAwardRanks(): RankMutation<WithSystemId<AwardRanksRequest>> {
   return useRankMutation(({ systemId, ...body }) => awardRanks({ path: { id: systemId }, body }));
 }
 
-export function useSetExistingRank(): RankMutation<InSystem<ExistingRankRequest>> {
+export function useSetExistingRank(): RankMutation<WithSystemId<ExistingRankRequest>> {
   return useRankMutation(({ systemId, ...body }) =>
     setExistingRank({ path: { id: systemId }, body }),
   );

@@ -28,7 +28,7 @@ import { cursorPagination, flattenPages } from './pagination';
 import { invalidateAffectedQueries } from './realtime/invalidation';
 import { sessionKeys } from './sessions';
 
-export const sessionManagementKeys = {
+const sessionManagementKeys = {
   all: ['sessionManagement'] as const,
   bookings: (sessionId: string) => [...sessionManagementKeys.all, 'bookings', sessionId] as const,
   unassigned: (gymId: string) => [...sessionManagementKeys.all, 'unassigned', gymId] as const,

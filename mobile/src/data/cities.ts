@@ -1,6 +1,6 @@
 import { createCitySearch, parseArea, type City, type CityTable } from '../utils/citySearch';
 
-let searchTable: ((query: string) => City[]) | undefined;
+let searchCityTable: ((query: string) => City[]) | undefined;
 
 function loadCityTable(): CityTable {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would evaluate 1.5 MB at startup.
@@ -9,8 +9,8 @@ function loadCityTable(): CityTable {
 
 /** Searches the bundled city list, which loads on the first call. */
 export function searchCities(query: string): City[] {
-  searchTable ??= createCitySearch(loadCityTable());
-  return searchTable(query);
+  searchCityTable ??= createCitySearch(loadCityTable());
+  return searchCityTable(query);
 }
 
 /** Returns the IANA time zones of the cities in countryCode, sorted by name. */

@@ -19,9 +19,9 @@ export function useRankFormatters() {
   }
 
   /** "40 classes · 150 days" */
-  function formatTraining(classCount: number, dayCount: number): string {
+  function formatClassAndDayCounts(classCount: number, dayCount: number): string {
     return joinDetails(t('classCount', { count: classCount }), t('dayCount', { count: dayCount }));
   }
 
-  return { formatBelt, formatSystem, formatTraining };
+  return { formatBelt, formatSystem, formatClassAndDayCounts };
 }

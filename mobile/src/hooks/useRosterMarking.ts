@@ -16,7 +16,7 @@ import {
 import { applyMarks, updateDisplayedMembers, type RosterMember } from '../utils/roster';
 
 /** A member to mark. marked_at is that of the mark being replaced, which may be another device's. */
-export type MarkTarget = MemberName & Pick<RosterMember, 'marked_at'>;
+type MarkTarget = MemberName & Pick<RosterMember, 'marked_at'>;
 export type MarkHandler = (targets: MarkTarget[], status: AttendanceStatus) => void;
 
 interface RosterMarking {

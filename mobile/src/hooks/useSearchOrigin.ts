@@ -7,7 +7,7 @@ import type { Coordinates } from '../utils/distance';
 
 const DEVICE_LOCATION_KEY = ['deviceLocation'];
 
-export interface SearchOrigin {
+interface SearchOrigin {
   mode: OriginMode;
   /** The device's or the typed city's. Never pass them, or anything derived, to a request or a map. */
   coordinates: Coordinates | undefined;

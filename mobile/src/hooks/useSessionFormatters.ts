@@ -37,13 +37,13 @@ export function useSessionFormatters() {
         });
   }
 
-  function labelGymTime(time: string, startsAt: Timestamp): string {
+  function appendGymTimeLabel(time: string, startsAt: Timestamp): string {
     return differsFromDeviceOffset(startsAt) ? t('gymTime.time', { time }) : time;
   }
 
   /** "18:00", or "18:00 gym time" when the phone is at another UTC offset */
   function formatStartTime({ starts_at }: Pick<Session, 'starts_at'>): string {
-    return labelGymTime(formatTime(starts_at), starts_at);
+    return appendGymTimeLabel(formatTime(starts_at), starts_at);
   }
 
   /** "18:00–19:15", or "18:00–19:15 gym time" when the phone is at another UTC offset */
@@ -51,7 +51,7 @@ export function useSessionFormatters() {
     starts_at,
     ends_at,
   }: Pick<Session, 'starts_at' | 'ends_at'>): string {
-    return labelGymTime(formatTimeRange(starts_at, ends_at), starts_at);
+    return appendGymTimeLabel(formatTimeRange(starts_at, ends_at), starts_at);
   }
 
   /** "today at 18:00", "tomorrow at 18:00" or "on Tuesday 12 January at 18:00" */

@@ -17,7 +17,7 @@ import { i18n, resources } from './i18n';
 
 const REFERENCE_MONDAY: LocalDate = '2024-01-01';
 
-export interface FormatOptions {
+interface FormatOptions {
   language: Language;
   uses24HourClock: boolean;
 }

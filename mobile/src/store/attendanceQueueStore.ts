@@ -73,6 +73,6 @@ export function useAttendanceQueue(): AttendanceQueue {
   return useAttendanceQueueStore((state) => state.queuesByUserId[userId] ?? EMPTY_QUEUE);
 }
 
-export function useUnsentMarkCount(): number {
+export function usePendingMarkCount(): number {
   return useAttendanceQueue().pendingMarks.length;
 }

@@ -2,10 +2,10 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import type { AuthResult, User } from '../api/generated';
-import { getPersistOptions } from './persistOptions';
+import { createStorePersistOptions } from './persistOptions';
 
 /** Why a new password is offered after a sign-in by login code. */
-export type PasswordPromptReason = 'forgotten' | 'cleared';
+type PasswordPromptReason = 'forgotten' | 'cleared';
 
 interface PersistedAuthState {
   user: User | null;
@@ -35,7 +35,7 @@ const SIGNED_OUT_STATE: AuthState = {
 
 export const useAuthStore = create<AuthState>()(
   persist(() => SIGNED_OUT_STATE, {
-    ...getPersistOptions<AuthState, PersistedAuthState>('auth'),
+    ...createStorePersistOptions<AuthState, PersistedAuthState>('auth'),
     partialize: ({ user, childProfileId, tokenIssuedAtMs, isRevocationPending }) => ({
       user,
       childProfileId,

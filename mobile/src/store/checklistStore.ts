@@ -1,14 +1,14 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { getPersistOptions } from './persistOptions';
+import { createStorePersistOptions } from './persistOptions';
 
 interface ChecklistState {
   dismissedGymIds: string[];
 }
 
 export const useChecklistStore = create<ChecklistState>()(
-  persist((): ChecklistState => ({ dismissedGymIds: [] }), getPersistOptions('checklist')),
+  persist((): ChecklistState => ({ dismissedGymIds: [] }), createStorePersistOptions('checklist')),
 );
 
 /** Hides the set-up checklist of gymId in Manage on this device. */

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { getPersistOptions } from './persistOptions';
+import { createStorePersistOptions } from './persistOptions';
 
 /** X-Server-Time may be truncated to whole seconds. */
 const SERVER_TIME_RESOLUTION_MS = 1_000;
@@ -18,7 +18,7 @@ interface ClockSample {
 }
 
 export const useClockStore = create<ClockState>()(
-  persist(() => ({ serverOffsetMs: 0 }), getPersistOptions('clock')),
+  persist(() => ({ serverOffsetMs: 0 }), createStorePersistOptions('clock')),
 );
 
 /**

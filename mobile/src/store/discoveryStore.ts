@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import type { City } from '../utils/citySearch';
-import { getPersistOptions } from './persistOptions';
+import { createStorePersistOptions } from './persistOptions';
 
 /** What distances are measured from. It is `undecided` until the user answers the location prompt. */
 export type OriginMode = 'undecided' | 'device' | 'city' | 'none';
@@ -19,7 +19,7 @@ interface DiscoveryState {
 export const useDiscoveryStore = create<DiscoveryState>()(
   persist(
     (): DiscoveryState => ({ originMode: 'undecided', city: null, countryCode: null }),
-    getPersistOptions('discovery'),
+    createStorePersistOptions('discovery'),
   ),
 );
 

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { getPersistOptions } from './persistOptions';
+import { createStorePersistOptions } from './persistOptions';
 
 interface LinkState {
   pendingUrl: string | null;
@@ -10,7 +10,7 @@ interface LinkState {
 // Persisted because the system may end the app while its user fetches a login code from an email.
 export const useLinkStore = create<LinkState>()(
   persist((): LinkState => ({ pendingUrl: null }), {
-    ...getPersistOptions<LinkState>('link'),
+    ...createStorePersistOptions<LinkState>('link'),
     // A link that arrived during hydration replaces the stored one.
     merge: (stored, current) => (current.pendingUrl || !stored ? current : (stored as LinkState)),
   }),

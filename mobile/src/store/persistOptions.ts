@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createJSONStorage, type PersistOptions } from 'zustand/middleware';
 
 /** Returns options for a store in AsyncStorage that restoreAppState hydrates at startup. */
-export function getPersistOptions<State, PersistedState = State>(
+export function createStorePersistOptions<State, PersistedState = State>(
   storeName: string,
 ): PersistOptions<State, PersistedState> {
   return {

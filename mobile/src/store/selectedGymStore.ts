@@ -1,14 +1,14 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { getPersistOptions } from './persistOptions';
+import { createStorePersistOptions } from './persistOptions';
 
 interface SelectedGymState {
   gymId: string | null;
 }
 
 export const useSelectedGymStore = create<SelectedGymState>()(
-  persist((): SelectedGymState => ({ gymId: null }), getPersistOptions('selectedGym')),
+  persist((): SelectedGymState => ({ gymId: null }), createStorePersistOptions('selectedGym')),
 );
 
 export function selectGym(gymId: string): void {

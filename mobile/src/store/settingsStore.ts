@@ -3,9 +3,9 @@ import { persist } from 'zustand/middleware';
 
 import type { Language } from '../api/generated';
 import type { AppearanceSetting } from '../services/appearance';
-import { getPersistOptions } from './persistOptions';
+import { createStorePersistOptions } from './persistOptions';
 
-export type LanguageSetting = Language | 'system';
+type LanguageSetting = Language | 'system';
 
 interface Settings {
   appearance: AppearanceSetting;
@@ -23,7 +23,7 @@ const DEFAULT_SETTINGS: Settings = {
 };
 
 export const useSettingsStore = create<Settings>()(
-  persist(() => DEFAULT_SETTINGS, getPersistOptions('settings')),
+  persist(() => DEFAULT_SETTINGS, createStorePersistOptions('settings')),
 );
 
 export function updateSettings(changes: Partial<Settings>): void {

@@ -6,7 +6,7 @@ import type {
 } from '../api/generated';
 
 const MAX_MARKS_PER_REQUEST = 500;
-const FIRST_RETRY_DELAY_MS = 1_000;
+const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 export type MemberName = Pick<RosterEntry, 'user_id' | 'display_name' | 'photo_url'>;
@@ -17,7 +17,7 @@ export interface QueuedMark extends AttendanceMark, MemberName {
 }
 
 /** The server's reasons, plus `forbidden` for a sender who may no longer mark the session. */
-export type RejectionReason = AttendanceRejectionReason | 'forbidden';
+type RejectionReason = AttendanceRejectionReason | 'forbidden';
 
 export interface RejectedMark extends QueuedMark {
   rejection_reason: RejectionReason;
@@ -87,5 +87,5 @@ export function splitIntoBatches(marks: QueuedMark[]): MarkBatch[] {
 }
 
 export function getRetryDelayMs(failureCount: number): number {
-  return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+  return Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
 }

@@ -9,14 +9,14 @@ const GROUPED_INTEGER = /^-?[1-9]\d{0,2}([.,\s]\d{3})+$/;
 const DECIMAL_NUMBER = /^-?\d+([.,]\d+)?$/;
 
 /** Parses a number with thousands separators or a decimal comma. Other text gives NaN. */
-function parseNumber(text: string): number {
+function parseLocalizedNumber(text: string): number {
   if (GROUPED_INTEGER.test(text)) return Number(text.replace(/[.,\s]/g, ''));
   return DECIMAL_NUMBER.test(text) ? Number(text.replace(',', '.')) : NaN;
 }
 
 /** Returns a schema that converts typed text to a whole number before schema checks it. */
 export function createIntegerSchema(schema: z.ZodType<number, number>) {
-  return z.string().trim().min(1).transform(parseNumber).pipe(schema);
+  return z.string().trim().min(1).transform(parseLocalizedNumber).pipe(schema);
 }
 
 /** Like createIntegerSchema, but empty text becomes null. */
@@ -24,6 +24,6 @@ export function createOptionalIntegerSchema(schema: z.ZodType<number | null, num
   return z
     .string()
     .trim()
-    .transform((text) => (text === '' ? null : parseNumber(text)))
+    .transform((text) => (text === '' ? null : parseLocalizedNumber(text)))
     .pipe(schema);
 }

@@ -11,7 +11,7 @@ const FEATURED_AFTER_END_MS = 2 * HOUR_MS;
 export const SESSION_PHASES = ['now', 'recent', 'upcoming'] as const;
 
 /** `now` lasts from the opening of marking to the end; `recent` until marking closes. */
-export type SessionPhase = (typeof SESSION_PHASES)[number];
+type SessionPhase = (typeof SESSION_PHASES)[number];
 export type MarkingState = 'open' | 'notOpenYet' | 'closed' | 'cancelled';
 
 type SessionTimes = Pick<Session, 'starts_at' | 'ends_at' | 'state'>;

@@ -1,7 +1,7 @@
 import type { Progress } from '../api/generated';
 import { addDaysToDate, getWeekStartDate, type LocalDate } from './dates';
 
-export interface TrainingWeek {
+interface TrainingWeek {
   startDate: LocalDate;
   /** Classes per day from Monday. The current week ends at current_date. */
   dailyCounts: number[];
@@ -24,6 +24,6 @@ export function listTrainingWeeks(
   });
 }
 
-export function countClasses(weeks: TrainingWeek[]): number {
+export function countAttendedSessions(weeks: TrainingWeek[]): number {
   return weeks.flatMap((week) => week.dailyCounts).reduce((total, count) => total + count, 0);
 }

@@ -3,9 +3,9 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { createQueryClient } from '../../api/queryClient';
-import { createPersistOptions } from '../../api/queryPersistence';
+import { createQueryPersistOptions } from '../../api/queryPersistence';
 
-interface Props extends PropsWithChildren {
+interface AccountQueryProviderProps extends PropsWithChildren {
   userId: string | undefined;
 }
 
@@ -13,9 +13,9 @@ interface Props extends PropsWithChildren {
  * Provides the query cache of one account, restored before children render. Mount it with
  * key={userId}: a late response then lands in the cache of the user who sent the request.
  */
-export function AccountQueryProvider({ userId, children }: Props): ReactNode {
+export function AccountQueryProvider({ userId, children }: AccountQueryProviderProps): ReactNode {
   const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(() => createPersistOptions(userId));
+  const [persistOptions] = useState(() => createQueryPersistOptions(userId));
 
   useEffect(() => () => queryClient.clear(), [queryClient]);
 

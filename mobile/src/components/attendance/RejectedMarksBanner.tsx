@@ -13,11 +13,11 @@ export function RejectedMarksBanner(): ReactNode {
   const { t } = useTranslation('attendance');
   const { id: userId } = useCurrentUser();
   const { rejectedMarks } = useAttendanceQueue();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (rejectedMarks.length === 0) return null;
 
   function clearRejectedMarks(): void {
-    setIsSheetVisible(false);
+    setIsSheetOpen(false);
     updateAttendanceQueue(userId, (queue) => ({ ...queue, rejectedMarks: [] })).catch(
       showErrorToast,
     );
@@ -30,11 +30,11 @@ export function RejectedMarksBanner(): ReactNode {
         tone="danger"
         numberOfLines={2}
         message={t('rejected.summary', { names })}
-        action={{ label: t('rejected.showReasons'), onPress: () => setIsSheetVisible(true) }}
+        action={{ label: t('rejected.showReasons'), onPress: () => setIsSheetOpen(true) }}
       />
       <Sheet
-        visible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
+        visible={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
         title={t('rejected.title', { count: rejectedMarks.length })}
         footer={<Button variant="tonal" label={t('rejected.clear')} onPress={clearRejectedMarks} />}
       >

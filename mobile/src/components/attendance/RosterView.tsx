@@ -42,7 +42,7 @@ export function RosterView({ roster, rosterQuery, pendingMarks }: RosterViewProp
   const { formatSessionName, formatSessionTimeRange } = useSessionFormatters();
   const currentTime = useCurrentTime();
   const isNarrow = useIsNarrowLayout();
-  const [isSearchVisible, setIsSearchVisible] = useState(false);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
   const { members, pendingMarkCount, unstoredMembers, markMembers } = useRosterMarking(
     roster,
     pendingMarks,
@@ -51,7 +51,7 @@ export function RosterView({ roster, rosterQuery, pendingMarks }: RosterViewProp
   const markingState = getMarkingState(roster, currentTime);
   const isOpen = markingState === 'open';
   const unmarkedMembers = listUnmarkedMembers(members);
-  const openSearch = () => setIsSearchVisible(true);
+  const openSearch = () => setIsSearchOpen(true);
 
   const renderMember = useCallback(
     ({ item }: { item: RosterMember }) => (
@@ -125,8 +125,8 @@ export function RosterView({ roster, rosterQuery, pendingMarks }: RosterViewProp
         }
       />
       <WalkInSheet
-        visible={isOpen && isSearchVisible}
-        onClose={() => setIsSearchVisible(false)}
+        visible={isOpen && isSearchOpen}
+        onClose={() => setIsSearchOpen(false)}
         gymId={session.gym_id}
         rosterMembers={members}
         onMark={markMembers}

@@ -8,7 +8,7 @@ import { useSelectedGym } from '../../api/memberships';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSessionFormatters } from '../../hooks/useSessionFormatters';
-import { useUnsentMarkCount } from '../../store/attendanceQueueStore';
+import { usePendingMarkCount } from '../../store/attendanceQueueStore';
 import { getDisciplineTone } from '../../theme';
 import { findFeaturedSession, getSessionPhase } from '../../utils/teachingSessions';
 import { joinDetails } from '../../utils/joinDetails';
@@ -35,7 +35,7 @@ export function TeachingSection(): ReactNode {
   const { t } = useTranslation('attendance');
   const navigation = useNavigation();
   const { isStaff } = useSelectedGym();
-  const unsentMarkCount = useUnsentMarkCount();
+  const pendingMarkCount = usePendingMarkCount();
   const openMySessions = () => navigation.navigate('MySessions');
   return (
     <>
@@ -48,7 +48,7 @@ export function TeachingSection(): ReactNode {
           <TeachingCard onOpenMySessions={openMySessions} />
         </>
       )}
-      {unsentMarkCount > 0 && <SyncBanner hasMarks pendingMarkCount={unsentMarkCount} />}
+      {pendingMarkCount > 0 && <SyncBanner hasMarks pendingMarkCount={pendingMarkCount} />}
       <RejectedMarksBanner />
     </>
   );

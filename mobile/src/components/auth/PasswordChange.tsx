@@ -6,10 +6,10 @@ import { Banner, Button } from '../ui';
 import { AccountCodeForm } from './AccountCodeForm';
 import { NewPasswordForm } from './NewPasswordForm';
 
-type Step = 'currentPassword' | 'loginCode' | 'newPassword';
+type PasswordChangeStep = 'currentPassword' | 'loginCode' | 'newPassword';
 
 interface PasswordChangeProps {
-  initialStep: Step;
+  initialStep: PasswordChangeStep;
   onSaved: () => void;
 }
 

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../api/generated';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import type { SessionBooking } from '../../hooks/useSessionBooking';
+import type { BookingController } from '../../hooks/useBookingController';
 import { useSessionFormatters } from '../../hooks/useSessionFormatters';
 import type { BookingAction } from '../../utils/sessions';
 import { Button, type ButtonVariant } from '../ui';
 import { CancelBookingSheet } from './CancelBookingSheet';
 
-const variants: Record<BookingAction, ButtonVariant> = {
+const VARIANTS: Record<BookingAction, ButtonVariant> = {
   book: 'primary',
   cancel: 'dangerTonal',
   joinWaitlist: 'primary',
@@ -17,11 +17,11 @@ const variants: Record<BookingAction, ButtonVariant> = {
 };
 
 /** In a list, only a session with a free spot gets the filled button. */
-const compactVariants: typeof variants = { ...variants, joinWaitlist: 'outline' };
+const COMPACT_VARIANTS: typeof VARIANTS = { ...VARIANTS, joinWaitlist: 'outline' };
 
 interface BookingButtonProps {
   session: Session;
-  booking: SessionBooking;
+  booking: BookingController;
   compact?: boolean;
   /** Names the family member in the accessible label, where a screen books for several. */
   profileName?: string;
@@ -48,7 +48,7 @@ export function BookingButton({
         label={label}
         aria-label={profileName ? `${profileName}: ${label}` : label}
         accessibilityHint={`${formatSessionName(session)}, ${formatStartPhrase(session.starts_at, currentTime)}`}
-        variant={(compact ? compactVariants : variants)[action]}
+        variant={(compact ? COMPACT_VARIANTS : VARIANTS)[action]}
         compact={compact}
         pending={booking.isPending}
         onPress={() => {

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useChildProfile } from '../../api/family';
 import type { Session } from '../../api/generated';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import type { SessionBooking } from '../../hooks/useSessionBooking';
+import type { BookingController } from '../../hooks/useBookingController';
 import { useSessionFormatters } from '../../hooks/useSessionFormatters';
 import { ConfirmSheet } from '../ui';
 
 interface CancelBookingSheetProps {
   visible: boolean;
   session: Session;
-  booking: SessionBooking;
+  booking: BookingController;
   onClose: () => void;
 }
 

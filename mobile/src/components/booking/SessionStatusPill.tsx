@@ -5,7 +5,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { getSessionStatus, type SessionStatus } from '../../utils/sessions';
 import { StatusPill, type StatusPillProps } from '../ui';
 
-const appearances: Record<SessionStatus, Omit<StatusPillProps, 'label'>> = {
+const APPEARANCES: Record<SessionStatus, Omit<StatusPillProps, 'label'>> = {
   booked: { tone: 'success', icon: 'checkmark' },
   waitlisted: { tone: 'warning' },
   cancelled: { tone: 'danger' },
@@ -24,5 +24,5 @@ export function SessionStatusPill({ session }: SessionStatusPillProps) {
   const status = getSessionStatus(session, useCurrentTime());
   if (!status) return null;
   const label = t(`status.${status}`, { waitlistNumber: session.my_booking?.waitlist_number });
-  return <StatusPill {...appearances[status]} label={label} />;
+  return <StatusPill {...APPEARANCES[status]} label={label} />;
 }

@@ -15,7 +15,7 @@ interface AddToCalendarRowProps {
 }
 
 export function AddToCalendarRow({ title, notes, subject }: AddToCalendarRowProps) {
-  const { t } = useTranslation(['routine', 'common']);
+  const { t } = useTranslation(['calendar', 'common']);
   const { calendar } = useDeviceServices();
   const entry: CalendarEntry = {
     title,
@@ -27,7 +27,7 @@ export function AddToCalendarRow({ title, notes, subject }: AddToCalendarRowProp
   const mutation = useMutation({
     mutationFn: () => calendar.addEntry(entry),
     onSuccess: (result) => {
-      if (result === 'saved') showSuccessToast(t('calendar.saved'));
+      if (result === 'saved') showSuccessToast(t('saved'));
     },
     onError: showErrorToast,
   });
@@ -35,16 +35,16 @@ export function AddToCalendarRow({ title, notes, subject }: AddToCalendarRowProp
   return (
     <>
       <ListRow
-        title={t('calendar.add')}
+        title={t('add')}
         leading={<IconTile icon="calendar" />}
         disabled={mutation.isPending}
         onPress={() => mutation.mutate()}
       />
       <ConfirmSheet
         visible={mutation.data === 'denied'}
-        title={t('calendar.deniedTitle')}
-        message={t('calendar.deniedMessage')}
-        confirmLabel={t('calendar.openSettings')}
+        title={t('deniedTitle')}
+        message={t('deniedMessage')}
+        confirmLabel={t('openSettings')}
         cancelLabel={t('common:actions.notNow')}
         onConfirm={() => {
           mutation.reset();

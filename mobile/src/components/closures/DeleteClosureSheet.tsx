@@ -15,10 +15,10 @@ interface DeleteClosureSheetProps {
 export function DeleteClosureSheet({ closure, visible, onClose }: DeleteClosureSheetProps) {
   const { t } = useTranslation('closures');
   const { formatDateRange } = useFormatters();
-  const deletion = useDeleteGymClosure();
+  const deleteMutation = useDeleteGymClosure();
 
   async function deleteClosure(): Promise<void> {
-    await deletion.mutateAsync(closure);
+    await deleteMutation.mutateAsync(closure);
     showSuccessToast(t('delete.done'));
   }
 

@@ -24,7 +24,7 @@ export const eventFormSchema = zCreateEventRequest
     });
   });
 
-export type EventFormValues = z.input<typeof eventFormSchema>;
+type EventFormValues = z.input<typeof eventFormSchema>;
 
 export function getNewEventValues(today: LocalDate): EventFormValues {
   const date = addDaysToDate(today, DEFAULT_DAYS_AHEAD);

@@ -6,19 +6,19 @@ import { StyleSheet } from 'react-native';
 import type { FamilyProfile } from '../../api/family';
 import type { Session } from '../../api/generated';
 import { getSessionQueryOptions } from '../../api/sessions';
-import { useSessionBooking } from '../../hooks/useSessionBooking';
+import { useBookingController } from '../../hooks/useBookingController';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { radius, sizes, spacing } from '../../theme';
 import { BookingButton } from '../booking/BookingButton';
 import { SessionStatusPill } from '../booking/SessionStatusPill';
-import { Avatar, Button, ListRow, Row, SkeletonBlock, useAnnouncement } from '../ui';
+import { Avatar, Button, ListRow, Row, SkeletonBlock, useScreenReaderAnnouncement } from '../ui';
 
 interface FamilyBookingRowProps {
   profile: FamilyProfile;
   sessionId: string;
 }
 
-function getRowIdentity({ display_name: name, photo_url: photoUrl }: FamilyProfile) {
+function getProfileRowProps({ display_name: name, photo_url: photoUrl }: FamilyProfile) {
   return { title: name, leading: <Avatar name={name} photoUrl={photoUrl} /> };
 }
 
@@ -29,7 +29,7 @@ export function FamilyBookingRow({ profile, sessionId }: FamilyBookingRowProps):
 
   return error ? (
     <ListRow
-      {...getRowIdentity(profile)}
+      {...getProfileRowProps(profile)}
       subtitle={getErrorMessage(error)}
       actions={
         <Button
@@ -42,7 +42,7 @@ export function FamilyBookingRow({ profile, sessionId }: FamilyBookingRowProps):
     />
   ) : (
     <ListRow
-      {...getRowIdentity(profile)}
+      {...getProfileRowProps(profile)}
       actions={
         <SkeletonBlock width={76} height={sizes.touchTarget} borderRadius={radius.control} />
       }
@@ -57,12 +57,12 @@ interface LoadedRowProps {
 }
 
 function LoadedRow({ profile, session }: LoadedRowProps): ReactNode {
-  const booking = useSessionBooking(session, { profileId: profile.id });
-  useAnnouncement(booking.failure?.message);
+  const booking = useBookingController(session, { profileId: profile.id });
+  useScreenReaderAnnouncement(booking.failure?.message);
 
   return (
     <ListRow
-      {...getRowIdentity(profile)}
+      {...getProfileRowProps(profile)}
       subtitle={booking.failure?.message}
       subtitleColor={booking.failure?.tone}
       actions={

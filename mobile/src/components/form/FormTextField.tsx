@@ -3,7 +3,7 @@ import { Controller, type Control, type FieldPath, type FieldValues } from 'reac
 
 import { TextField, type TextFieldProps } from '../ui';
 
-export interface FormTextFieldProps<Input extends FieldValues, Output> extends Omit<
+interface FormTextFieldProps<Input extends FieldValues, Output> extends Omit<
   TextFieldProps,
   'value' | 'error' | 'onBlur' | 'ref'
 > {

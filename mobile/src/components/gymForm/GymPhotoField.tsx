@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Gym } from '../../api/generated';
-import { useSetGymPhoto } from '../../api/gyms';
+import { useSaveGymPhoto } from '../../api/gyms';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useDeviceServices } from '../../services/deviceServices';
 import { showErrorToast, showSuccessToast } from '../../services/feedback';
@@ -13,11 +13,11 @@ import { Avatar, Banner, Button, IconButton, Row } from '../ui';
 export function GymPhotoField({ gym }: { gym: Gym }): ReactNode {
   const { t } = useTranslation('gyms');
   const { imagePicker } = useDeviceServices();
-  const { mutate: setPhoto, isPending, variables: sentPhoto, error } = useSetGymPhoto(gym.id);
+  const { mutate: savePhoto, isPending, variables: sentPhoto, error } = useSaveGymPhoto(gym.id);
 
   async function choosePhoto(): Promise<void> {
     const photo = await imagePicker.pickPhoto(GYM_PHOTO_OPTIONS);
-    if (photo) setPhoto(photo, { onSuccess: () => showSuccessToast(t('photo.saved')) });
+    if (photo) savePhoto(photo, { onSuccess: () => showSuccessToast(t('photo.saved')) });
   }
 
   return (
@@ -40,7 +40,7 @@ export function GymPhotoField({ gym }: { gym: Gym }): ReactNode {
               label={t('photo.remove')}
               pending={isPending && sentPhoto === null}
               onPress={() =>
-                setPhoto(null, { onSuccess: () => showSuccessToast(t('photo.removed')) })
+                savePhoto(null, { onSuccess: () => showSuccessToast(t('photo.removed')) })
               }
             />
           )}

@@ -28,7 +28,7 @@ export function createGymFormSchema(language: Language) {
 }
 
 type GymFormSchema = ReturnType<typeof createGymFormSchema>;
-export type GymFormValues = z.input<GymFormSchema>;
+type GymFormValues = z.input<GymFormSchema>;
 
 export interface GymFormProps {
   form: SchemaForm<GymFormValues, z.output<GymFormSchema>>;

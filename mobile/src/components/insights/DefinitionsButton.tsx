@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Column, IconButton, Sheet, Text } from '../ui';
 
-const FIGURES = ['visits', 'fillRate', 'noShowRate', 'oversubscribed', 'inactive'] as const;
+const METRICS = ['visits', 'fillRate', 'noShowRate', 'oversubscribed', 'inactive'] as const;
 
 export function DefinitionsButton(): ReactNode {
   const { t } = useTranslation(['insights', 'ui']);
@@ -24,12 +24,12 @@ export function DefinitionsButton(): ReactNode {
         footer={<Button variant="outline" label={t('ui:done')} onPress={closeSheet} />}
         onClose={closeSheet}
       >
-        {FIGURES.map((figure) => (
-          <Column key={figure}>
+        {METRICS.map((metric) => (
+          <Column key={metric}>
             <Text role="heading" variant="row">
-              {t(`${figure}.title`)}
+              {t(`${metric}.title`)}
             </Text>
-            <Text color="textSecondary">{t(`${figure}.definition`)}</Text>
+            <Text color="textSecondary">{t(`${metric}.definition`)}</Text>
           </Column>
         ))}
       </Sheet>

@@ -11,7 +11,7 @@ import { toDeviceTimestamp } from '../../utils/dates';
 import { GuardianName } from '../family/GuardianName';
 import { Avatar, Button, Card, Column, Row, Text } from '../ui';
 
-type Answer = 'active' | 'rejected';
+type JoinRequestAnswer = 'active' | 'rejected';
 
 export function JoinRequestCard({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation('manage');
@@ -22,7 +22,7 @@ export function JoinRequestCard({ member }: { member: Member }): ReactNode {
   const name = member.display_name;
   const requestedAt = toDeviceTimestamp(member.joined_at);
 
-  async function answerRequest(state: Answer): Promise<void> {
+  async function answerRequest(state: JoinRequestAnswer): Promise<void> {
     try {
       await updateMember({ member, state });
       showSuccessToast(t(`requests.done.${state}`, { name }));

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Progress } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles, radius } from '../../theme';
-import { countClasses, listTrainingWeeks } from '../../utils/trainingWeeks';
+import { countAttendedSessions, listTrainingWeeks } from '../../utils/trainingWeeks';
 import { Card, Column, Row, Stat, Text } from '../ui';
 
 const WEEK_COUNT = 12;
@@ -29,14 +29,17 @@ export function ProgressSummaryCard({ progress }: ProgressSummaryCardProps): Rea
       <Column
         accessible
         role="img"
-        aria-label={t('recentClasses', { count: countClasses(weeks), weekCount: WEEK_COUNT })}
+        aria-label={t('recentClasses', {
+          count: countAttendedSessions(weeks),
+          weekCount: WEEK_COUNT,
+        })}
         gap="sm"
       >
         <Row gap="xs">
           {weeks.map((week) => (
             <View
               key={week.startDate}
-              style={[styles.week, countClasses([week]) > 0 && styles.attendedWeek]}
+              style={[styles.week, countAttendedSessions([week]) > 0 && styles.attendedWeek]}
             />
           ))}
         </Row>

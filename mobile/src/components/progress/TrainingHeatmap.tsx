@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Progress } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { applyOpacity, createThemedStyles, typography } from '../../theme';
-import { countClasses, listTrainingWeeks } from '../../utils/trainingWeeks';
+import { countAttendedSessions, listTrainingWeeks } from '../../utils/trainingWeeks';
 import { Card, Text } from '../ui';
 
 const WEEK_COUNT = 18;
@@ -31,7 +31,10 @@ export function TrainingHeatmap({ progress }: TrainingHeatmapProps): ReactNode {
     <Card
       accessible
       role="img"
-      aria-label={t('recentClasses', { count: countClasses(weeks), weekCount: WEEK_COUNT })}
+      aria-label={t('recentClasses', {
+        count: countAttendedSessions(weeks),
+        weekCount: WEEK_COUNT,
+      })}
       gap="sm"
     >
       <View style={styles.labels}>

@@ -19,14 +19,14 @@ export function GradingCandidateRow({
 }: GradingCandidateRowProps): ReactNode {
   const { t } = useTranslation('ranks');
   const { formatDiscipline } = useFormatters();
-  const { formatTraining } = useRankFormatters();
+  const { formatClassAndDayCounts } = useRankFormatters();
   const navigation = useNavigation();
   const { type, class_count, day_count } = candidate.next_step;
   return (
     <ListRow
       leading={<Avatar name={candidate.display_name} photoUrl={candidate.photo_url} />}
       title={candidate.display_name}
-      subtitle={formatTraining(class_count, day_count)}
+      subtitle={formatClassAndDayCounts(class_count, day_count)}
       status={
         <StatusPill tone={type === 'rank' ? 'pink' : 'success'} label={t(`candidates.${type}`)} />
       }

@@ -8,7 +8,7 @@ import { PresetSheet } from './PresetSheet';
 export function NoRankSystems({ gymId }: { gymId: string }): ReactNode {
   const { t } = useTranslation('ranks');
   const isAdmin = useGymMembership(gymId)?.role === 'admin';
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isPresetSheetOpen, setIsPresetSheetOpen] = useState(false);
   return (
     <>
       <EmptyState
@@ -17,10 +17,16 @@ export function NoRankSystems({ gymId }: { gymId: string }): ReactNode {
         title={t('empty.title')}
         message={t(isAdmin ? 'empty.adminMessage' : 'empty.trainerMessage')}
         action={
-          isAdmin ? { label: t('empty.action'), onPress: () => setIsChoosing(true) } : undefined
+          isAdmin
+            ? { label: t('empty.action'), onPress: () => setIsPresetSheetOpen(true) }
+            : undefined
         }
       />
-      <PresetSheet gymId={gymId} visible={isChoosing} onClose={() => setIsChoosing(false)} />
+      <PresetSheet
+        gymId={gymId}
+        visible={isPresetSheetOpen}
+        onClose={() => setIsPresetSheetOpen(false)}
+      />
     </>
   );
 }

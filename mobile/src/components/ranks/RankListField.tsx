@@ -31,7 +31,7 @@ export function RankListField({
   error,
 }: RankListFieldProps): ReactNode {
   const { t } = useTranslation('ranks');
-  const { formatTraining } = useRankFormatters();
+  const { formatClassAndDayCounts } = useRankFormatters();
   // ranks.length stands for a rank that is being added.
   const [editedIndex, setEditedIndex] = useState<number>();
 
@@ -70,7 +70,10 @@ export function RankListField({
                 key={index}
                 leading={<BeltGraphic belt={{ ...rank, stripe_count: rank.max_stripe_count }} />}
                 title={rank.name}
-                subtitle={formatTraining(rank.required_class_count, rank.required_day_count)}
+                subtitle={formatClassAndDayCounts(
+                  rank.required_class_count,
+                  rank.required_day_count,
+                )}
                 onPress={() => setEditedIndex(index)}
                 inlineActions
                 actions={

@@ -20,15 +20,15 @@ export function RankSettingsSection({ gymId, systemList }: RankSettingsSectionPr
   const { t } = useTranslation('ranks');
   const { formatSystem } = useRankFormatters();
   const navigation = useNavigation();
-  const update = useUpdateRankSettings(gymId);
-  const [isChoosing, setIsChoosing] = useState(false);
-  const settings = update.isPending ? update.variables : systemList.settings;
+  const updateMutation = useUpdateRankSettings(gymId);
+  const [isPresetSheetOpen, setIsPresetSheetOpen] = useState(false);
+  const settings = updateMutation.isPending ? updateMutation.variables : systemList.settings;
 
   return (
     <>
       <SectionHeader
         title={t('systems.title')}
-        action={{ label: t('systems.add'), onPress: () => setIsChoosing(true) }}
+        action={{ label: t('systems.add'), onPress: () => setIsPresetSheetOpen(true) }}
       />
       <RowGroup>
         {systemList.items.map((system) => (
@@ -45,11 +45,15 @@ export function RankSettingsSection({ gymId, systemList }: RankSettingsSectionPr
           subtitle={t('settings.showProgressHint')}
           value={settings.is_progress_visible}
           onValueChange={(isVisible) =>
-            update.mutate({ is_progress_visible: isVisible }, { onError: showErrorToast })
+            updateMutation.mutate({ is_progress_visible: isVisible }, { onError: showErrorToast })
           }
         />
       </RowGroup>
-      <PresetSheet gymId={gymId} visible={isChoosing} onClose={() => setIsChoosing(false)} />
+      <PresetSheet
+        gymId={gymId}
+        visible={isPresetSheetOpen}
+        onClose={() => setIsPresetSheetOpen(false)}
+      />
     </>
   );
 }

@@ -29,7 +29,7 @@ export function RecurringBookingRow({
   startTime,
   tone,
 }: RecurringBookingRowProps) {
-  const { t } = useTranslation('routine');
+  const { t } = useTranslation('recurring');
   const { formatTime, formatWeekday } = useFormatters();
   const recurringBookingsQuery = useRecurringBookings();
   const createMutation = useCreateRecurringBooking(templateId);
@@ -52,7 +52,7 @@ export function RecurringBookingRow({
       <SwitchRow
         title={title}
         // A single session may have been moved; the recurring booking has the template's own time.
-        subtitle={t('recurring.schedule', {
+        subtitle={t('schedule', {
           weekday: formatWeekday(recurringBooking?.weekday ?? weekday),
           time: formatTime(recurringBooking?.start_time ?? startTime),
         })}

@@ -11,11 +11,11 @@ interface RecurringBookingsSectionProps {
 }
 
 export function RecurringBookingsSection({ recurringBookings }: RecurringBookingsSectionProps) {
-  const { t } = useTranslation('routine');
+  const { t } = useTranslation('recurring');
   const { formatSessionName } = useSessionFormatters();
   return (
     <>
-      <SectionHeader variant="overline" title={t('recurring.listTitle')} />
+      <SectionHeader variant="overline" title={t('listTitle')} />
       <RowGroup>
         {recurringBookings.map((recurringBooking) => (
           <RecurringBookingRow
@@ -28,7 +28,7 @@ export function RecurringBookingsSection({ recurringBookings }: RecurringBooking
           />
         ))}
       </RowGroup>
-      <SectionHeader variant="overline" title={t('recurring.datesTitle')} />
+      <SectionHeader variant="overline" title={t('datesTitle')} />
     </>
   );
 }

@@ -14,15 +14,15 @@ interface RecurringResultSheetProps {
 
 /** The outcome of a new recurring booking for each date. */
 export function RecurringResultSheet({ visible, sessions, onClose }: RecurringResultSheetProps) {
-  const { t } = useTranslation('routine');
+  const { t } = useTranslation('recurring');
   const { formatDate } = useFormatters();
   const { formatStartTime } = useSessionFormatters();
   return (
     <Sheet
       visible={visible}
-      title={t('recurring.result.title')}
-      message={t('recurring.result.message')}
-      footer={<Button label={t('recurring.result.done')} onPress={onClose} />}
+      title={t('result.title')}
+      message={t('result.message')}
+      footer={<Button label={t('result.done')} onPress={onClose} />}
       onClose={onClose}
     >
       <RowGroup>
@@ -36,13 +36,13 @@ export function RecurringResultSheet({ visible, sessions, onClose }: RecurringRe
               session.my_booking || session.state === 'cancelled' ? (
                 <SessionStatusPill session={session} />
               ) : (
-                <StatusPill label={t('recurring.result.notBooked')} />
+                <StatusPill label={t('result.notBooked')} />
               )
             }
           />
         ))}
       </RowGroup>
-      <Text variant="caption">{t('recurring.result.absenceRule')}</Text>
+      <Text variant="caption">{t('result.absenceRule')}</Text>
     </Sheet>
   );
 }

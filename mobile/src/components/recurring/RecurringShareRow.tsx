@@ -12,7 +12,7 @@ interface RecurringShareRowProps {
 
 /** The Manage row for the share of each session that recurring bookings may hold. */
 export function RecurringShareRow({ gymId }: RecurringShareRowProps) {
-  const { t } = useTranslation('routine');
+  const { t } = useTranslation('recurring');
   const { formatPercent } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const gym = useGymMembership(gymId)?.gym;

@@ -18,7 +18,7 @@ interface RecurringShareSheetProps {
 }
 
 export function RecurringShareSheet({ visible, gym, onClose }: RecurringShareSheetProps) {
-  const { t } = useTranslation(['routine', 'common']);
+  const { t } = useTranslation(['recurring', 'common']);
   const { formatPercent } = useFormatters();
   const { mutateAsync: updateGym } = useUpdateGym(gym.id);
   const [editedPercent, setEditedPercent] = useState<number>();

@@ -20,7 +20,7 @@ export function StopRecurringSheet({
   bookingCount,
   onClose,
 }: StopRecurringSheetProps) {
-  const { t } = useTranslation('routine');
+  const { t } = useTranslation('recurring');
   const mutation = useDeleteRecurringBooking(templateId);
 
   function closeSheet(): void {
@@ -50,23 +50,23 @@ export function StopRecurringSheet({
   return (
     <Sheet
       visible={visible}
-      title={t('recurring.stop.title')}
-      message={hasBookings ? t('recurring.stop.question', { count }) : t('recurring.stop.message')}
+      title={t('stop.title')}
+      message={hasBookings ? t('stop.question', { count }) : t('stop.message')}
       onClose={closeSheet}
       footer={
         <>
           <Button
-            label={hasBookings ? t('recurring.stop.keep', { count }) : t('recurring.stop.confirm')}
+            label={hasBookings ? t('stop.keep', { count }) : t('stop.confirm')}
             {...getButtonProps({ cancelBookings: false })}
           />
           {hasBookings && (
             <Button
               variant="dangerTonal"
-              label={t('recurring.stop.cancel', { count })}
+              label={t('stop.cancel', { count })}
               {...getButtonProps({ cancelBookings: true })}
             />
           )}
-          <Button variant="outline" label={t('recurring.stop.dismiss')} onPress={closeSheet} />
+          <Button variant="outline" label={t('stop.dismiss')} onPress={closeSheet} />
         </>
       }
     >

@@ -9,7 +9,7 @@ import { Text, Touchable } from '../ui';
 /** `booked` is drawn as a filled dot and `waitlisted` as a ring. */
 export type DayMarker = 'booked' | 'waitlisted';
 
-const markerColors: Record<DayMarker, ColorName> = { booked: 'success', waitlisted: 'warning' };
+const MARKER_COLORS: Record<DayMarker, ColorName> = { booked: 'success', waitlisted: 'warning' };
 
 interface DayButtonProps {
   date: LocalDate;
@@ -26,7 +26,7 @@ export function DayButton({ date, isToday, isSelected, marker, onPress }: DayBut
   const styles = useStyles();
   const todayColor = isToday ? 'primary' : undefined;
   const textColor = isSelected ? 'onPrimary' : todayColor;
-  const markerColor = marker && colors[isSelected ? 'onPrimary' : markerColors[marker]];
+  const markerColor = marker && colors[isSelected ? 'onPrimary' : MARKER_COLORS[marker]];
   const dateLabel = formatDate(date, 'long');
 
   return (

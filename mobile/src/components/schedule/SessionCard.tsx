@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import type { Session } from '../../api/generated';
-import { useSessionBooking } from '../../hooks/useSessionBooking';
+import { useBookingController } from '../../hooks/useBookingController';
 import { spacing } from '../../theme';
 import { BookingButton } from '../booking/BookingButton';
 import { SessionStatusPill } from '../booking/SessionStatusPill';
@@ -19,7 +19,7 @@ interface SessionCardProps {
 /** A member's schedule row. It opens Session Detail, and books or joins the waitlist in place. */
 export function SessionCard({ session, showsDay, onSubmit }: SessionCardProps) {
   const navigation = useNavigation();
-  const booking = useSessionBooking(session, { onSubmit });
+  const booking = useBookingController(session, { onSubmit });
   const isNarrow = useIsNarrowLayout();
   const hasButton = booking.action === 'book' || booking.action === 'joinWaitlist';
 

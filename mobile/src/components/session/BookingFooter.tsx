@@ -1,5 +1,5 @@
 import type { Session } from '../../api/generated';
-import { useSessionBooking } from '../../hooks/useSessionBooking';
+import { useBookingController } from '../../hooks/useBookingController';
 import { BookingButton } from '../booking/BookingButton';
 import { Banner } from '../ui';
 
@@ -8,7 +8,7 @@ interface BookingFooterProps {
 }
 
 export function BookingFooter({ session }: BookingFooterProps) {
-  const booking = useSessionBooking(session);
+  const booking = useBookingController(session);
   return (
     <>
       {booking.failure && <Banner {...booking.failure} />}

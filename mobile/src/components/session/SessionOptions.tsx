@@ -15,7 +15,7 @@ interface SessionOptionsProps {
 
 /** A member's secondary actions on a future session. */
 export function SessionOptions({ session }: SessionOptionsProps) {
-  const { t } = useTranslation('routine');
+  const { t } = useTranslation('recurring');
   const { formatInstructor, formatSessionName } = useSessionFormatters();
   const sharePercent = useGymMembership(session.gym_id)?.gym.recurring_booking_share_percent ?? 0;
   return (
@@ -23,7 +23,7 @@ export function SessionOptions({ session }: SessionOptionsProps) {
       {session.template_id !== undefined && sharePercent > 0 && (
         <RecurringBookingRow
           templateId={session.template_id}
-          title={t('recurring.title')}
+          title={t('title')}
           weekday={getWeekday(session.starts_at)}
           startTime={getLocalTime(session.starts_at)}
         />

@@ -25,10 +25,10 @@ export function BookableMemberList({ session, onBooked }: BookableMemberListProp
   const search = useDebouncedValue(searchText.trim());
   const query = useMembers(session.gym_id, { search });
   const { data: bookings = [] } = useSessionBookings(session.id);
-  const booking = useBookMember(session.id);
+  const bookMutation = useBookMember(session.id);
 
   function bookMember({ user_id, display_name }: Member): void {
-    booking.mutate(user_id, {
+    bookMutation.mutate(user_id, {
       onSuccess: () => {
         showSuccessToast(t('bookMember.done', { name: display_name }));
         onBooked();
@@ -55,8 +55,8 @@ export function BookableMemberList({ session, onBooked }: BookableMemberListProp
               variant="tonal"
               label={t('schedule:actions.book')}
               aria-label={t('bookMember.action', { name })}
-              pending={booking.isPending && booking.variables === userId}
-              disabled={booking.isPending && booking.variables !== userId}
+              pending={bookMutation.isPending && bookMutation.variables === userId}
+              disabled={bookMutation.isPending && bookMutation.variables !== userId}
               onPress={() => bookMember(member)}
             />
           )
@@ -73,7 +73,7 @@ export function BookableMemberList({ session, onBooked }: BookableMemberListProp
         value={searchText}
         onChangeText={setSearchText}
       />
-      {booking.error && <Banner tone="danger" message={getErrorMessage(booking.error)} />}
+      {bookMutation.error && <Banner tone="danger" message={getErrorMessage(bookMutation.error)} />}
       <QueryState query={query}>
         {(members) => (
           <List

@@ -27,12 +27,12 @@ export function CancelSessionSheet({ session, visible, onClose }: CancelSessionS
   const { t } = useTranslation('templates');
   const { formatSessionName, formatStartPhrase } = useSessionFormatters();
   const currentTime = useCurrentTime();
-  const cancellation = useCancelSession(session.id);
+  const cancelMutation = useCancelSession(session.id);
   const form = useSchemaForm({
     schema,
     defaultValues: { reason: '' },
     onSubmit: async (values) => {
-      await cancellation.mutateAsync(values);
+      await cancelMutation.mutateAsync(values);
       showSuccessToast(t('cancel.done'));
       onClose();
     },

@@ -18,17 +18,17 @@ interface InstructorSheetProps {
 /** Assigns one session to another trainer or admin of its gym. */
 export function InstructorSheet({ session, visible, onClose }: InstructorSheetProps) {
   const { t } = useTranslation(['templates', 'common']);
-  const update = useUpdateSession(session.id);
+  const updateMutation = useUpdateSession(session.id);
   const [selected, setSelected] = useState<Instructor>();
 
   function closeSheet(): void {
-    update.reset();
+    updateMutation.reset();
     setSelected(undefined);
     onClose();
   }
 
   function assignInstructor({ user_id, display_name }: Instructor): void {
-    update.mutate(
+    updateMutation.mutate(
       { instructor_id: user_id },
       {
         onSuccess: () => {
@@ -47,11 +47,13 @@ export function InstructorSheet({ session, visible, onClose }: InstructorSheetPr
       message={t('instructor.message')}
       footer={
         <>
-          {update.error && <Banner tone="danger" message={getErrorMessage(update.error)} />}
+          {updateMutation.error && (
+            <Banner tone="danger" message={getErrorMessage(updateMutation.error)} />
+          )}
           <Button
             label={t('common:actions.save')}
             disabled={!selected}
-            pending={update.isPending}
+            pending={updateMutation.isPending}
             onPress={() => selected && assignInstructor(selected)}
           />
         </>

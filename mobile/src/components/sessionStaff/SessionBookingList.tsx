@@ -18,7 +18,7 @@ interface SessionBookingListProps {
 /** The booked members of a session, then its waitlist. */
 export function SessionBookingList({ bookings, canRemove, onRefresh }: SessionBookingListProps) {
   const { t } = useTranslation('templates');
-  const cancellation = useCancelMemberBooking();
+  const cancelMutation = useCancelMemberBooking();
   const { subject: selectedBooking, openSheet, sheetProps } = useSheetSubject<SessionBooking>();
 
   const bookedCount = bookings.filter(({ state }) => state === 'booked').length;
@@ -59,7 +59,7 @@ export function SessionBookingList({ bookings, canRemove, onRefresh }: SessionBo
           title={t('removeMember.title', { name: selectedBooking.display_name })}
           message={removalMessage}
           confirmLabel={t('removeMember.confirm')}
-          onConfirm={() => cancellation.mutateAsync(selectedBooking.id).then(playSuccessHaptic)}
+          onConfirm={() => cancelMutation.mutateAsync(selectedBooking.id).then(playSuccessHaptic)}
         />
       )}
     </>

@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUnsentMarkCount } from '../../store/attendanceQueueStore';
+import { usePendingMarkCount } from '../../store/attendanceQueueStore';
 import { signOut } from '../../store/authStore';
 import { Button, ConfirmSheet } from '../ui';
 
 /** Signs out at once, or after a warning when attendance marks have not been sent. */
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation('settings');
-  const unsentMarkCount = useUnsentMarkCount();
+  const pendingMarkCount = usePendingMarkCount();
   const [isWarningOpen, setIsWarningOpen] = useState(false);
 
   return (
@@ -17,12 +17,12 @@ export function SignOutButton(): ReactNode {
         variant="outline"
         icon="log-out-outline"
         label={t('signOut.action')}
-        onPress={() => (unsentMarkCount > 0 ? setIsWarningOpen(true) : signOut())}
+        onPress={() => (pendingMarkCount > 0 ? setIsWarningOpen(true) : signOut())}
       />
       <ConfirmSheet
         destructive
-        visible={isWarningOpen && unsentMarkCount > 0}
-        title={t('signOut.unsentMarks', { count: unsentMarkCount })}
+        visible={isWarningOpen && pendingMarkCount > 0}
+        title={t('signOut.unsentMarks', { count: pendingMarkCount })}
         message={t('signOut.unsentMarksMessage')}
         confirmLabel={t('signOut.confirm')}
         cancelLabel={t('signOut.cancel')}

@@ -6,11 +6,11 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useAnnouncement } from './useAnnouncement';
+import { useScreenReaderAnnouncement } from './useScreenReaderAnnouncement';
 
 const ICON_SIZE = 20;
 
-const defaultIcons = {
+const DEFAULT_ICONS = {
   primary: 'information-circle',
   success: 'checkmark-circle',
   warning: 'warning',
@@ -18,7 +18,7 @@ const defaultIcons = {
   neutral: 'information-circle',
 } as const satisfies Record<string, IconName>;
 
-export type BannerTone = keyof typeof defaultIcons;
+export type BannerTone = keyof typeof DEFAULT_ICONS;
 
 interface BannerProps {
   title?: string;
@@ -37,7 +37,7 @@ export function Banner({
   title,
   message,
   tone = 'primary',
-  icon = defaultIcons[tone],
+  icon = DEFAULT_ICONS[tone],
   numberOfLines,
   onPress,
   action,
@@ -46,7 +46,7 @@ export function Banner({
   const { t } = useTranslation('ui');
   const { getOpaqueTint } = useTheme();
   const isAlert = tone === 'danger';
-  useAnnouncement(isAlert ? message : undefined);
+  useScreenReaderAnnouncement(isAlert ? message : undefined);
 
   const bodyStyle = [styles.body, action && styles.bodyAboveAction, onDismiss && styles.bodyBeside];
   const content = (

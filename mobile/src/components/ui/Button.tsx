@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const labelColors = {
+const LABEL_COLORS = {
   primary: 'onPrimary',
   outline: 'text',
   tonal: 'primary',
@@ -15,7 +15,7 @@ const labelColors = {
   link: 'primary',
 } as const satisfies Record<string, ColorName>;
 
-export type ButtonVariant = keyof typeof labelColors;
+export type ButtonVariant = keyof typeof LABEL_COLORS;
 
 export interface ButtonProps {
   label: string;
@@ -45,7 +45,7 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const color = disabled ? 'textSecondary' : labelColors[variant];
+  const color = disabled ? 'textSecondary' : LABEL_COLORS[variant];
   const filledTextVariant = compact ? 'bodyStrong' : 'row';
   return (
     <Touchable

@@ -3,7 +3,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { useScreenReaderAnnouncement } from './useScreenReaderAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -22,7 +22,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }) {
   const styles = useFieldStyles();
-  useAnnouncement(error);
+  useScreenReaderAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <Text variant="caption">{label}</Text>

@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface PickerFieldProps extends FieldProps {
+interface PickerFieldProps extends FieldProps {
   /** The formatted value. `placeholder` shows while it is empty. */
   value: string | undefined;
   placeholder?: string;

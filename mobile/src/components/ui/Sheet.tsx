@@ -10,7 +10,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { useScreenReaderAnnouncement } from './useScreenReaderAnnouncement';
 
 const SLIDE_DISTANCE = 280;
 const SLIDE_TIMING = { duration: 220 };
@@ -69,7 +69,7 @@ function SheetPanel({ visible, onClose, title, message, layout, footer, children
   // `height` is negative while the keyboard is open.
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const offset = useSharedValue(SLIDE_DISTANCE);
-  useAnnouncement(title);
+  useScreenReaderAnnouncement(title);
 
   useEffect(() => {
     offset.set(withTiming(visible ? 0 : offset.get() + SLIDE_DISTANCE, SLIDE_TIMING));

@@ -6,7 +6,7 @@ import { type ColorName, type TextVariant, typography, useTheme } from '../../th
 
 const LARGE_TEXT_MAX_SCALE = 1.5;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** Defaults to `textSecondary` for the `caption` and `overline` variants, otherwise to `text`. */
   color?: ColorName;

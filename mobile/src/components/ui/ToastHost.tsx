@@ -5,7 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { createThemedStyles, radius, spacing, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { useScreenReaderAnnouncement } from './useScreenReaderAnnouncement';
 
 interface ToastMessageProps {
   icon: IconName;
@@ -16,7 +16,7 @@ interface ToastMessageProps {
 
 function ToastMessage({ icon, tone, text1: message, isVisible }: ToastMessageProps) {
   const styles = useStyles();
-  useAnnouncement(isVisible ? message : undefined);
+  useScreenReaderAnnouncement(isVisible ? message : undefined);
   if (!message) {
     return null;
   }

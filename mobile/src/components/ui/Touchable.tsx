@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
 
-export interface TouchableProps
+interface TouchableProps
   extends AccessibilityProps, Pick<TouchableRippleProps, 'onPress' | 'disabled' | 'hitSlop'> {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;

@@ -36,5 +36,5 @@ export { TextField, type TextFieldProps } from './TextField';
 export { ThemeProvider } from './ThemeProvider';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
-export { useAnnouncement } from './useAnnouncement';
+export { useScreenReaderAnnouncement } from './useScreenReaderAnnouncement';
 export { useIsNarrowLayout } from './useIsNarrowLayout';

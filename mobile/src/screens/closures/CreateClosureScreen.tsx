@@ -27,13 +27,13 @@ export function CreateClosureScreen({ navigation, route }: RootScreenProps<'Crea
   const { gymId } = route.params;
   const { t } = useTranslation('closures');
   const today = useGymDate(gymId);
-  const creation = useCreateGymClosure(gymId);
+  const createMutation = useCreateGymClosure(gymId);
   const form = useSchemaForm({
     schema,
     defaultValues: { first_date: '', last_date: '', reason: '' },
     fieldsByErrorCode: { closure_overlap: 'first_date' },
     onSubmit: async (values) => {
-      await creation.mutateAsync(values);
+      await createMutation.mutateAsync(values);
       showSuccessToast(t('create.done'));
       navigation.goBack();
     },

@@ -13,7 +13,7 @@ import { GymSwitcher } from '../../components/home/GymSwitcher';
 import { SettingsButton } from '../../components/home/SettingsButton';
 import { UpcomingBookings } from '../../components/home/UpcomingBookings';
 import { InboxButton } from '../../components/notifications/InboxButton';
-import { NoticeBanner } from '../../components/notifications/NoticeBanner';
+import { NotificationBanner } from '../../components/notifications/NotificationBanner';
 import { ProgressSummarySection } from '../../components/progress/ProgressSummarySection';
 import { QueryState } from '../../components/query/QueryState';
 import { StaleDataBanner } from '../../components/query/StaleDataBanner';
@@ -58,7 +58,7 @@ export function HomeScreen() {
     >
       <ProfileSwitcher />
       <StaleDataBanner query={bookingsQuery} />
-      <NoticeBanner fallback={<ConfirmEmailBanner />} />
+      <NotificationBanner fallback={<ConfirmEmailBanner />} />
       <TeachingSection />
       <QueryState hideStaleBanner query={membershipsQuery} skeleton={skeleton}>
         {() =>

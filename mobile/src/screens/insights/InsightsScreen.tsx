@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useInactiveMembers, useInsights } from '../../api/insights';
 import { DefinitionsButton } from '../../components/insights/DefinitionsButton';
 import { ExportButton } from '../../components/insights/ExportButton';
-import { FiguresCard } from '../../components/insights/FiguresCard';
+import { InsightStatsCard } from '../../components/insights/InsightStatsCard';
 import { InactiveMembersSection } from '../../components/insights/InactiveMembersSection';
 import { OversubscribedClasses } from '../../components/insights/OversubscribedClasses';
 import { QueryState } from '../../components/query/QueryState';
@@ -65,7 +65,7 @@ export function InsightsScreen({ route }: RootScreenProps<'Insights'>): ReactNod
               aria-busy={query.isPlaceholderData}
               style={query.isPlaceholderData && styles.previousPeriod}
             >
-              <FiguresCard insights={insights} />
+              <InsightStatsCard insights={insights} />
               <OversubscribedClasses gymId={gymId} classes={insights.oversubscribed_classes} />
             </Column>
             <InactiveMembersSection gymId={gymId} query={inactiveMembersQuery} />

@@ -5,7 +5,7 @@ import { getPaginationProps } from '../../api/pagination';
 import { useAttendedSessions, useProgress } from '../../api/progress';
 import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
 import { AttendedSessionRow } from '../../components/progress/AttendedSessionRow';
-import { ProgressFigures } from '../../components/progress/ProgressFigures';
+import { ProgressStats } from '../../components/progress/ProgressStats';
 import { QueryState } from '../../components/query/QueryState';
 import {
   Column,
@@ -46,7 +46,7 @@ export function ProgressScreen({ navigation }: TabScreenProps<'Progress'>): Reac
           <List
             {...getPaginationProps(historyQuery)}
             onRefresh={() => Promise.all([progressQuery.refetch(), historyQuery.refetch()])}
-            header={<ProgressFigures progress={progress} />}
+            header={<ProgressStats progress={progress} />}
             empty={emptyHistory}
             data={historyQuery.data ?? []}
             keyExtractor={(session) => session.session_id}

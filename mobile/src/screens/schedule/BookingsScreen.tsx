@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useMyBookings } from '../../api/bookings';
 import type { ListPeriod } from '../../api/generated';
+import { zListPeriod } from '../../api/generated/zod.gen';
 import { getPaginationProps } from '../../api/pagination';
 import { useRecurringBookings } from '../../api/recurringBookings';
 import { BookingRow } from '../../components/booking/BookingRow';
@@ -18,8 +19,6 @@ import {
   SkeletonRows,
 } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
-
-const periods: ListPeriod[] = ['upcoming', 'past'];
 
 const skeleton = (
   <Skeleton>
@@ -50,7 +49,10 @@ export function BookingsScreen({ navigation }: RootScreenProps<'Bookings'>) {
     <Screen layout="list" title={t('bookings.title')}>
       <ActingProfileMenu purpose="viewing" />
       <SegmentedControl
-        options={periods.map((value) => ({ value, label: t(`bookings.${value}.label`) }))}
+        options={zListPeriod.options.map((value) => ({
+          value,
+          label: t(`bookings.${value}.label`),
+        }))}
         value={period}
         onChange={setPeriod}
       />

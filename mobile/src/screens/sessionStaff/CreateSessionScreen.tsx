@@ -19,13 +19,13 @@ export function CreateSessionScreen({ navigation, route }: RootScreenProps<'Crea
   const user = useCurrentUser();
   const today = useGymDate(gymId);
   const disciplines = useGymMembership(gymId)?.gym.disciplines ?? [];
-  const creation = useCreateSession(gymId);
+  const createMutation = useCreateSession(gymId);
 
   const form = useSchemaForm({
     schema: sessionFormSchema,
     defaultValues: { ...getNewClassValues(disciplines, user.id), start_date: date ?? today },
     onSubmit: async (values) => {
-      const session = await creation.mutateAsync(values);
+      const session = await createMutation.mutateAsync(values);
       showSuccessToast(t('create.done'));
       navigation.replace('SessionDetail', { sessionId: session.id });
     },

@@ -13,7 +13,7 @@ import { getSessionChanges, getSessionFormValues, sessionFormSchema } from '../.
 export function EditSessionScreen({ navigation, route }: RootScreenProps<'EditSession'>) {
   const { session } = route.params;
   const { t } = useTranslation(['templates', 'common']);
-  const update = useUpdateSession(session.id);
+  const updateMutation = useUpdateSession(session.id);
   const userCount = session.booked_count + session.waitlist_count;
 
   const form = useSchemaForm({
@@ -21,7 +21,7 @@ export function EditSessionScreen({ navigation, route }: RootScreenProps<'EditSe
     defaultValues: getSessionFormValues(session),
     fieldsByErrorCode: { capacity_below_booked: 'capacity' },
     onSubmit: async (values) => {
-      await update.mutateAsync(getSessionChanges(session, values));
+      await updateMutation.mutateAsync(getSessionChanges(session, values));
       showSuccessToast(t('edit.done'));
       navigation.goBack();
     },

@@ -24,7 +24,7 @@ export function CreateClassTemplateScreen({
   const { t } = useTranslation('templates');
   const user = useCurrentUser();
   const disciplines = useGymMembership(gymId)?.gym.disciplines ?? [];
-  const creation = useCreateClassTemplate(gymId);
+  const createMutation = useCreateClassTemplate(gymId);
 
   const initialValues = sourceTemplate
     ? getTemplateFormValues(sourceTemplate)
@@ -33,7 +33,7 @@ export function CreateClassTemplateScreen({
     schema: templateFormSchema,
     defaultValues: { first_date: null, last_date: null, ...initialValues, weekdays: [] },
     onSubmit: async (values) => {
-      await creation.mutateAsync(values);
+      await createMutation.mutateAsync(values);
       showSuccessToast(t('create.done'));
       navigation.goBack();
     },

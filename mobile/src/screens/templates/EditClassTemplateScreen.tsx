@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  getTemplatePreviewOptions,
+  getTemplatePreviewQueryOptions,
   type TemplatePreview,
   useDeleteClassTemplate,
   useUpdateClassTemplate,
@@ -34,24 +34,26 @@ export function EditClassTemplateScreen({
   const gymId = template.gym_id;
   const { t } = useTranslation(['templates', 'common']);
   const queryClient = useQueryClient();
-  const update = useUpdateClassTemplate(template);
-  const deletion = useDeleteClassTemplate(template);
+  const updateMutation = useUpdateClassTemplate(template);
+  const deleteMutation = useDeleteClassTemplate(template);
   const [previewToConfirm, setPreviewToConfirm] = useState<TemplatePreview>();
 
   async function saveTemplate(values: TemplateFormOutput): Promise<void> {
     const changes = getTemplateChanges(template, values);
     // The confirmation sheet submits the form a second time.
     if (!previewToConfirm) {
-      const preview = await queryClient.fetchQuery(getTemplatePreviewOptions(template.id, changes));
+      const preview = await queryClient.fetchQuery(
+        getTemplatePreviewQueryOptions(template.id, changes),
+      );
       if (requiresConfirmation(preview.effect)) return setPreviewToConfirm(preview);
     }
-    await update.mutateAsync(changes, { onSettled: () => setPreviewToConfirm(undefined) });
+    await updateMutation.mutateAsync(changes, { onSettled: () => setPreviewToConfirm(undefined) });
     showSuccessToast(t('edit.done'));
     navigation.goBack();
   }
 
   async function deleteTemplate(): Promise<void> {
-    await deletion.mutateAsync();
+    await deleteMutation.mutateAsync();
     showSuccessToast(t('delete.done'));
     navigation.goBack();
   }
@@ -99,7 +101,7 @@ export function EditClassTemplateScreen({
       </ConfirmSheet>
       <UnsavedChangesGuard
         form={form}
-        isSaved={update.isSuccess || deletion.isPending || deletion.isSuccess}
+        isSaved={updateMutation.isSuccess || deleteMutation.isPending || deleteMutation.isSuccess}
       />
     </Screen>
   );

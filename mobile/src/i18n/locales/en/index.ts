@@ -1,6 +1,7 @@
 import announcements from './announcements.json';
 import attendance from './attendance.json';
 import auth from './auth.json';
+import calendar from './calendar.json';
 import closures from './closures.json';
 import common from './common.json';
 import discover from './discover.json';
@@ -14,7 +15,7 @@ import manage from './manage.json';
 import notifications from './notifications.json';
 import progress from './progress.json';
 import ranks from './ranks.json';
-import routine from './routine.json';
+import recurring from './recurring.json';
 import schedule from './schedule.json';
 import settings from './settings.json';
 import templates from './templates.json';
@@ -24,6 +25,7 @@ export const en = {
   announcements,
   attendance,
   auth,
+  calendar,
   closures,
   common,
   discover,
@@ -37,7 +39,7 @@ export const en = {
   notifications,
   progress,
   ranks,
-  routine,
+  recurring,
   schedule,
   settings,
   templates,

@@ -8,7 +8,7 @@ test('recurring booking', async ({ demo, openApp, t }) => {
   await page.getByRole('dialog').waitFor();
   await captureScreen(page, 'recurring-result');
 
-  await tapButton(t('routine:recurring.result.done'));
+  await tapButton(t('recurring:result.done'));
   await tapButton(t('ui:back'));
   await tapButton(t('home:allBookings'));
   const listedSwitch = page.getByRole('switch', { name: 'Muay Thai' });
@@ -20,14 +20,14 @@ test('recurring booking', async ({ demo, openApp, t }) => {
   await captureScreen(page, 'recurring-stop');
 
   // The next variant may reuse this server.
-  await tapButton(t('routine:recurring.stop.keep', { count: 4 }));
+  await tapButton(t('recurring:stop.keep', { count: 4 }));
   await listedSwitch.waitFor({ state: 'hidden' });
 });
 
 test('recurring share', async ({ demo, openApp, t }) => {
   const page = await openApp(demo.admin);
   await page.getByRole('tab', { name: t('common:tabs.Manage') }).tap();
-  await page.getByRole('button', { name: t('routine:share.title') }).tap();
+  await page.getByRole('button', { name: t('recurring:share.title') }).tap();
   await page.getByRole('dialog').waitFor();
   await captureScreen(page, 'recurring-share');
 });

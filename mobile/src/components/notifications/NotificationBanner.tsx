@@ -4,24 +4,24 @@ import { useInbox, useMarkNotificationsRead } from '../../api/notifications';
 import { useOpenNotification } from '../../hooks/useOpenNotification';
 import { getLinkProfileId } from '../../navigation/deepLinks';
 import { showErrorToast } from '../../services/feedback';
-import { findHomeNotice } from '../../utils/notices';
+import { findHomeNotification } from '../../utils/notifications';
 import { Banner } from '../ui';
 import { getNotificationAppearance } from './notificationAppearance';
 
-interface NoticeBannerProps {
+interface NotificationBannerProps {
   /** Rendered when no notification is unread. */
   fallback?: ReactNode;
 }
 
 /** The newest unread notification. */
-export function NoticeBanner({ fallback }: NoticeBannerProps) {
+export function NotificationBanner({ fallback }: NotificationBannerProps) {
   const { data: inbox } = useInbox();
   const { mutate: markRead } = useMarkNotificationsRead();
   const openNotification = useOpenNotification();
-  const notice = findHomeNotice(inbox?.notifications ?? []);
-  if (!notice) return fallback;
+  const notification = findHomeNotification(inbox?.notifications ?? []);
+  if (!notification) return fallback;
 
-  const { id, type, title, body, link } = notice;
+  const { id, type, title, body, link } = notification;
   // A promotion's body is complete by itself, unless its title names a child.
   const isBodyComplete = type === 'waitlist_promotion' && !getLinkProfileId(link);
   return (
@@ -29,7 +29,7 @@ export function NoticeBanner({ fallback }: NoticeBannerProps) {
       {...getNotificationAppearance(type)}
       title={isBodyComplete ? undefined : title}
       message={body}
-      onPress={() => openNotification(notice)}
+      onPress={() => openNotification(notification)}
       onDismiss={() => markRead({ ids: [id] }, { onError: showErrorToast })}
     />
   );

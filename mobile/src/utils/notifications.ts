@@ -26,7 +26,7 @@ function isSuperseded(notification: Notification, newerNotifications: Notificati
 }
 
 /** Returns the notification that Home shows. notifications must be ordered newest first. */
-export function findHomeNotice(notifications: Notification[]): Notification | undefined {
+export function findHomeNotification(notifications: Notification[]): Notification | undefined {
   return notifications.find(
     (notification, index) =>
       !notification.is_read &&

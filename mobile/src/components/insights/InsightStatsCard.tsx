@@ -8,7 +8,7 @@ import { WeeklyVisitsChart } from './WeeklyVisitsChart';
 
 const UNKNOWN_RATE = '–';
 
-export function FiguresCard({ insights }: { insights: GymInsights }): ReactNode {
+export function InsightStatsCard({ insights }: { insights: GymInsights }): ReactNode {
   const { t } = useTranslation('insights');
   const { formatNumber, formatPercent } = useFormatters();
   const formatRate = (rate?: number) => (rate === undefined ? UNKNOWN_RATE : formatPercent(rate));

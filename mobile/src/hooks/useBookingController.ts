@@ -12,17 +12,17 @@ import { type BookingAction, getBookingAction, isActionApplied } from '../utils/
 import { useCurrentTime } from './useCurrentTime';
 
 /** The action that each refusal points to. Its message shows only while that action is offered. */
-const alternativeActions = {
+const ALTERNATIVE_ACTIONS = {
   full: 'joinWaitlist',
   not_full: 'book',
   already_booked: 'cancel',
 } as const satisfies Partial<Record<ApiErrorCode, BookingAction>>;
 
-function isRefusalCode(code: string | undefined): code is keyof typeof alternativeActions {
-  return code !== undefined && code in alternativeActions;
+function hasAlternativeAction(code: string | undefined): code is keyof typeof ALTERNATIVE_ACTIONS {
+  return code !== undefined && code in ALTERNATIVE_ACTIONS;
 }
 
-export interface SessionBooking {
+export interface BookingController {
   profileId: string;
   /** The action on offer, or undefined when the session is cancelled or has started. */
   action: BookingAction | undefined;
@@ -32,28 +32,28 @@ export interface SessionBooking {
   submitAction: (action: BookingAction, onSuccess?: () => void) => void;
 }
 
-interface SessionBookingOptions {
+interface BookingControllerOptions {
   /** Defaults to the acting profile. `session` must have been fetched as the same profile. */
   profileId?: string;
   onSubmit?: () => void;
 }
 
 /** Returns the booking action that `session` offers, and the state of its submission. */
-export function useSessionBooking(
+export function useBookingController(
   session: Session,
-  options: SessionBookingOptions = {},
-): SessionBooking {
+  options: BookingControllerOptions = {},
+): BookingController {
   const { t } = useTranslation('schedule');
   const actingProfileId = useProfileId();
   const profileId = options.profileId ?? actingProfileId;
   const mutation = useBookingMutation(profileId, session);
   const action = getBookingAction(session, useCurrentTime());
 
-  function getFailure(): SessionBooking['failure'] {
+  function getFailure(): BookingController['failure'] {
     if (!mutation.isError) return undefined;
     const code = getErrorCode(mutation.error);
-    if (isRefusalCode(code)) {
-      const isCurrent = alternativeActions[code] === action;
+    if (hasAlternativeAction(code)) {
+      const isCurrent = ALTERNATIVE_ACTIONS[code] === action;
       return isCurrent ? { message: t(`refusals.${code}`), tone: 'warning' } : undefined;
     }
     if (code === 'offline' || isActionApplied(session, mutation.variables)) return undefined;

@@ -11,12 +11,12 @@ import { MilestoneCard } from './MilestoneCard';
 import { StreakCard } from './StreakCard';
 import { TrainingHeatmap } from './TrainingHeatmap';
 
-interface ProgressFiguresProps {
+interface ProgressStatsProps {
   progress: Progress;
 }
 
 /** The part of the Progress tab above the history. */
-export function ProgressFigures({ progress }: ProgressFiguresProps): ReactNode {
+export function ProgressStats({ progress }: ProgressStatsProps): ReactNode {
   const { t } = useTranslation('progress');
   const { formatNumber } = useFormatters();
   const { total_attendance_count: totalCount, next_milestone: milestone } = progress;
