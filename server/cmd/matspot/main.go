@@ -64,8 +64,11 @@ func runServer() error {
 
 func openEndpoints(settings config.Config, server *app.App) ([]app.Endpoint, error) {
 	apiEndpoint, err := openEndpoint("api", settings.HTTPAddress, server.Handler)
-	if err != nil || settings.MetricsAddress == "" {
-		return []app.Endpoint{apiEndpoint}, err
+	if err != nil {
+		return nil, err
+	}
+	if settings.MetricsAddress == "" {
+		return []app.Endpoint{apiEndpoint}, nil
 	}
 	metricsEndpoint, err := openEndpoint("metrics", settings.MetricsAddress, server.MetricsHandler)
 	return []app.Endpoint{apiEndpoint, metricsEndpoint}, err

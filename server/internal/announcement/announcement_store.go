@@ -34,12 +34,8 @@ func scanAnnouncement(row pgx.CollectableRow) (api.Announcement, error) {
 	if err != nil || startsAt == nil {
 		return item, err
 	}
-	location, err := localtime.LoadLocation(timezone)
-	if err != nil {
-		return item, err
-	}
-	item.Session = &api.AnnouncementSession{Discipline: *discipline, Title: *title, StartsAt: startsAt.In(location)}
-	return item, nil
+	item.Session = &api.AnnouncementSession{Discipline: *discipline, Title: *title, StartsAt: *startsAt}
+	return item, localtime.ConvertToTimezone(timezone, &item.Session.StartsAt)
 }
 
 func listAnnouncements(ctx context.Context, db postgres.Querier, gymID uuid.UUID, page pagination.Request) (api.AnnouncementPage, error) {
@@ -93,9 +89,9 @@ func insertAnnouncement(
 	if err != nil {
 		return api.Announcement{}, fmt.Errorf("insert announcement at gym %s: %w", audience.gymID, err)
 	}
-	items, err := postgres.QueryRows(ctx, tx, scanAnnouncement, selectAnnouncementsSQL+` WHERE a.id = $1`, id)
+	announcement, err := postgres.QueryOneRow(ctx, tx, scanAnnouncement, selectAnnouncementsSQL+` WHERE a.id = $1`, id)
 	if err != nil {
 		return api.Announcement{}, fmt.Errorf("read announcement %s: %w", id, err)
 	}
-	return items[0], nil
+	return announcement, nil
 }

@@ -13,6 +13,7 @@ import (
 	"matspot/server/api"
 	"matspot/server/internal/postgres"
 	"matspot/server/internal/realtime"
+	"matspot/server/internal/sessionview"
 )
 
 // submission is the context in which the marks of one request are evaluated.
@@ -50,7 +51,7 @@ func (s *Service) SubmitMarks(ctx context.Context, userID, sessionID uuid.UUID, 
 }
 
 func (s *Service) beginSubmission(ctx context.Context, tx *postgres.Tx, userID, sessionID uuid.UUID, marks []api.AttendanceMark) (submission, error) {
-	if err := lockSession(ctx, tx, sessionID); err != nil {
+	if err := sessionview.LockSession(ctx, tx, sessionID); err != nil {
 		return submission{}, err
 	}
 	session, err := getMarkableSession(ctx, tx, userID, sessionID)

@@ -12,16 +12,17 @@ import (
 	"matspot/server/internal/postgres"
 )
 
-const selectRoleSQL = `SELECT role FROM memberships WHERE user_id = $1 AND gym_id = $2 AND state = 'active'`
-
 // GetRole returns the role of the active membership of userID at gymID, or NoRole.
 func GetRole(ctx context.Context, db postgres.Querier, userID, gymID uuid.UUID) (api.Role, error) {
-	return queryRole(ctx, db, selectRoleSQL, userID, gymID)
-}
-
-// LockRole is GetRole with a FOR SHARE lock, so that the membership cannot change before tx ends.
-func LockRole(ctx context.Context, tx *postgres.Tx, userID, gymID uuid.UUID) (api.Role, error) {
-	return queryRole(ctx, tx, selectRoleSQL+` FOR SHARE`, userID, gymID)
+	var role api.Role
+	err := db.QueryRow(ctx, `SELECT role FROM memberships WHERE user_id = $1 AND gym_id = $2 AND state = 'active'`, userID, gymID).Scan(&role)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return NoRole, nil
+	}
+	if err != nil {
+		return NoRole, fmt.Errorf("read role of user %s at gym %s: %w", userID, gymID, err)
+	}
+	return role, nil
 }
 
 // IsEmailVerified reports whether userID has a verified email.
@@ -34,16 +35,4 @@ func IsEmailVerified(ctx context.Context, db postgres.Querier, userID uuid.UUID)
 		return false, fmt.Errorf("read email verification of user %s: %w", userID, err)
 	}
 	return isVerified, nil
-}
-
-func queryRole(ctx context.Context, db postgres.Querier, sql string, userID, gymID uuid.UUID) (api.Role, error) {
-	var role api.Role
-	err := db.QueryRow(ctx, sql, userID, gymID).Scan(&role)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return NoRole, nil
-	}
-	if err != nil {
-		return NoRole, fmt.Errorf("read role of user %s at gym %s: %w", userID, gymID, err)
-	}
-	return role, nil
 }

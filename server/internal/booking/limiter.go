@@ -5,6 +5,7 @@ import (
 	"hash/maphash"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 )
 
 const (
@@ -18,24 +19,22 @@ const (
 type sessionLimiter struct {
 	seed maphash.Seed
 	// Sessions whose ids have the same hash share a semaphore.
-	semaphores [semaphoreCount]chan struct{}
+	semaphores [semaphoreCount]*semaphore.Weighted
 }
 
 func newSessionLimiter() *sessionLimiter {
 	limiter := &sessionLimiter{seed: maphash.MakeSeed()}
 	for index := range limiter.semaphores {
-		limiter.semaphores[index] = make(chan struct{}, maxRequestsPerSession)
+		limiter.semaphores[index] = semaphore.NewWeighted(maxRequestsPerSession)
 	}
 	return limiter
 }
 
 // acquirePermit waits until a request for sessionID may proceed, or until ctx ends.
 func (l *sessionLimiter) acquirePermit(ctx context.Context, sessionID uuid.UUID) (releasePermit func(), err error) {
-	semaphore := l.semaphores[maphash.Comparable(l.seed, sessionID)%semaphoreCount]
-	select {
-	case semaphore <- struct{}{}:
-		return func() { <-semaphore }, nil
-	case <-ctx.Done():
-		return nil, ctx.Err()
+	permits := l.semaphores[maphash.Comparable(l.seed, sessionID)%semaphoreCount]
+	if err := permits.Acquire(ctx, 1); err != nil {
+		return nil, err
 	}
+	return func() { permits.Release(1) }, nil
 }

@@ -2,6 +2,7 @@ package event
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"maps"
 	"time"
@@ -37,24 +38,20 @@ func scanEvent(row pgx.CollectableRow) (api.Event, error) {
 	if err != nil {
 		return api.Event{}, err
 	}
-	location, err := localtime.LoadLocation(timezone)
-	if err != nil {
-		return api.Event{}, err
-	}
-	event.StartsAt, event.EndsAt = event.StartsAt.In(location), event.EndsAt.In(location)
-	return event, nil
+	err = localtime.ConvertToTimezone(timezone, &event.StartsAt, &event.EndsAt)
+	return event, err
 }
 
 func getVisibleEvent(ctx context.Context, db postgres.Querier, viewerID, eventID uuid.UUID) (api.Event, error) {
-	events, err := postgres.QueryRows(ctx, db, scanEvent, selectVisibleEventsSQL+` AND e.id = @event_id`,
+	event, err := postgres.QueryOneRow(ctx, db, scanEvent, selectVisibleEventsSQL+` AND e.id = @event_id`,
 		pgx.NamedArgs{"viewer_id": viewerID, "event_id": eventID})
+	if errors.Is(err, pgx.ErrNoRows) {
+		return api.Event{}, ErrNotFound
+	}
 	if err != nil {
 		return api.Event{}, fmt.Errorf("read event %s: %w", eventID, err)
 	}
-	if len(events) == 0 {
-		return api.Event{}, ErrNotFound
-	}
-	return events[0], nil
+	return event, nil
 }
 
 func listOpenEvents(ctx context.Context, db postgres.Querier, viewerID uuid.UUID, currentTime, latestStart time.Time) ([]api.Event, error) {
@@ -87,23 +84,17 @@ func listSignedUpEvents(ctx context.Context, db postgres.Querier, query pageQuer
 func listEventPage(
 	ctx context.Context, db postgres.Querier, query pageQuery, condition string, conditionArgs pgx.NamedArgs,
 ) (api.EventPage, error) {
-	cursor, err := pagination.DecodeCursor[*pagination.TimeKey](query.page, nil)
+	pageClauses, args, err := pagination.BuildStartTimeClauses(query.page, "e", query.isPast)
 	if err != nil {
 		return api.EventPage{}, err
 	}
-	period, cursorComparison, order := `e.ends_at > @current_time`, `>`, `e.starts_at, e.id`
-	if query.isPast {
-		period, cursorComparison, order = `e.ends_at <= @current_time`, `<`, `e.starts_at DESC, e.id DESC`
-	}
-
-	sql := selectVisibleEventsSQL + ` AND ` + condition + ` AND ` + period
-	args := pgx.NamedArgs{"viewer_id": query.viewerID, "current_time": query.currentTime, "limit": query.page.QueryLimit()}
+	args["viewer_id"], args["current_time"] = query.viewerID, query.currentTime
 	maps.Copy(args, conditionArgs)
-	if cursor != nil {
-		sql += ` AND (e.starts_at, e.id) ` + cursorComparison + ` (@cursor_time, @cursor_id)`
-		args["cursor_time"], args["cursor_id"] = cursor.Time, cursor.ID
+	periodCondition := `e.ends_at > @current_time`
+	if query.isPast {
+		periodCondition = `e.ends_at <= @current_time`
 	}
-	events, err := postgres.QueryRows(ctx, db, scanEvent, sql+` ORDER BY `+order+` LIMIT @limit`, args)
+	events, err := postgres.QueryRows(ctx, db, scanEvent, selectVisibleEventsSQL+` AND `+condition+` AND `+periodCondition+pageClauses, args)
 	if err != nil {
 		return api.EventPage{}, fmt.Errorf("list events for user %s: %w", query.viewerID, err)
 	}

@@ -3,8 +3,6 @@ package event
 import (
 	"time"
 
-	"github.com/oapi-codegen/runtime/types"
-
 	"matspot/server/api"
 	"matspot/server/internal/localtime"
 )
@@ -13,26 +11,6 @@ const (
 	maxYearsAhead   = 2
 	maxDurationDays = 31
 )
-
-// replaceLocalTime returns instant with date and timeOfDay replaced in its own location. A nil
-// value keeps that part of instant.
-func replaceLocalTime(instant time.Time, date *types.Date, timeOfDay *api.LocalTime) (time.Time, error) {
-	if date == nil && timeOfDay == nil {
-		return instant, nil
-	}
-	location := instant.Location()
-	newDate, newTimeOfDay := localtime.GetDate(instant, location), localtime.GetTimeOfDay(instant, location)
-	if date != nil {
-		newDate = date.Time
-	}
-	if timeOfDay != nil {
-		var err error
-		if newTimeOfDay, err = localtime.ParseTimeOfDay(*timeOfDay); err != nil {
-			return time.Time{}, err
-		}
-	}
-	return localtime.ResolveInstant(newDate, newTimeOfDay, location), nil
-}
 
 func validateStart(event api.Event, currentTime time.Time) error {
 	switch {

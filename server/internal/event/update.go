@@ -8,7 +8,9 @@ import (
 	"github.com/google/uuid"
 
 	"matspot/server/api"
+	"matspot/server/internal/localtime"
 	"matspot/server/internal/notification"
+	"matspot/server/internal/optional"
 	"matspot/server/internal/postgres"
 )
 
@@ -62,11 +64,11 @@ func (s *Service) CancelEvent(ctx context.Context, userID, eventID uuid.UUID) (a
 }
 
 func applyUpdate(event api.Event, request api.UpdateEventRequest) (api.Event, error) {
-	assignIfPresent(&event.Type, request.Type)
-	assignIfPresent(&event.Title, request.Title)
-	assignIfPresent(&event.Description, request.Description)
-	assignIfPresent(&event.PriceNote, request.PriceNote)
-	assignIfPresent(&event.IsOpen, request.IsOpen)
+	optional.AssignIfPresent(&event.Type, request.Type)
+	optional.AssignIfPresent(&event.Title, request.Title)
+	optional.AssignIfPresent(&event.Description, request.Description)
+	optional.AssignIfPresent(&event.PriceNote, request.PriceNote)
+	optional.AssignIfPresent(&event.IsOpen, request.IsOpen)
 	if request.Capacity.IsNull() {
 		event.Capacity = nil
 	} else if request.Capacity.IsSpecified() {
@@ -74,17 +76,11 @@ func applyUpdate(event api.Event, request api.UpdateEventRequest) (api.Event, er
 	}
 
 	var err error
-	if event.StartsAt, err = replaceLocalTime(event.StartsAt, request.StartDate, request.StartTime); err != nil {
+	if event.StartsAt, err = localtime.ReplaceWallClock(event.StartsAt, request.StartDate, request.StartTime); err != nil {
 		return api.Event{}, err
 	}
-	event.EndsAt, err = replaceLocalTime(event.EndsAt, request.EndDate, request.EndTime)
+	event.EndsAt, err = localtime.ReplaceWallClock(event.EndsAt, request.EndDate, request.EndTime)
 	return event, err
-}
-
-func assignIfPresent[T any](target, value *T) {
-	if value != nil {
-		*target = *value
-	}
 }
 
 func validateUpdate(previous, event api.Event, currentTime time.Time) error {

@@ -112,5 +112,5 @@ func (s *Service) changeChildProfile(ctx context.Context, guardianID, childID uu
 }
 
 func (s *Service) publishFamilyChange(guardianID uuid.UUID) {
-	s.publisher.Publish(realtime.UserTopic(guardianID), realtime.Message{Type: api.RealtimeMessageTypeFamilyChanged})
+	s.publisher.Publish(realtime.UserTopic(guardianID), realtime.NewFamilyChangedMessage())
 }

@@ -8,6 +8,7 @@ import (
 	"matspot/server/api"
 	"matspot/server/internal/authz"
 	"matspot/server/internal/membership"
+	"matspot/server/internal/optional"
 	"matspot/server/internal/postgres"
 )
 
@@ -42,9 +43,9 @@ func newProfile(request api.CreateGymRequest) api.Gym {
 		Timezone:    request.Timezone,
 		Disciplines: request.Disciplines,
 	}
-	assignIfPresent(&gym.Description, request.Description)
-	assignIfPresent(&gym.Phone, request.Phone)
-	assignIfPresent(&gym.Website, request.Website)
+	optional.AssignIfPresent(&gym.Description, request.Description)
+	optional.AssignIfPresent(&gym.Phone, request.Phone)
+	optional.AssignIfPresent(&gym.Website, request.Website)
 	return gym
 }
 

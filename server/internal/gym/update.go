@@ -9,6 +9,7 @@ import (
 	"matspot/server/api"
 	"matspot/server/internal/gymview"
 	"matspot/server/internal/localtime"
+	"matspot/server/internal/optional"
 	"matspot/server/internal/postgres"
 )
 
@@ -75,24 +76,18 @@ func (s *Service) changeTimezone(ctx context.Context, tx *postgres.Tx, gymID uui
 }
 
 func applyUpdate(gym api.Gym, request api.UpdateGymRequest) api.Gym {
-	assignIfPresent(&gym.Name, request.Name)
-	assignIfPresent(&gym.Description, request.Description)
-	assignIfPresent(&gym.Phone, request.Phone)
-	assignIfPresent(&gym.Website, request.Website)
-	assignIfPresent(&gym.Address, request.Address)
-	assignIfPresent(&gym.City, request.City)
-	assignIfPresent(&gym.CountryCode, request.CountryCode)
-	assignIfPresent(&gym.Lat, request.Lat)
-	assignIfPresent(&gym.Lng, request.Lng)
-	assignIfPresent(&gym.Timezone, request.Timezone)
-	assignIfPresent(&gym.Disciplines, request.Disciplines)
-	assignIfPresent(&gym.IsListed, request.IsListed)
-	assignIfPresent(&gym.RecurringBookingSharePercent, request.RecurringBookingSharePercent)
+	optional.AssignIfPresent(&gym.Name, request.Name)
+	optional.AssignIfPresent(&gym.Description, request.Description)
+	optional.AssignIfPresent(&gym.Phone, request.Phone)
+	optional.AssignIfPresent(&gym.Website, request.Website)
+	optional.AssignIfPresent(&gym.Address, request.Address)
+	optional.AssignIfPresent(&gym.City, request.City)
+	optional.AssignIfPresent(&gym.CountryCode, request.CountryCode)
+	optional.AssignIfPresent(&gym.Lat, request.Lat)
+	optional.AssignIfPresent(&gym.Lng, request.Lng)
+	optional.AssignIfPresent(&gym.Timezone, request.Timezone)
+	optional.AssignIfPresent(&gym.Disciplines, request.Disciplines)
+	optional.AssignIfPresent(&gym.IsListed, request.IsListed)
+	optional.AssignIfPresent(&gym.RecurringBookingSharePercent, request.RecurringBookingSharePercent)
 	return gym
-}
-
-func assignIfPresent[T any](target, value *T) {
-	if value != nil {
-		*target = *value
-	}
 }

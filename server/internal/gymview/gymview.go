@@ -1,4 +1,4 @@
-// Package gymview reads api.Gym values for the packages that return them.
+// Package gymview reads and locks gyms for the packages that cannot import package gym.
 package gymview
 
 import (

@@ -10,6 +10,8 @@ import (
 	"sync"
 	"time"
 	_ "time/tzdata" // The binary must not depend on the host's zoneinfo files.
+
+	"github.com/oapi-codegen/runtime/types"
 )
 
 const (
@@ -39,6 +41,18 @@ func LoadLocation(name string) (*time.Location, error) {
 	return location, nil
 }
 
+// ConvertToTimezone sets the location of each of instants to the IANA time zone timezone.
+func ConvertToTimezone(timezone string, instants ...*time.Time) error {
+	location, err := LoadLocation(timezone)
+	if err != nil {
+		return err
+	}
+	for _, instant := range instants {
+		*instant = instant.In(location)
+	}
+	return nil
+}
+
 // ResolveInstant returns the instant at which clocks in location show timeOfDay
 // on date. A time in a DST gap moves forward by the gap, and an ambiguous time
 // resolves to its first occurrence.
@@ -63,6 +77,26 @@ func ResolveInstant(date time.Time, timeOfDay time.Duration, location *time.Loca
 // ChangeLocation returns the instant whose wall-clock time in target equals that of instant in source.
 func ChangeLocation(instant time.Time, source, target *time.Location) time.Time {
 	return ResolveInstant(GetDate(instant, source), GetTimeOfDay(instant, source), target)
+}
+
+// ReplaceWallClock returns instant with date and timeOfDay replaced in its own location. A nil
+// value keeps that part of instant.
+func ReplaceWallClock(instant time.Time, date *types.Date, timeOfDay *string) (time.Time, error) {
+	if date == nil && timeOfDay == nil {
+		return instant, nil
+	}
+	location := instant.Location()
+	newDate, newTimeOfDay := GetDate(instant, location), GetTimeOfDay(instant, location)
+	if date != nil {
+		newDate = date.Time
+	}
+	if timeOfDay != nil {
+		var err error
+		if newTimeOfDay, err = ParseTimeOfDay(*timeOfDay); err != nil {
+			return time.Time{}, err
+		}
+	}
+	return ResolveInstant(newDate, newTimeOfDay, location), nil
 }
 
 // GetDate returns the date of instant in location.
@@ -99,11 +133,6 @@ func ParseTimeOfDay(text string) (time.Duration, error) {
 		return 0, fmt.Errorf("parse time of day %q: %w", text, err)
 	}
 	return GetTimeOfDay(parsed, time.UTC), nil
-}
-
-// FormatTimeOfDay formats timeOfDay as a 24-hour time such as "18:00".
-func FormatTimeOfDay(timeOfDay time.Duration) string {
-	return time.Time{}.Add(timeOfDay).Format(timeOfDayLayout)
 }
 
 func truncateToDate(value time.Time) time.Time {

@@ -35,8 +35,7 @@ type memberFilter struct {
 }
 
 func selectMember(ctx context.Context, db postgres.Querier, membershipID uuid.UUID) (api.Member, error) {
-	rows, _ := db.Query(ctx, selectMembersSQL+` WHERE m.id = $1`, membershipID) // CollectOneRow returns the query's error.
-	row, err := pgx.CollectOneRow(rows, pgx.RowToStructByNameLax[memberRow])
+	row, err := postgres.QueryOneRow(ctx, db, pgx.RowToStructByNameLax[memberRow], selectMembersSQL+` WHERE m.id = $1`, membershipID)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return api.Member{}, ErrMembershipNotFound
 	}

@@ -15,3 +15,12 @@ func QueryRows[T any](ctx context.Context, db Querier, scanRow pgx.RowToFunc[T],
 	}
 	return pgx.CollectRows(rows, scanRow)
 }
+
+// QueryOneRow is QueryRows for the first row only. Without rows it returns pgx.ErrNoRows.
+func QueryOneRow[T any](ctx context.Context, db Querier, scanRow pgx.RowToFunc[T], sql string, args ...any) (result T, err error) {
+	rows, err := db.Query(ctx, sql, args...)
+	if err != nil {
+		return result, err
+	}
+	return pgx.CollectOneRow(rows, scanRow)
+}

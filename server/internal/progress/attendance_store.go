@@ -87,10 +87,6 @@ func scanAttendedSession(row pgx.CollectableRow) (attendedSessionRow, error) {
 	if err != nil {
 		return session, err
 	}
-	location, err := localtime.LoadLocation(timezone)
-	if err != nil {
-		return session, err
-	}
-	session.StartsAt, session.EndsAt = session.StartsAt.In(location), session.EndsAt.In(location)
-	return session, nil
+	err = localtime.ConvertToTimezone(timezone, &session.StartsAt, &session.EndsAt)
+	return session, err
 }

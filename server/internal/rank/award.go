@@ -1,7 +1,6 @@
 package rank
 
 import (
-	"cmp"
 	"context"
 	"slices"
 	"time"
@@ -109,13 +108,18 @@ func checkStep(system api.RankSystem, currentBelt *api.Belt, step api.MemberStep
 		return ErrUnknownRank
 	case step.StripeCount > system.Ranks[rankIndex].MaxStripeCount:
 		return ErrTooManyStripes
-	case currentBelt == nil:
-		return nil
-	case cmp.Or(rankIndex-findRankIndex(system, currentBelt.RankID), step.StripeCount-currentBelt.StripeCount) < 0:
+	case currentBelt != nil && isBelowBelt(system, step, *currentBelt):
 		return ErrHigherRankHeld
 	default:
 		return nil
 	}
+}
+
+func isBelowBelt(system api.RankSystem, step api.MemberStep, belt api.Belt) bool {
+	if step.RankID == belt.RankID {
+		return step.StripeCount < belt.StripeCount
+	}
+	return findRankIndex(system, step.RankID) < findRankIndex(system, belt.RankID)
 }
 
 func findRankIndex(system api.RankSystem, rankID uuid.UUID) int {

@@ -1,6 +1,8 @@
 package rank
 
 import (
+	"fmt"
+
 	"matspot/server/api"
 	"matspot/server/internal/apperror"
 )
@@ -9,7 +11,7 @@ import (
 var (
 	ErrSystemNotFound     = apperror.NewNotFound("rank system")
 	ErrAwardNotFound      = apperror.NewNotFound("rank award")
-	ErrSystemLimitReached = apperror.New(apperror.KindInvalid, api.ErrorCodeRankSystemLimitReached, "a gym can have at most 20 rank systems")
+	ErrSystemLimitReached = apperror.New(apperror.KindInvalid, api.ErrorCodeRankSystemLimitReached, fmt.Sprintf("a gym can have at most %d rank systems", maxSystemsPerGym))
 	ErrRankInUse          = apperror.New(apperror.KindConflict, api.ErrorCodeRankInUse, "a rank or stripe that has been awarded cannot be deleted")
 	ErrHigherRankHeld     = apperror.New(apperror.KindConflict, api.ErrorCodeHigherRankHeld, "user_id already holds a higher step in this rank system")
 	ErrRecipientNotMember = apperror.New(apperror.KindConflict, api.ErrorCodeNotMember, "user_id is not an active member of the gym")

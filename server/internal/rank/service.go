@@ -58,6 +58,6 @@ func (s *Service) editGym(
 
 func (s *Service) publishChange(tx *postgres.Tx, gymID uuid.UUID, topics ...realtime.Topic) {
 	for _, topic := range topics {
-		s.publisher.PublishAfterCommit(tx, topic, realtime.Message{Type: api.RealtimeMessageTypeRankChanged, GymID: &gymID})
+		s.publisher.PublishAfterCommit(tx, topic, realtime.NewRankChangedMessage(gymID))
 	}
 }

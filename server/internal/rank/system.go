@@ -3,7 +3,6 @@ package rank
 import (
 	"context"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -112,19 +111,21 @@ func (s *Service) saveSystem(
 // normalizeDisciplines spells the disciplines of request as knownDisciplines does, and makes the
 // system's own discipline the first counted one.
 func normalizeDisciplines(request api.RankSystemRequest, knownDisciplines []string) (api.RankSystemRequest, error) {
-	var countedDisciplines []string
-	field := "discipline"
-	for _, name := range slices.Concat([]string{request.Discipline}, request.CountedDisciplines) {
-		index := slices.IndexFunc(knownDisciplines, func(known string) bool { return strings.EqualFold(known, name) })
-		if index < 0 {
-			return request, newUnknownDisciplineError(field)
-		}
-		if !slices.Contains(countedDisciplines, knownDisciplines[index]) {
-			countedDisciplines = append(countedDisciplines, knownDisciplines[index])
-		}
-		field = "counted_disciplines"
+	ownDiscipline, isFound := gymview.FindDiscipline(knownDisciplines, request.Discipline)
+	if !isFound {
+		return request, newUnknownDisciplineError("discipline")
 	}
-	request.Discipline, request.CountedDisciplines = countedDisciplines[0], countedDisciplines
+	countedDisciplines := []string{ownDiscipline}
+	for _, name := range request.CountedDisciplines {
+		discipline, isFound := gymview.FindDiscipline(knownDisciplines, name)
+		if !isFound {
+			return request, newUnknownDisciplineError("counted_disciplines")
+		}
+		if !slices.Contains(countedDisciplines, discipline) {
+			countedDisciplines = append(countedDisciplines, discipline)
+		}
+	}
+	request.Discipline, request.CountedDisciplines = ownDiscipline, countedDisciplines
 	return request, nil
 }
 

@@ -1,14 +1,15 @@
 package rank
 
 import (
-	"cmp"
 	"context"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"matspot/server/api"
+	"matspot/server/internal/optional"
 	"matspot/server/internal/postgres"
 )
 
@@ -45,14 +46,14 @@ func selectSystems(ctx context.Context, db postgres.Querier, gymID uuid.UUID) ([
 }
 
 func selectSystem(ctx context.Context, db postgres.Querier, systemID uuid.UUID) (api.RankSystem, error) {
-	systems, err := postgres.QueryRows(ctx, db, pgx.RowToStructByName[api.RankSystem], selectSystemsSQL+` WHERE s.id = $1`, systemID)
+	system, err := postgres.QueryOneRow(ctx, db, pgx.RowToStructByName[api.RankSystem], selectSystemsSQL+` WHERE s.id = $1`, systemID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return api.RankSystem{}, ErrSystemNotFound
+	}
 	if err != nil {
 		return api.RankSystem{}, fmt.Errorf("read rank system %s: %w", systemID, err)
 	}
-	if len(systems) == 0 {
-		return api.RankSystem{}, ErrSystemNotFound
-	}
-	return systems[0], nil
+	return system, nil
 }
 
 // upsertSystem stores request as systemID and deletes the ranks that request omits.
@@ -64,7 +65,8 @@ func upsertSystem(ctx context.Context, tx *postgres.Tx, gymID, systemID uuid.UUI
 		systemID, gymID, request.Discipline, request.Name, request.CountedDisciplines)
 	rankIDs := make([]uuid.UUID, len(request.Ranks))
 	for position, rank := range request.Ranks {
-		rankIDs[position] = *cmp.Or(rank.ID, new(uuid.New()))
+		rankIDs[position] = uuid.New()
+		optional.AssignIfPresent(&rankIDs[position], rank.ID)
 		batch.Queue(`
 			INSERT INTO ranks (id, system_id, position, name, color, secondary_color, max_stripe_count, required_class_count, required_day_count)
 			VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)

@@ -89,3 +89,13 @@ func NewMembershipChangedMessage(gymID uuid.UUID) Message {
 func NewNotificationCreatedMessage() Message {
 	return Message{Type: api.RealtimeMessageTypeNotificationCreated}
 }
+
+// NewRankChangedMessage reports a change to a gym's rank systems, rank settings or rank awards.
+func NewRankChangedMessage(gymID uuid.UUID) Message {
+	return Message{Type: api.RealtimeMessageTypeRankChanged, GymID: &gymID}
+}
+
+// NewFamilyChangedMessage reports a change to the recipient's child profiles.
+func NewFamilyChangedMessage() Message {
+	return Message{Type: api.RealtimeMessageTypeFamilyChanged}
+}

@@ -99,12 +99,8 @@ func scanCandidate(row pgx.CollectableRow) (candidate, error) {
 	if err := row.Scan(&result.id, &timezone, &result.startsAt, &result.leadTime, &result.reservedAt); err != nil {
 		return candidate{}, err
 	}
-	location, err := localtime.LoadLocation(timezone)
-	if err != nil {
-		return candidate{}, err
-	}
-	result.startsAt = result.startsAt.In(location)
-	return result, nil
+	err := localtime.ConvertToTimezone(timezone, &result.startsAt)
+	return result, err
 }
 
 func (s source) markReminded(ctx context.Context, tx *postgres.Tx, subjectID uuid.UUID, userIDs []uuid.UUID) error {

@@ -13,8 +13,8 @@ import (
 )
 
 func lockSession(ctx context.Context, tx *postgres.Tx, sessionID uuid.UUID) (notification.SessionInfo, error) {
-	if _, err := tx.Exec(ctx, `SELECT FROM sessions WHERE id = $1 FOR UPDATE`, sessionID); err != nil {
-		return notification.SessionInfo{}, fmt.Errorf("lock session %s: %w", sessionID, err)
+	if err := sessionview.LockSession(ctx, tx, sessionID); err != nil {
+		return notification.SessionInfo{}, err
 	}
 	session, err := sessionview.GetSession(ctx, tx, uuid.Nil, sessionID)
 	return notification.NewSessionInfo(session), err
@@ -31,10 +31,6 @@ func lockEvent(ctx context.Context, tx *postgres.Tx, eventID uuid.UUID) (notific
 	if err != nil {
 		return event, fmt.Errorf("lock event %s: %w", eventID, err)
 	}
-	location, err := localtime.LoadLocation(timezone)
-	if err != nil {
-		return event, err
-	}
-	event.StartsAt, event.EndsAt = event.StartsAt.In(location), event.EndsAt.In(location)
-	return event, nil
+	err = localtime.ConvertToTimezone(timezone, &event.StartsAt, &event.EndsAt)
+	return event, err
 }

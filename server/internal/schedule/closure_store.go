@@ -2,6 +2,7 @@ package schedule
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -21,14 +22,14 @@ func scanClosure(row pgx.CollectableRow) (api.GymClosure, error) {
 }
 
 func getClosure(ctx context.Context, db postgres.Querier, closureID uuid.UUID) (api.GymClosure, error) {
-	closures, err := postgres.QueryRows(ctx, db, scanClosure, selectClosuresSQL+` WHERE id = $1`, closureID)
+	closure, err := postgres.QueryOneRow(ctx, db, scanClosure, selectClosuresSQL+` WHERE id = $1`, closureID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return api.GymClosure{}, ErrClosureNotFound
+	}
 	if err != nil {
 		return api.GymClosure{}, fmt.Errorf("read closure %s: %w", closureID, err)
 	}
-	if len(closures) == 0 {
-		return api.GymClosure{}, ErrClosureNotFound
-	}
-	return closures[0], nil
+	return closure, nil
 }
 
 // listClosures returns the closures of gymID that end on or after fromDate, earliest first.

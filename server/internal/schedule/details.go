@@ -2,14 +2,13 @@ package schedule
 
 import (
 	"context"
-	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/nullable"
 
 	"matspot/server/internal/authz"
 	"matspot/server/internal/gymview"
+	"matspot/server/internal/optional"
 	"matspot/server/internal/postgres"
 )
 
@@ -37,22 +36,22 @@ type detailsPatch struct {
 // only, so a class stays editable after the gym has removed its discipline.
 func applyDetailsPatch(ctx context.Context, tx *postgres.Tx, gym gymview.LockedGym, current classDetails, patch detailsPatch) (classDetails, error) {
 	details := current
-	setIfPresent(&details.Discipline, patch.Discipline)
-	setIfPresent(&details.Title, patch.Title)
-	setIfPresent(&details.Room, patch.Room)
-	setIfPresent(&details.DurationMin, patch.DurationMin)
-	setIfPresent(&details.Capacity, patch.Capacity)
+	optional.AssignIfPresent(&details.Discipline, patch.Discipline)
+	optional.AssignIfPresent(&details.Title, patch.Title)
+	optional.AssignIfPresent(&details.Room, patch.Room)
+	optional.AssignIfPresent(&details.DurationMin, patch.DurationMin)
+	optional.AssignIfPresent(&details.Capacity, patch.Capacity)
 	if patch.InstructorID.IsSpecified() {
 		instructorID, err := patch.InstructorID.Get()
 		details.InstructorID = uuid.NullUUID{UUID: instructorID, Valid: err == nil}
 	}
 
 	if details.Discipline != current.Discipline {
-		index := slices.IndexFunc(gym.Disciplines, func(name string) bool { return strings.EqualFold(name, details.Discipline) })
-		if index < 0 {
+		discipline, isFound := gymview.FindDiscipline(gym.Disciplines, details.Discipline)
+		if !isFound {
 			return classDetails{}, ErrUnknownDiscipline
 		}
-		details.Discipline = gym.Disciplines[index]
+		details.Discipline = discipline
 	}
 	if details.InstructorID.Valid && details.InstructorID != current.InstructorID {
 		role, err := authz.GetRole(ctx, tx, details.InstructorID.UUID, gym.ID)
@@ -64,10 +63,4 @@ func applyDetailsPatch(ctx context.Context, tx *postgres.Tx, gym gymview.LockedG
 		}
 	}
 	return details, nil
-}
-
-func setIfPresent[T any](target, value *T) {
-	if value != nil {
-		*target = *value
-	}
 }

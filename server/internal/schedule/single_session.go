@@ -148,19 +148,14 @@ func applySessionRequest(
 		return sessionRow{}, ErrCapacityBelowBooked
 	}
 
-	date, timeOfDay := localtime.GetDate(session.StartsAt, gym.Location), localtime.GetTimeOfDay(session.StartsAt, gym.Location)
-	if request.StartDate != nil {
-		date = request.StartDate.Time
-	}
-	if request.StartTime != nil {
-		if timeOfDay, err = localtime.ParseTimeOfDay(*request.StartTime); err != nil {
-			return sessionRow{}, err
-		}
+	startsAt, err := localtime.ReplaceWallClock(session.StartsAt.In(gym.Location), request.StartDate, request.StartTime)
+	if err != nil {
+		return sessionRow{}, err
 	}
 	if details.Capacity != session.Capacity {
 		session.IsCapacityClamped = false
 	}
 	session.classDetails = details
-	session.StartsAt = localtime.ResolveInstant(date, timeOfDay, gym.Location)
+	session.StartsAt = startsAt
 	return session, checkFutureStart(session.StartsAt, now, gym.Location)
 }

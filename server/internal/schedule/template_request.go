@@ -10,6 +10,7 @@ import (
 	"matspot/server/api"
 	"matspot/server/internal/gymview"
 	"matspot/server/internal/localtime"
+	"matspot/server/internal/optional"
 	"matspot/server/internal/postgres"
 )
 
@@ -31,7 +32,7 @@ func applyTemplateRequest(
 			return templateRow{}, err
 		}
 	}
-	setIfPresent(&template.Weekday, request.Weekday)
+	optional.AssignIfPresent(&template.Weekday, request.Weekday)
 	setDateIfSpecified(&template.FirstDate, request.FirstDate)
 	setDateIfSpecified(&template.LastDate, request.LastDate)
 	return template, checkTemplateDates(current, template, localtime.GetDate(now, gym.Location))

@@ -50,14 +50,14 @@ func lockTemplateAsAdmin(ctx context.Context, tx *postgres.Tx, userID, templateI
 }
 
 func getTemplate(ctx context.Context, db postgres.Querier, templateID uuid.UUID) (templateRow, error) {
-	templates, err := postgres.QueryRows(ctx, db, pgx.RowToStructByName[templateRow], selectTemplateRowsSQL+` AND id = $1`, templateID)
+	template, err := postgres.QueryOneRow(ctx, db, pgx.RowToStructByName[templateRow], selectTemplateRowsSQL+` AND id = $1`, templateID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return templateRow{}, ErrTemplateNotFound
+	}
 	if err != nil {
 		return templateRow{}, fmt.Errorf("read class template %s: %w", templateID, err)
 	}
-	if len(templates) == 0 {
-		return templateRow{}, ErrTemplateNotFound
-	}
-	return templates[0], nil
+	return template, nil
 }
 
 func listTemplates(ctx context.Context, db postgres.Querier, gymID uuid.UUID) ([]templateRow, error) {

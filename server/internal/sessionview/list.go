@@ -29,23 +29,13 @@ type PageQuery struct {
 // ListSessionPage returns the page of query as viewerID sees it.
 func ListSessionPage(ctx context.Context, db postgres.Querier, viewerID uuid.UUID, query PageQuery) (api.SessionPage, error) {
 	page := pagination.NewRequest(query.Cursor, query.Limit)
-	cursor, err := pagination.DecodeCursor[*pagination.TimeKey](page, nil)
+	pageClauses, args, err := pagination.BuildStartTimeClauses(page, "s", query.IsDescending)
 	if err != nil {
 		return api.SessionPage{}, err
 	}
-	comparison, order := `>`, `s.starts_at, s.id`
-	if query.IsDescending {
-		comparison, order = `<`, `s.starts_at DESC, s.id DESC`
-	}
-
-	sql := selectSessionsSQL + ` WHERE (` + query.Condition + `)`
-	args := pgx.NamedArgs{"viewer_id": viewerID, "limit": page.QueryLimit()}
+	args["viewer_id"] = viewerID
 	maps.Copy(args, query.Args)
-	if cursor != nil {
-		sql += ` AND (s.starts_at, s.id) ` + comparison + ` (@cursor_time, @cursor_id)`
-		args["cursor_time"], args["cursor_id"] = cursor.Time, cursor.ID
-	}
-	sessions, err := querySessions(ctx, db, sql+` ORDER BY `+order+` LIMIT @limit`, args)
+	sessions, err := querySessions(ctx, db, selectSessionsSQL+` WHERE (`+query.Condition+`)`+pageClauses, args)
 	if err != nil {
 		return api.SessionPage{}, fmt.Errorf("list sessions for user %s: %w", viewerID, err)
 	}
