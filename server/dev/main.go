@@ -68,7 +68,7 @@ func runWithStorage(options options) error {
 		return err
 	}
 	settings.DatabaseURL, settings.UploadDirectory = storage.databaseURL, storage.uploadDirectory
-	return errors.Join(runServer(ctx, settings, options), storage.remove(context.WithoutCancel(ctx)))
+	return errors.Join(runServer(ctx, settings, options), storage.deleteStorage(context.WithoutCancel(ctx)))
 }
 
 func runServer(ctx context.Context, settings config.Config, options options) error {

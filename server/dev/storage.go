@@ -38,7 +38,7 @@ func createTemporaryStorage(ctx context.Context, serverURL string) (temporarySto
 	return storage, ensureDatabase(ctx, storage.databaseURL)
 }
 
-func (s temporaryStorage) remove(ctx context.Context) error {
+func (s temporaryStorage) deleteStorage(ctx context.Context) error {
 	return errors.Join(runDatabaseCommand(ctx, s.databaseURL, "DROP DATABASE %s WITH (FORCE)"), os.RemoveAll(s.uploadDirectory))
 }
 

@@ -94,7 +94,7 @@ func (s *Service) purgeDeletedUsers(ctx context.Context) error {
 
 // purgeUser keeps the row until the photo file is deleted, because the row is the only reference to that file.
 func (s *Service) purgeUser(ctx context.Context, user deletedUser) error {
-	if err := s.uploads.TryDeletePhoto(user.PhotoURL); err != nil {
+	if err := s.photos.TryDeletePhoto(user.PhotoURL); err != nil {
 		return fmt.Errorf("purge user %s: %w", user.ID, err)
 	}
 	return deleteUser(ctx, s.pool, user.ID)

@@ -23,11 +23,11 @@ func lockFamily(ctx context.Context, tx *postgres.Tx, guardianID uuid.UUID) erro
 		familyUsers       = `users WHERE id = $1 OR guardian_id = $1`
 		familyMemberships = `memberships WHERE state IN ('active', 'pending') AND user_id IN (SELECT id FROM ` + familyUsers + `)`
 	)
-	var batch pgx.Batch
+	batch := &pgx.Batch{}
 	batch.Queue(`SELECT FROM gyms WHERE id IN (SELECT gym_id FROM `+familyMemberships+`) ORDER BY id FOR NO KEY UPDATE`, guardianID)
 	batch.Queue(`SELECT FROM `+familyUsers+` ORDER BY id FOR NO KEY UPDATE`, guardianID)
 	batch.Queue(`SELECT FROM `+familyMemberships+` ORDER BY id FOR NO KEY UPDATE`, guardianID)
-	if err := tx.SendBatch(ctx, &batch).Close(); err != nil {
+	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return fmt.Errorf("lock family of user %s: %w", guardianID, err)
 	}
 	return nil

@@ -10,7 +10,7 @@ import (
 
 // ExportData returns the personal data of userID, with that of each child profile under child_profiles.
 func (s *Service) ExportData(ctx context.Context, userID uuid.UUID) (api.AccountExport, error) {
-	export, err := queryExportSections(ctx, s.pool, userID)
+	export, err := getExportSections(ctx, s.pool, userID)
 	if err != nil {
 		return nil, err
 	}
@@ -20,7 +20,7 @@ func (s *Service) ExportData(ctx context.Context, userID uuid.UUID) (api.Account
 	}
 	childExports := make([]api.AccountExport, len(childIDs))
 	for index, childID := range childIDs {
-		if childExports[index], err = queryExportSections(ctx, s.pool, childID); err != nil {
+		if childExports[index], err = getExportSections(ctx, s.pool, childID); err != nil {
 			return nil, err
 		}
 	}

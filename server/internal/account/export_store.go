@@ -79,9 +79,9 @@ var exportListSQL = map[string]string{
 		WHERE a.marked_by = $1 GROUP BY g.id, s.id ORDER BY s.starts_at`,
 }
 
-func queryExportSections(ctx context.Context, db postgres.Querier, userID uuid.UUID) (api.AccountExport, error) {
+func getExportSections(ctx context.Context, db postgres.Querier, userID uuid.UUID) (api.AccountExport, error) {
 	export := api.AccountExport{}
-	var batch pgx.Batch
+	batch := &pgx.Batch{}
 	queueSection := func(name, sql string) {
 		section := new(json.RawMessage)
 		export[name] = section
@@ -91,7 +91,7 @@ func queryExportSections(ctx context.Context, db postgres.Querier, userID uuid.U
 	for name, sql := range exportListSQL {
 		queueSection(name, `SELECT coalesce(json_agg(item), '[]') FROM (`+sql+`) AS item`)
 	}
-	if err := db.SendBatch(ctx, &batch).Close(); err != nil {
+	if err := db.SendBatch(ctx, batch).Close(); err != nil {
 		return nil, fmt.Errorf("export data of user %s: %w", userID, err)
 	}
 	return export, nil

@@ -26,12 +26,12 @@ func (s *Service) UpdateAccount(ctx context.Context, userID uuid.UUID, request a
 
 // UploadPhoto replaces the photo of userID with the one in form.
 func (s *Service) UploadPhoto(ctx context.Context, userID uuid.UUID, form *multipart.Reader) (api.Photo, error) {
-	photoURL, err := s.uploads.SavePhoto(ctx, form, upload.UserPhotoEdge)
+	photoURL, err := s.photos.SavePhoto(ctx, form, upload.UserPhotoEdge)
 	if err != nil {
 		return api.Photo{}, err
 	}
 	if err := s.replacePhoto(ctx, userID, &photoURL); err != nil {
-		s.uploads.DeletePhoto(&photoURL)
+		s.photos.DeletePhoto(&photoURL)
 		return api.Photo{}, err
 	}
 	return api.Photo{PhotoURL: photoURL}, nil
@@ -47,6 +47,6 @@ func (s *Service) replacePhoto(ctx context.Context, userID uuid.UUID, photoURL *
 	if err != nil {
 		return err
 	}
-	s.uploads.DeletePhoto(previousURL)
+	s.photos.DeletePhoto(previousURL)
 	return nil
 }

@@ -18,7 +18,7 @@ import (
 // Dependencies are the services that a Service calls.
 type Dependencies struct {
 	Auth          *auth.Service
-	Uploads       *upload.Store
+	Photos        *upload.Store
 	Memberships   *membership.Service
 	Events        *event.Service
 	Notifications *notification.Service
@@ -29,19 +29,18 @@ type Service struct {
 	pool          *pgxpool.Pool
 	clock         clock.Clock
 	auth          *auth.Service
-	uploads       *upload.Store
+	photos        *upload.Store
 	memberships   *membership.Service
 	events        *event.Service
 	notifications *notification.Service
 }
 
-// NewService returns a Service.
 func NewService(pool *pgxpool.Pool, clock clock.Clock, dependencies Dependencies) *Service {
 	return &Service{
 		pool:          pool,
 		clock:         clock,
 		auth:          dependencies.Auth,
-		uploads:       dependencies.Uploads,
+		photos:        dependencies.Photos,
 		memberships:   dependencies.Memberships,
 		events:        dependencies.Events,
 		notifications: dependencies.Notifications,

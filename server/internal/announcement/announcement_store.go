@@ -56,7 +56,7 @@ func listAnnouncements(ctx context.Context, db postgres.Querier, gymID uuid.UUID
 	return api.AnnouncementPage{Items: items, NextCursor: nextCursor}, err
 }
 
-// lockAuthor serializes the announcements of authorID, so that listDuplicates sees a concurrent one.
+// lockAuthor serializes the announcements of authorID, so that listDuplicateAnnouncements sees a concurrent one.
 func lockAuthor(ctx context.Context, tx *postgres.Tx, authorID uuid.UUID) error {
 	if _, err := tx.Exec(ctx, `SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE`, authorID); err != nil {
 		return fmt.Errorf("lock user %s: %w", authorID, err)
@@ -64,7 +64,7 @@ func lockAuthor(ctx context.Context, tx *postgres.Tx, authorID uuid.UUID) error 
 	return nil
 }
 
-func listDuplicates(
+func listDuplicateAnnouncements(
 	ctx context.Context, tx *postgres.Tx, audience audience, draft notification.Announcement, createdAfter time.Time,
 ) ([]api.Announcement, error) {
 	duplicates, err := postgres.QueryRows(ctx, tx, scanAnnouncement, selectAnnouncementsSQL+`

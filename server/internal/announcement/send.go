@@ -17,7 +17,7 @@ import (
 // duplicateWindow is the time in which a repeat, such as a retry after a timeout, is not sent again.
 const duplicateWindow = 10 * time.Minute
 
-var authorLimit = ratelimit.Rule{Name: "announcements per user", MaxAttempts: 20, Window: time.Hour}
+var announcementRule = ratelimit.Rule{Name: "announcements per user", MaxAttempts: 20, Window: time.Hour}
 
 // audience is the whole gym unless sessionID or eventID is set.
 type audience struct {
@@ -68,15 +68,15 @@ func (s *Service) SendToSession(ctx context.Context, userID, sessionID uuid.UUID
 }
 
 func (s *Service) sendDraft(ctx context.Context, audience audience, draft notification.Announcement) (api.Announcement, error) {
-	if err := s.limiter.ConsumeAttempt(ctx, authorLimit.NewCounter(draft.AuthorID.String())); err != nil {
+	if err := s.limiter.ConsumeAttempt(ctx, announcementRule.NewCounter(draft.AuthorID.String())); err != nil {
 		return api.Announcement{}, err
 	}
 	return postgres.RunInTxWithResult(ctx, s.pool, func(tx *postgres.Tx) (api.Announcement, error) {
 		if err := lockAuthor(ctx, tx, draft.AuthorID); err != nil {
 			return api.Announcement{}, err
 		}
-		currentTime := s.clock.Now()
-		duplicates, err := listDuplicates(ctx, tx, audience, draft, currentTime.Add(-duplicateWindow))
+		now := s.clock.Now()
+		duplicates, err := listDuplicateAnnouncements(ctx, tx, audience, draft, now.Add(-duplicateWindow))
 		if err != nil {
 			return api.Announcement{}, err
 		}
@@ -91,6 +91,6 @@ func (s *Service) sendDraft(ctx context.Context, audience audience, draft notifi
 		if err := s.notifications.CreateNotifications(ctx, tx, draft, recipientIDs); err != nil {
 			return api.Announcement{}, err
 		}
-		return insertAnnouncement(ctx, tx, audience, draft, len(recipientIDs), currentTime)
+		return insertAnnouncement(ctx, tx, audience, draft, len(recipientIDs), now)
 	})
 }

@@ -26,7 +26,6 @@ type Service struct {
 	events        *event.Service
 }
 
-// NewService returns a Service on pool.
 func NewService(
 	pool *pgxpool.Pool, clock clock.Clock, limiter *ratelimit.Limiter, notifications *notification.Service, events *event.Service,
 ) *Service {

@@ -60,7 +60,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	registry := metrics.NewRegistry(metrics.Sources{
 		Pool:                          pool,
 		CountWebSockets:               hub.CountClients,
-		CountUndeliveredNotifications: services.Notifications.CountUndelivered,
+		CountUndeliveredNotifications: services.Notifications.CountUndeliveredNotifications,
 	})
 	router, err := httpapi.NewRouter(httpapi.RouterConfig{
 		Services:       services,

@@ -46,7 +46,7 @@ func newServices(
 		Schedule: services.Schedule, Events: services.Events,
 	})
 	services.Gyms = gym.NewService(pool, clock, gym.Dependencies{
-		Uploads: photos, Publisher: publisher, Notifications: services.Notifications,
+		Photos: photos, Publisher: publisher, Notifications: services.Notifications,
 		Memberships: services.Memberships, Schedule: services.Schedule, Events: services.Events,
 	})
 	services.Attendance = attendance.NewService(pool, clock, publisher)
@@ -54,7 +54,7 @@ func newServices(
 	services.Progress = progress.NewService(pool, clock, services.Memberships)
 	services.Ranks = rank.NewService(pool, clock, publisher, services.Notifications, services.Memberships)
 	services.Accounts = account.NewService(pool, clock, account.Dependencies{
-		Auth: services.Auth, Uploads: photos, Notifications: services.Notifications,
+		Auth: services.Auth, Photos: photos, Notifications: services.Notifications,
 		Memberships: services.Memberships, Events: services.Events,
 	})
 	services.Families = family.NewService(pool, clock, publisher, services.Accounts)

@@ -13,8 +13,8 @@ import (
 	"matspot/server/internal/postgres"
 )
 
-// selectMarkableUserIDs returns the users of marks who are active members or already on the roster.
-func selectMarkableUserIDs(ctx context.Context, db postgres.Querier, session api.Session, marks []api.AttendanceMark) ([]uuid.UUID, error) {
+// listMarkableUserIDs returns the users of marks who are active members or already on the roster.
+func listMarkableUserIDs(ctx context.Context, db postgres.Querier, session api.Session, marks []api.AttendanceMark) ([]uuid.UUID, error) {
 	userIDs := make([]uuid.UUID, len(marks))
 	for index, mark := range marks {
 		userIDs[index] = mark.UserID
@@ -33,11 +33,11 @@ func selectMarkableUserIDs(ctx context.Context, db postgres.Querier, session api
 	return markableUserIDs, nil
 }
 
-func selectProcessedOpIDs(ctx context.Context, db postgres.Querier, marks []api.AttendanceMark) ([]uuid.UUID, error) {
+func listProcessedOpIDs(ctx context.Context, db postgres.Querier, marks []api.AttendanceMark) ([]uuid.UUID, error) {
 	opIDs, err := postgres.QueryRows(ctx, db, pgx.RowTo[uuid.UUID], `
 		SELECT client_op_id FROM processed_attendance_marks WHERE client_op_id = ANY($1)
 		UNION
-		SELECT client_op_id FROM attendance WHERE client_op_id = ANY($1)`, listOpIDs(marks))
+		SELECT client_op_id FROM attendance WHERE client_op_id = ANY($1)`, collectOpIDs(marks))
 	if err != nil {
 		return nil, fmt.Errorf("read processed attendance marks: %w", err)
 	}
@@ -47,7 +47,7 @@ func selectProcessedOpIDs(ctx context.Context, db postgres.Querier, marks []api.
 func insertProcessedMarks(ctx context.Context, tx *postgres.Tx, marks []api.AttendanceMark, receivedAt time.Time) error {
 	_, err := tx.Exec(ctx, `
 		INSERT INTO processed_attendance_marks (client_op_id, received_at)
-		SELECT unnest($1::uuid[]), $2`, listOpIDs(marks), receivedAt)
+		SELECT unnest($1::uuid[]), $2`, collectOpIDs(marks), receivedAt)
 	if postgres.IsUniqueViolation(err, "processed_attendance_marks_pkey") {
 		return ErrOpIDReused
 	}
@@ -77,7 +77,7 @@ const upsertAttendanceSQL = `
 // upsertAttendance stores each of marks unless its user has a later one, and returns the stored marks.
 func upsertAttendance(ctx context.Context, tx *postgres.Tx, submission submission, marks []api.AttendanceMark) ([]api.AttendanceMark, error) {
 	session := submission.session
-	var batch pgx.Batch
+	batch := &pgx.Batch{}
 	var storedMarks []api.AttendanceMark
 	for _, mark := range marks {
 		batch.Queue(upsertAttendanceSQL, session.ID, mark.UserID, session.GymID, getSessionDate(session), mark.Status,
@@ -89,13 +89,13 @@ func upsertAttendance(ctx context.Context, tx *postgres.Tx, submission submissio
 			return nil
 		})
 	}
-	if err := tx.SendBatch(ctx, &batch).Close(); err != nil {
+	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return nil, fmt.Errorf("store attendance of session %s: %w", session.ID, err)
 	}
 	return storedMarks, nil
 }
 
-func listOpIDs(marks []api.AttendanceMark) []uuid.UUID {
+func collectOpIDs(marks []api.AttendanceMark) []uuid.UUID {
 	opIDs := make([]uuid.UUID, len(marks))
 	for index, mark := range marks {
 		opIDs[index] = mark.ClientOpID

@@ -58,11 +58,11 @@ func (s *Service) beginSubmission(ctx context.Context, tx *postgres.Tx, userID, 
 	if err != nil {
 		return submission{}, err
 	}
-	markableUserIDs, err := selectMarkableUserIDs(ctx, tx, session, marks)
+	markableUserIDs, err := listMarkableUserIDs(ctx, tx, session, marks)
 	if err != nil {
 		return submission{}, err
 	}
-	processedOpIDs, err := selectProcessedOpIDs(ctx, tx, marks)
+	processedOpIDs, err := listProcessedOpIDs(ctx, tx, marks)
 	if err != nil {
 		return submission{}, err
 	}

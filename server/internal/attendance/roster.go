@@ -2,12 +2,14 @@ package attendance
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"matspot/server/api"
 	"matspot/server/internal/authz"
+	"matspot/server/internal/localtime"
 	"matspot/server/internal/postgres"
 	"matspot/server/internal/sessionview"
 )
@@ -29,7 +31,7 @@ func (s *Service) GetRoster(ctx context.Context, userID, sessionID uuid.UUID) (a
 	if err != nil {
 		return api.Roster{}, err
 	}
-	entries, err := selectRosterEntries(ctx, s.pool, session)
+	entries, err := listRosterEntries(ctx, s.pool, session)
 	if err != nil {
 		return api.Roster{}, err
 	}
@@ -44,4 +46,9 @@ func getMarkableSession(ctx context.Context, db postgres.Querier, userID, sessio
 		return api.Session{}, err
 	}
 	return view.Session, authz.CheckInstructorOrAdmin(view.ViewerRole, userID, view.InstructorID)
+}
+
+// getSessionDate returns the date of session in its gym's time zone.
+func getSessionDate(session api.Session) time.Time {
+	return localtime.GetDate(session.StartsAt, session.StartsAt.Location())
 }

@@ -3,12 +3,10 @@ package attendance
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/jackc/pgx/v5"
 
 	"matspot/server/api"
-	"matspot/server/internal/localtime"
 	"matspot/server/internal/postgres"
 )
 
@@ -20,12 +18,7 @@ const teachingSessionCondition = `
 		SELECT gym_id FROM memberships WHERE user_id = @viewer_id AND state = 'active' AND role <> 'student'
 	)`
 
-// getSessionDate returns the date of session in its gym's time zone.
-func getSessionDate(session api.Session) time.Time {
-	return localtime.GetDate(session.StartsAt, session.StartsAt.Location())
-}
-
-func selectRosterEntries(ctx context.Context, db postgres.Querier, session api.Session) ([]api.RosterEntry, error) {
+func listRosterEntries(ctx context.Context, db postgres.Querier, session api.Session) ([]api.RosterEntry, error) {
 	entries, err := postgres.QueryRows(ctx, db, scanRosterEntry, `
 		SELECT u.id, u.display_name, u.photo_url, guardian.display_name, booked.user_id IS NULL AS is_walk_in,
 		       marked.status, marked.marked_at, marked.client_op_id, list_belts(u.id, $2, $5),

@@ -22,7 +22,6 @@ type Service struct {
 	publisher *realtime.Publisher
 }
 
-// NewService returns a Service.
 func NewService(pool *pgxpool.Pool, clock clock.Clock, publisher *realtime.Publisher) *Service {
 	return &Service{pool: pool, clock: clock, publisher: publisher}
 }

@@ -5,7 +5,7 @@ import (
 	"matspot/server/internal/apperror"
 )
 
-// Refusals of this package.
+// Errors that are reported to the client.
 var (
 	ErrUnauthenticated    = apperror.New(apperror.KindUnauthenticated, api.ErrorCodeUnauthenticated, "the bearer token is missing, expired or revoked")
 	ErrInvalidCredentials = apperror.New(apperror.KindUnauthenticated, api.ErrorCodeInvalidCredentials, "email and password do not match an account")

@@ -36,7 +36,6 @@ type Service struct {
 	config    Config
 }
 
-// NewService returns a Service.
 func NewService(
 	pool *pgxpool.Pool, clock clock.Clock, limiter *ratelimit.Limiter, mailer mail.Mailer, publisher *realtime.Publisher, config Config,
 ) *Service {

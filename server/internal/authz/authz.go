@@ -17,7 +17,7 @@ import (
 // NoRole is the role of a user without an active membership.
 const NoRole api.Role = ""
 
-// Refusals of this package.
+// Errors that are reported to the client.
 var (
 	ErrForbidden        = apperror.New(apperror.KindForbidden, api.ErrorCodeForbidden, "the caller's role does not permit this operation")
 	ErrNotMember        = apperror.New(apperror.KindForbidden, api.ErrorCodeNotMember, "the user is not an active member of the gym")

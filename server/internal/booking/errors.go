@@ -5,7 +5,7 @@ import (
 	"matspot/server/internal/apperror"
 )
 
-// Refusals of this package.
+// Errors that are reported to the client.
 var (
 	ErrNotFound         = apperror.NewNotFound("booking")
 	ErrFull             = apperror.New(apperror.KindConflict, api.ErrorCodeFull, "booked_count has reached the session's capacity")

@@ -25,7 +25,6 @@ type Service struct {
 	limiter       *sessionLimiter
 }
 
-// NewService returns a Service.
 func NewService(pool *pgxpool.Pool, clock clock.Clock, publisher *realtime.Publisher, notifications *notification.Service) *Service {
 	return &Service{pool: pool, clock: clock, publisher: publisher, notifications: notifications, limiter: newSessionLimiter()}
 }

@@ -17,8 +17,8 @@ func (s *Service) CreateEvent(ctx context.Context, userID, gymID uuid.UUID, requ
 		if err != nil {
 			return api.Event{}, err
 		}
-		currentTime := s.clock.Now().In(gym.Location)
-		emptyEvent := api.Event{ID: uuid.New(), GymID: gymID, State: api.EventStateScheduled, StartsAt: currentTime, EndsAt: currentTime}
+		now := s.clock.Now().In(gym.Location)
+		emptyEvent := api.Event{ID: uuid.New(), GymID: gymID, State: api.EventStateScheduled, StartsAt: now, EndsAt: now}
 		event, err := applyUpdate(emptyEvent, api.UpdateEventRequest{
 			Type:        &request.Type,
 			Title:       &request.Title,
@@ -34,17 +34,17 @@ func (s *Service) CreateEvent(ctx context.Context, userID, gymID uuid.UUID, requ
 		if err != nil {
 			return api.Event{}, err
 		}
-		if err := validateStart(event, currentTime); err != nil {
+		if err := checkStartTime(event, now); err != nil {
 			return api.Event{}, err
 		}
-		if err := validateEnd(event, currentTime); err != nil {
+		if err := checkEndTime(event, now); err != nil {
 			return api.Event{}, err
 		}
 
-		if err := saveEvent(ctx, tx, event); err != nil {
+		if err := upsertEvent(ctx, tx, event); err != nil {
 			return api.Event{}, err
 		}
-		s.publishChange(tx, getKey(event))
+		s.publishEventChange(tx, getEventKey(event))
 		return getVisibleEvent(ctx, tx, userID, event.ID)
 	})
 }

@@ -5,7 +5,7 @@ import (
 	"matspot/server/internal/apperror"
 )
 
-// Refusals of this package.
+// Errors that are reported to the client.
 var (
 	ErrNotFound             = apperror.NewNotFound("event")
 	ErrFull                 = apperror.New(apperror.KindConflict, api.ErrorCodeFull, "signup_count has reached the event's capacity")

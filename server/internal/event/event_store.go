@@ -34,8 +34,8 @@ func lockVisibleEvent(ctx context.Context, tx *postgres.Tx, viewerID, eventID uu
 	return getVisibleEvent(ctx, tx, viewerID, eventID)
 }
 
-// saveEvent inserts or updates event.
-func saveEvent(ctx context.Context, tx *postgres.Tx, event api.Event) error {
+// upsertEvent inserts or updates event.
+func upsertEvent(ctx context.Context, tx *postgres.Tx, event api.Event) error {
 	_, err := tx.Exec(ctx, `
 		INSERT INTO events (id, gym_id, type, title, description, price_note, starts_at, ends_at, capacity, is_open, state)
 		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
@@ -56,11 +56,11 @@ type eventPeriod struct {
 	EndsAt   time.Time
 }
 
-func lockFutureEvents(ctx context.Context, tx *postgres.Tx, gymID uuid.UUID, currentTime time.Time) ([]eventPeriod, error) {
+func lockFutureEvents(ctx context.Context, tx *postgres.Tx, gymID uuid.UUID, now time.Time) ([]eventPeriod, error) {
 	periods, err := postgres.QueryRows(ctx, tx, pgx.RowToStructByName[eventPeriod], `
 		SELECT id, gym_id, starts_at, ends_at FROM events
 		WHERE gym_id = $1 AND starts_at > $2 AND state = 'scheduled'
-		ORDER BY id FOR UPDATE`, gymID, currentTime)
+		ORDER BY id FOR UPDATE`, gymID, now)
 	if err != nil {
 		return nil, fmt.Errorf("lock future events of gym %s: %w", gymID, err)
 	}
@@ -75,7 +75,7 @@ func updatePeriod(ctx context.Context, tx *postgres.Tx, period eventPeriod) erro
 	return nil
 }
 
-func cancelEvent(ctx context.Context, tx *postgres.Tx, eventID uuid.UUID) error {
+func markEventCancelled(ctx context.Context, tx *postgres.Tx, eventID uuid.UUID) error {
 	if _, err := tx.Exec(ctx, `UPDATE events SET state = 'cancelled' WHERE id = $1`, eventID); err != nil {
 		return fmt.Errorf("cancel event %s: %w", eventID, err)
 	}

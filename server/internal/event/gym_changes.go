@@ -18,14 +18,14 @@ func (s *Service) CancelFutureEvents(ctx context.Context, tx *postgres.Tx, gymID
 	}
 	var allAttendeeIDs []uuid.UUID
 	for _, period := range periods {
-		if err := cancelEvent(ctx, tx, period.ID); err != nil {
+		if err := markEventCancelled(ctx, tx, period.ID); err != nil {
 			return nil, err
 		}
 		attendeeIDs, err := listAttendeeIDs(ctx, tx, period.ID)
 		if err != nil {
 			return nil, err
 		}
-		s.publishChange(tx, period.eventKey, attendeeIDs...)
+		s.publishEventChange(tx, period.eventKey, attendeeIDs...)
 		allAttendeeIDs = append(allAttendeeIDs, attendeeIDs...)
 	}
 	return allAttendeeIDs, nil
@@ -41,7 +41,7 @@ func (s *Service) ChangeTimezone(ctx context.Context, tx *postgres.Tx, gymID uui
 		if err := updatePeriod(ctx, tx, changeLocation(period, oldLocation, newLocation)); err != nil {
 			return err
 		}
-		s.publishChange(tx, period.eventKey)
+		s.publishEventChange(tx, period.eventKey)
 	}
 	return nil
 }

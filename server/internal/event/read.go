@@ -19,8 +19,8 @@ func (s *Service) GetEvent(ctx context.Context, userID, eventID uuid.UUID) (api.
 
 // ListOpenEvents returns the unfinished open events of all gyms that start within 180 days.
 func (s *Service) ListOpenEvents(ctx context.Context, userID uuid.UUID) (api.EventList, error) {
-	currentTime := s.clock.Now()
-	items, err := listOpenEvents(ctx, s.pool, userID, currentTime, currentTime.AddDate(0, 0, openEventRangeDays))
+	now := s.clock.Now()
+	items, err := listOpenEvents(ctx, s.pool, userID, now, now.AddDate(0, 0, openEventRangeDays))
 	return api.EventList{Items: items}, err
 }
 
@@ -28,16 +28,16 @@ func (s *Service) ListOpenEvents(ctx context.Context, userID uuid.UUID) (api.Eve
 func (s *Service) ListGymEvents(ctx context.Context, userID, gymID uuid.UUID, params api.ListGymEventsParams) (api.EventPage, error) {
 	isPast := params.Period != nil && *params.Period == api.ListPeriodPast
 	return listGymEvents(ctx, s.pool, gymID, pageQuery{
-		viewerID:    userID,
-		currentTime: s.clock.Now(),
-		isPast:      isPast,
-		page:        pagination.NewRequest(params.Cursor, params.Limit),
+		viewerID: userID,
+		now:      s.clock.Now(),
+		isPast:   isPast,
+		page:     pagination.NewRequest(params.Cursor, params.Limit),
 	})
 }
 
 // ListMyEvents returns the scheduled, unfinished events that userID has signed up for.
 func (s *Service) ListMyEvents(ctx context.Context, userID uuid.UUID, page pagination.Request) (api.EventPage, error) {
-	return listSignedUpEvents(ctx, s.pool, pageQuery{viewerID: userID, currentTime: s.clock.Now(), page: page})
+	return listSignedUpEvents(ctx, s.pool, pageQuery{viewerID: userID, now: s.clock.Now(), page: page})
 }
 
 // ListAttendees returns the signed-up users of eventID by name. userID must be staff of its gym.
@@ -49,5 +49,5 @@ func (s *Service) ListAttendees(ctx context.Context, userID, eventID uuid.UUID, 
 	if _, err := authz.RequireStaff(ctx, s.pool, userID, event.GymID); err != nil {
 		return api.EventAttendeePage{}, err
 	}
-	return listAttendees(ctx, s.pool, getKey(event), page)
+	return listAttendees(ctx, s.pool, getEventKey(event), page)
 }

@@ -54,11 +54,11 @@ func getVisibleEvent(ctx context.Context, db postgres.Querier, viewerID, eventID
 	return event, nil
 }
 
-func listOpenEvents(ctx context.Context, db postgres.Querier, viewerID uuid.UUID, currentTime, latestStart time.Time) ([]api.Event, error) {
+func listOpenEvents(ctx context.Context, db postgres.Querier, viewerID uuid.UUID, now, latestStart time.Time) ([]api.Event, error) {
 	events, err := postgres.QueryRows(ctx, db, scanEvent, selectVisibleEventsSQL+`
-		AND e.is_open AND e.state = 'scheduled' AND e.ends_at > @current_time AND e.starts_at <= @latest_start
+		AND e.is_open AND e.state = 'scheduled' AND e.ends_at > @now AND e.starts_at <= @latest_start
 		ORDER BY e.starts_at, e.id`,
-		pgx.NamedArgs{"viewer_id": viewerID, "current_time": currentTime, "latest_start": latestStart})
+		pgx.NamedArgs{"viewer_id": viewerID, "now": now, "latest_start": latestStart})
 	if err != nil {
 		return nil, fmt.Errorf("list open events: %w", err)
 	}
@@ -67,10 +67,10 @@ func listOpenEvents(ctx context.Context, db postgres.Querier, viewerID uuid.UUID
 
 // pageQuery selects unfinished events, earliest first, or with isPast the others, latest first.
 type pageQuery struct {
-	viewerID    uuid.UUID
-	currentTime time.Time
-	isPast      bool
-	page        pagination.Request
+	viewerID uuid.UUID
+	now      time.Time
+	isPast   bool
+	page     pagination.Request
 }
 
 func listGymEvents(ctx context.Context, db postgres.Querier, gymID uuid.UUID, query pageQuery) (api.EventPage, error) {
@@ -88,11 +88,11 @@ func listEventPage(
 	if err != nil {
 		return api.EventPage{}, err
 	}
-	args["viewer_id"], args["current_time"] = query.viewerID, query.currentTime
+	args["viewer_id"], args["now"] = query.viewerID, query.now
 	maps.Copy(args, conditionArgs)
-	periodCondition := `e.ends_at > @current_time`
+	periodCondition := `e.ends_at > @now`
 	if query.isPast {
-		periodCondition = `e.ends_at <= @current_time`
+		periodCondition = `e.ends_at <= @now`
 	}
 	events, err := postgres.QueryRows(ctx, db, scanEvent, selectVisibleEventsSQL+` AND `+condition+` AND `+periodCondition+pageClauses, args)
 	if err != nil {
@@ -102,29 +102,4 @@ func listEventPage(
 		return pagination.TimeKey{Time: event.StartsAt, ID: event.ID}
 	})
 	return api.EventPage{Items: items, NextCursor: nextCursor}, err
-}
-
-func listAttendees(ctx context.Context, db postgres.Querier, key eventKey, page pagination.Request) (api.EventAttendeePage, error) {
-	cursor, err := pagination.DecodeCursor(page, pagination.TextKey{})
-	if err != nil {
-		return api.EventAttendeePage{}, err
-	}
-	attendees, err := postgres.QueryRows(ctx, db, pgx.RowToStructByName[api.EventAttendee], `
-		SELECT u.id AS user_id, u.display_name, u.photo_url, guardian.display_name AS guardian_name, m.id IS NULL AS is_guest,
-			list_belts(m.user_id, m.gym_id) AS belts
-		FROM event_signups s
-		JOIN users u ON u.id = s.user_id AND u.deletion_requested_at IS NULL
-		LEFT JOIN users guardian ON guardian.id = u.guardian_id
-		LEFT JOIN memberships m ON m.user_id = u.id AND m.gym_id = $2 AND m.state = 'active'
-		WHERE s.event_id = $1 AND s.state = 'signed_up'
-			AND (lower(unaccent(u.display_name)), u.id) > (lower(unaccent($3)), $4)
-		ORDER BY lower(unaccent(u.display_name)), u.id
-		LIMIT $5`, key.ID, key.GymID, cursor.Text, cursor.ID, page.QueryLimit())
-	if err != nil {
-		return api.EventAttendeePage{}, fmt.Errorf("list attendees of event %s: %w", key.ID, err)
-	}
-	items, nextCursor, err := pagination.BuildPage(page, attendees, func(attendee api.EventAttendee) pagination.TextKey {
-		return pagination.TextKey{Text: attendee.DisplayName, ID: attendee.UserID}
-	})
-	return api.EventAttendeePage{Items: items, NextCursor: nextCursor}, err
 }

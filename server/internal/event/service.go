@@ -20,13 +20,12 @@ type Service struct {
 	notifications *notification.Service
 }
 
-// NewService returns a Service on pool.
 func NewService(pool *pgxpool.Pool, clock clock.Clock, publisher *realtime.Publisher, notifications *notification.Service) *Service {
 	return &Service{pool: pool, clock: clock, publisher: publisher, notifications: notifications}
 }
 
-// publishChange informs the members of the event's gym, and userIDs, who can be guests.
-func (s *Service) publishChange(tx *postgres.Tx, key eventKey, userIDs ...uuid.UUID) {
+// publishEventChange informs the members of the event's gym, and userIDs, who can be guests.
+func (s *Service) publishEventChange(tx *postgres.Tx, key eventKey, userIDs ...uuid.UUID) {
 	message := realtime.NewEventChangedMessage(key.GymID, key.ID)
 	s.publisher.PublishAfterCommit(tx, realtime.GymTopic(key.GymID), message)
 	for _, userID := range userIDs {
@@ -39,6 +38,6 @@ type eventKey struct {
 	GymID uuid.UUID
 }
 
-func getKey(event api.Event) eventKey {
+func getEventKey(event api.Event) eventKey {
 	return eventKey{ID: event.ID, GymID: event.GymID}
 }

@@ -9,8 +9,8 @@ import (
 	"matspot/server/internal/postgres"
 )
 
-// SignUp signs userID up for eventID. A repeat returns the event unchanged.
-func (s *Service) SignUp(ctx context.Context, userID, eventID uuid.UUID) (api.Event, error) {
+// SignUpForEvent signs userID up for eventID. A repeat returns the event unchanged.
+func (s *Service) SignUpForEvent(ctx context.Context, userID, eventID uuid.UUID) (api.Event, error) {
 	return postgres.RunInTxWithResult(ctx, s.pool, func(tx *postgres.Tx) (api.Event, error) {
 		if err := lockUserAndMembership(ctx, tx, userID, eventID); err != nil {
 			return api.Event{}, err
@@ -20,30 +20,30 @@ func (s *Service) SignUp(ctx context.Context, userID, eventID uuid.UUID) (api.Ev
 			return api.Event{}, err
 		}
 
-		currentTime := s.clock.Now()
+		now := s.clock.Now()
 		switch {
 		case event.State == api.EventStateCancelled:
 			return api.Event{}, ErrCancelled
 		case event.IsSignedUp:
 			return event, nil
-		case !currentTime.Before(event.StartsAt):
+		case !now.Before(event.StartsAt):
 			return api.Event{}, ErrStarted
 		case event.Capacity != nil && event.SignupCount >= *event.Capacity:
 			return api.Event{}, ErrFull
 		}
 
-		if err := saveSignup(ctx, tx, userID, eventID, currentTime); err != nil {
+		if err := upsertSignup(ctx, tx, userID, eventID, now); err != nil {
 			return api.Event{}, err
 		}
-		s.publishChange(tx, getKey(event), userID)
+		s.publishEventChange(tx, getEventKey(event), userID)
 		event.IsSignedUp = true
 		event.SignupCount++
 		return event, nil
 	})
 }
 
-// Withdraw withdraws the signup of userID for eventID. A repeat returns the event unchanged.
-func (s *Service) Withdraw(ctx context.Context, userID, eventID uuid.UUID) (api.Event, error) {
+// WithdrawFromEvent withdraws the signup of userID for eventID. A repeat returns the event unchanged.
+func (s *Service) WithdrawFromEvent(ctx context.Context, userID, eventID uuid.UUID) (api.Event, error) {
 	return postgres.RunInTxWithResult(ctx, s.pool, func(tx *postgres.Tx) (api.Event, error) {
 		event, err := lockVisibleEvent(ctx, tx, userID, eventID)
 		if err != nil || !event.IsSignedUp {
@@ -54,7 +54,7 @@ func (s *Service) Withdraw(ctx context.Context, userID, eventID uuid.UUID) (api.
 		}
 		event.IsSignedUp = false
 		event.SignupCount--
-		return event, s.withdrawFromEvents(ctx, tx, []eventKey{getKey(event)}, userID)
+		return event, s.withdrawFromEvents(ctx, tx, []eventKey{getEventKey(event)}, userID)
 	})
 }
 
@@ -83,7 +83,7 @@ func (s *Service) withdrawFromEvents(ctx context.Context, tx *postgres.Tx, keys 
 	eventIDs := make([]uuid.UUID, len(keys))
 	for index, key := range keys {
 		eventIDs[index] = key.ID
-		s.publishChange(tx, key, userIDs...)
+		s.publishEventChange(tx, key, userIDs...)
 	}
 	return withdrawUserSignups(ctx, tx, userIDs, eventIDs)
 }

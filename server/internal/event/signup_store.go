@@ -31,11 +31,11 @@ func lockUserAndMembership(ctx context.Context, tx *postgres.Tx, userID, eventID
 	return nil
 }
 
-func saveSignup(ctx context.Context, tx *postgres.Tx, userID, eventID uuid.UUID, currentTime time.Time) error {
+func upsertSignup(ctx context.Context, tx *postgres.Tx, userID, eventID uuid.UUID, now time.Time) error {
 	_, err := tx.Exec(ctx, `
 		INSERT INTO event_signups (event_id, user_id, state, created_at) VALUES ($1, $2, 'signed_up', $3)
 		ON CONFLICT (event_id, user_id) DO UPDATE SET state = 'signed_up', created_at = excluded.created_at`,
-		eventID, userID, currentTime)
+		eventID, userID, now)
 	if err != nil {
 		return fmt.Errorf("sign user %s up for event %s: %w", userID, eventID, err)
 	}
@@ -85,13 +85,4 @@ func withdrawGuestSignups(ctx context.Context, tx *postgres.Tx, key eventKey) ([
 		return nil, fmt.Errorf("withdraw guests of event %s: %w", key.ID, err)
 	}
 	return guestIDs, nil
-}
-
-func listAttendeeIDs(ctx context.Context, tx *postgres.Tx, eventID uuid.UUID) ([]uuid.UUID, error) {
-	userIDs, err := postgres.QueryRows(ctx, tx, pgx.RowTo[uuid.UUID],
-		`SELECT user_id FROM event_signups WHERE event_id = $1 AND state = 'signed_up'`, eventID)
-	if err != nil {
-		return nil, fmt.Errorf("list attendee ids of event %s: %w", eventID, err)
-	}
-	return userIDs, nil
 }

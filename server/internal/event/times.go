@@ -12,22 +12,22 @@ const (
 	maxDurationDays = 31
 )
 
-func validateStart(event api.Event, currentTime time.Time) error {
+func checkStartTime(event api.Event, now time.Time) error {
 	switch {
-	case !event.StartsAt.After(currentTime):
+	case !event.StartsAt.After(now):
 		return ErrStartInPast
-	case event.StartsAt.After(currentTime.AddDate(maxYearsAhead, 0, 0)):
+	case event.StartsAt.After(now.AddDate(maxYearsAhead, 0, 0)):
 		return ErrStartOutOfRange
 	default:
 		return nil
 	}
 }
 
-func validateEnd(event api.Event, currentTime time.Time) error {
+func checkEndTime(event api.Event, now time.Time) error {
 	switch {
 	case !event.EndsAt.After(event.StartsAt):
 		return ErrEndBeforeStart
-	case !event.EndsAt.After(currentTime):
+	case !event.EndsAt.After(now):
 		return ErrEndInPast
 	case event.EndsAt.After(event.StartsAt.AddDate(0, 0, maxDurationDays)):
 		return ErrEndOutOfRange

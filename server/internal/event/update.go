@@ -26,10 +26,10 @@ func (s *Service) UpdateEvent(ctx context.Context, userID, eventID uuid.UUID, re
 		if err != nil {
 			return api.Event{}, err
 		}
-		if err := validateUpdate(previous, event, s.clock.Now()); err != nil {
+		if err := checkUpdate(previous, event, s.clock.Now()); err != nil {
 			return api.Event{}, err
 		}
-		if err := saveEvent(ctx, tx, event); err != nil {
+		if err := upsertEvent(ctx, tx, event); err != nil {
 			return api.Event{}, err
 		}
 		if previous.IsOpen && !event.IsOpen {
@@ -56,7 +56,7 @@ func (s *Service) CancelEvent(ctx context.Context, userID, eventID uuid.UUID) (a
 			return api.Event{}, ErrEnded
 		}
 		event.State = api.EventStateCancelled
-		if err := saveEvent(ctx, tx, event); err != nil {
+		if err := upsertEvent(ctx, tx, event); err != nil {
 			return api.Event{}, err
 		}
 		return event, s.notifyAttendees(ctx, tx, userID, event, notification.EventCancelled{Event: notification.NewEventInfo(event)})
@@ -83,21 +83,21 @@ func applyUpdate(event api.Event, request api.UpdateEventRequest) (api.Event, er
 	return event, err
 }
 
-func validateUpdate(previous, event api.Event, currentTime time.Time) error {
+func checkUpdate(previous, event api.Event, now time.Time) error {
 	switch {
 	case previous.State == api.EventStateCancelled:
 		return ErrCancelled
-	case !currentTime.Before(previous.EndsAt):
+	case !now.Before(previous.EndsAt):
 		return ErrEnded
 	case event.Capacity != nil && *event.Capacity < event.SignupCount:
 		return ErrCapacityBelowSignups
 	}
 	if !event.StartsAt.Equal(previous.StartsAt) {
-		if err := validateStart(event, currentTime); err != nil {
+		if err := checkStartTime(event, now); err != nil {
 			return err
 		}
 	}
-	return validateEnd(event, currentTime)
+	return checkEndTime(event, now)
 }
 
 // buildChangeDraft returns nil when the edit does not affect the attendees.
@@ -118,7 +118,7 @@ func (s *Service) notifyAttendees(ctx context.Context, tx *postgres.Tx, adminID 
 	if err != nil {
 		return err
 	}
-	s.publishChange(tx, getKey(event), attendeeIDs...)
+	s.publishEventChange(tx, getEventKey(event), attendeeIDs...)
 	if draft == nil {
 		return nil
 	}
@@ -127,11 +127,11 @@ func (s *Service) notifyAttendees(ctx context.Context, tx *postgres.Tx, adminID 
 }
 
 func (s *Service) withdrawGuests(ctx context.Context, tx *postgres.Tx, event api.Event) error {
-	guestIDs, err := withdrawGuestSignups(ctx, tx, getKey(event))
+	guestIDs, err := withdrawGuestSignups(ctx, tx, getEventKey(event))
 	if err != nil {
 		return err
 	}
-	s.publishChange(tx, getKey(event), guestIDs...)
+	s.publishEventChange(tx, getEventKey(event), guestIDs...)
 	draft := notification.EventCancelled{Event: notification.NewEventInfo(event), IsMembersOnly: true}
 	return s.notifications.CreateNotifications(ctx, tx, draft, guestIDs)
 }

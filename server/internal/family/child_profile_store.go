@@ -29,7 +29,7 @@ func requireChildProfile(ctx context.Context, db postgres.Querier, guardianID, c
 	return nil
 }
 
-func selectChildProfiles(ctx context.Context, db postgres.Querier, guardianID uuid.UUID) ([]api.ChildProfile, error) {
+func listChildProfiles(ctx context.Context, db postgres.Querier, guardianID uuid.UUID) ([]api.ChildProfile, error) {
 	children, err := postgres.QueryRows(ctx, db, pgx.RowToStructByName[api.ChildProfile], `
 		SELECT id, display_name, photo_url FROM users
 		WHERE guardian_id = $1 AND deletion_requested_at IS NULL

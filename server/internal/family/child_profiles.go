@@ -31,7 +31,7 @@ func (s *Service) AuthorizeProfile(ctx context.Context, userID, profileID uuid.U
 
 // ListChildProfiles returns the child profiles of guardianID in the order of their creation.
 func (s *Service) ListChildProfiles(ctx context.Context, guardianID uuid.UUID) (api.ChildProfileList, error) {
-	children, err := selectChildProfiles(ctx, s.pool, guardianID)
+	children, err := listChildProfiles(ctx, s.pool, guardianID)
 	return api.ChildProfileList{Items: children}, err
 }
 
@@ -55,7 +55,7 @@ func checkCanAddChild(ctx context.Context, tx *postgres.Tx, guardianID uuid.UUID
 	if err := authz.RequireVerifiedEmail(ctx, tx, guardianID); err != nil {
 		return err
 	}
-	children, err := selectChildProfiles(ctx, tx, guardianID)
+	children, err := listChildProfiles(ctx, tx, guardianID)
 	if err != nil {
 		return err
 	}

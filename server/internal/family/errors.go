@@ -7,7 +7,7 @@ import (
 	"matspot/server/internal/apperror"
 )
 
-// Refusals of this package.
+// Errors that are reported to the client.
 var (
 	ErrInvalidProfile = apperror.New(apperror.KindForbidden, api.ErrorCodeInvalidProfile,
 		"X-Profile-Id must be the id of the caller or of one of the caller's child profiles")

@@ -17,7 +17,6 @@ type Service struct {
 	accounts  *account.Service
 }
 
-// NewService returns a Service.
 func NewService(pool *pgxpool.Pool, clock clock.Clock, publisher *realtime.Publisher, accounts *account.Service) *Service {
 	return &Service{pool: pool, clock: clock, publisher: publisher, accounts: accounts}
 }

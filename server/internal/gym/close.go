@@ -35,7 +35,7 @@ func (s *Service) CloseGym(ctx context.Context, userID, gymID uuid.UUID) error {
 		if err := s.notifications.CreateNotifications(ctx, tx, draft, recipientIDs); err != nil {
 			return err
 		}
-		tx.AfterCommit(func() { s.uploads.DeletePhoto(gym.PhotoURL) })
+		tx.AfterCommit(func() { s.photos.DeletePhoto(gym.PhotoURL) })
 		return markGymClosed(ctx, tx, gymID, s.clock.Now())
 	})
 }

@@ -35,7 +35,7 @@ type directoryCache struct {
 // Between changes to the gyms table it costs one single-row query.
 func (s *Service) GetDirectory(ctx context.Context, countryCode string) (EncodedDirectory, error) {
 	countryCode = strings.ToUpper(countryCode)
-	revision, err := selectDirectoryRevision(ctx, s.pool)
+	revision, err := getDirectoryRevision(ctx, s.pool)
 	if err != nil {
 		return EncodedDirectory{}, err
 	}
@@ -51,7 +51,7 @@ func (s *Service) GetDirectory(ctx context.Context, countryCode string) (Encoded
 		return directory, nil
 	}
 
-	gyms, err := selectDirectoryGyms(ctx, s.pool, countryCode)
+	gyms, err := listDirectoryGyms(ctx, s.pool, countryCode)
 	if err != nil {
 		return EncodedDirectory{}, fmt.Errorf("list gyms of country %q: %w", countryCode, err)
 	}

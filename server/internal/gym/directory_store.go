@@ -11,7 +11,7 @@ import (
 	"matspot/server/internal/postgres"
 )
 
-func selectDirectoryRevision(ctx context.Context, db postgres.Querier) (uuid.UUID, error) {
+func getDirectoryRevision(ctx context.Context, db postgres.Querier) (uuid.UUID, error) {
 	var revision uuid.UUID
 	if err := db.QueryRow(ctx, `SELECT revision FROM gym_directory_revision`).Scan(&revision); err != nil {
 		return revision, fmt.Errorf("read directory revision: %w", err)
@@ -19,8 +19,8 @@ func selectDirectoryRevision(ctx context.Context, db postgres.Querier) (uuid.UUI
 	return revision, nil
 }
 
-// selectDirectoryGyms rounds coordinates to 5 decimals, about one metre, which shortens the response.
-func selectDirectoryGyms(ctx context.Context, db postgres.Querier, countryCode string) ([]api.DirectoryGym, error) {
+// listDirectoryGyms rounds coordinates to 5 decimals, about one metre, which shortens the response.
+func listDirectoryGyms(ctx context.Context, db postgres.Querier, countryCode string) ([]api.DirectoryGym, error) {
 	return postgres.QueryRows(ctx, db, pgx.RowToStructByName[api.DirectoryGym], `
 		SELECT id, name, city, country_code, disciplines,
 			round(lat::numeric, 5)::float8 AS lat, round(lng::numeric, 5)::float8 AS lng

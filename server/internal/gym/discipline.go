@@ -12,7 +12,7 @@ import (
 // respellDisciplines gives the templates, sessions and rank systems of gym, which tx has locked, the
 // spelling in gym.Disciplines. Filters, progress and ranks all compare disciplines by their exact name.
 func (s *Service) respellDisciplines(ctx context.Context, tx *postgres.Tx, gym api.Gym) error {
-	usedNames, err := selectUsedDisciplines(ctx, tx, gym.ID)
+	usedNames, err := listUsedDisciplines(ctx, tx, gym.ID)
 	if err != nil {
 		return err
 	}

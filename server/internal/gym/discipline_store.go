@@ -10,7 +10,7 @@ import (
 	"matspot/server/internal/postgres"
 )
 
-func selectUsedDisciplines(ctx context.Context, db postgres.Querier, gymID uuid.UUID) ([]string, error) {
+func listUsedDisciplines(ctx context.Context, db postgres.Querier, gymID uuid.UUID) ([]string, error) {
 	names, err := postgres.QueryRows(ctx, db, pgx.RowTo[string], `
 		SELECT discipline FROM class_templates WHERE gym_id = $1 AND deleted_at IS NULL
 		UNION SELECT discipline FROM sessions WHERE gym_id = $1
@@ -22,7 +22,7 @@ func selectUsedDisciplines(ctx context.Context, db postgres.Querier, gymID uuid.
 }
 
 func renameDiscipline(ctx context.Context, tx *postgres.Tx, gymID uuid.UUID, oldName, newName string) error {
-	var batch pgx.Batch
+	batch := &pgx.Batch{}
 	batch.Queue(`UPDATE class_templates SET discipline = $3 WHERE gym_id = $1 AND discipline = $2 AND deleted_at IS NULL`,
 		gymID, oldName, newName)
 	batch.Queue(`
@@ -35,7 +35,7 @@ func renameDiscipline(ctx context.Context, tx *postgres.Tx, gymID uuid.UUID, old
 			counted_disciplines = array_replace(counted_disciplines, $2, $3)
 		WHERE gym_id = $1`,
 		gymID, oldName, newName)
-	if err := tx.SendBatch(ctx, &batch).Close(); err != nil {
+	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return fmt.Errorf("rename discipline %q of gym %s to %q: %w", oldName, gymID, newName, err)
 	}
 	return nil

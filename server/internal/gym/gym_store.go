@@ -14,7 +14,7 @@ import (
 	"matspot/server/internal/postgres"
 )
 
-func selectVisibleGym(ctx context.Context, db postgres.Querier, userID, gymID uuid.UUID, now time.Time) (api.Gym, error) {
+func getVisibleGym(ctx context.Context, db postgres.Querier, userID, gymID uuid.UUID, now time.Time) (api.Gym, error) {
 	row := db.QueryRow(ctx, `
 		SELECT `+gymview.Columns+` FROM gyms g
 		WHERE g.id = $1

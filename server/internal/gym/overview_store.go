@@ -11,7 +11,7 @@ import (
 	"matspot/server/internal/postgres"
 )
 
-func selectOverview(ctx context.Context, db postgres.Querier, gymID uuid.UUID, now time.Time) (api.GymOverview, error) {
+func getOverview(ctx context.Context, db postgres.Querier, gymID uuid.UUID, now time.Time) (api.GymOverview, error) {
 	var overview api.GymOverview
 	err := db.QueryRow(ctx, `
 		WITH current_templates AS (

@@ -17,12 +17,12 @@ func (s *Service) UploadPhoto(ctx context.Context, userID, gymID uuid.UUID, form
 	if err := authz.RequireAdmin(ctx, s.pool, userID, gymID); err != nil {
 		return api.Photo{}, err
 	}
-	photoURL, err := s.uploads.SavePhoto(ctx, form, upload.GymPhotoEdge)
+	photoURL, err := s.photos.SavePhoto(ctx, form, upload.GymPhotoEdge)
 	if err != nil {
 		return api.Photo{}, err
 	}
 	if err := s.replacePhoto(ctx, userID, gymID, &photoURL); err != nil {
-		s.uploads.DeletePhoto(&photoURL)
+		s.photos.DeletePhoto(&photoURL)
 		return api.Photo{}, err
 	}
 	return api.Photo{PhotoURL: photoURL}, nil
@@ -39,7 +39,7 @@ func (s *Service) replacePhoto(ctx context.Context, userID, gymID uuid.UUID, pho
 		if err != nil {
 			return err
 		}
-		tx.AfterCommit(func() { s.uploads.DeletePhoto(gym.PhotoURL) })
+		tx.AfterCommit(func() { s.photos.DeletePhoto(gym.PhotoURL) })
 		s.publishGymChange(tx, gymID)
 		return updatePhotoURL(ctx, tx, gymID, photoURL)
 	})

@@ -19,9 +19,9 @@ import (
 	"matspot/server/internal/upload"
 )
 
-// Dependencies are the collaborators of Service.
+// Dependencies are the services that a Service calls.
 type Dependencies struct {
-	Uploads       *upload.Store
+	Photos        *upload.Store
 	Publisher     *realtime.Publisher
 	Notifications *notification.Service
 	Memberships   *membership.Service
@@ -33,7 +33,7 @@ type Dependencies struct {
 type Service struct {
 	pool           *pgxpool.Pool
 	clock          clock.Clock
-	uploads        *upload.Store
+	photos         *upload.Store
 	publisher      *realtime.Publisher
 	notifications  *notification.Service
 	memberships    *membership.Service
@@ -42,12 +42,11 @@ type Service struct {
 	directoryCache directoryCache
 }
 
-// NewService returns a Service.
 func NewService(pool *pgxpool.Pool, clock clock.Clock, dependencies Dependencies) *Service {
 	return &Service{
 		pool:          pool,
 		clock:         clock,
-		uploads:       dependencies.Uploads,
+		photos:        dependencies.Photos,
 		publisher:     dependencies.Publisher,
 		notifications: dependencies.Notifications,
 		memberships:   dependencies.Memberships,
@@ -58,7 +57,7 @@ func NewService(pool *pgxpool.Pool, clock clock.Clock, dependencies Dependencies
 
 // GetGym returns gymID when it is listed or userID is its active member.
 func (s *Service) GetGym(ctx context.Context, userID, gymID uuid.UUID) (api.Gym, error) {
-	return selectVisibleGym(ctx, s.pool, userID, gymID, s.clock.Now())
+	return getVisibleGym(ctx, s.pool, userID, gymID, s.clock.Now())
 }
 
 // GetOverview returns the counts that an admin of gymID sees in Manage.
@@ -66,7 +65,7 @@ func (s *Service) GetOverview(ctx context.Context, userID, gymID uuid.UUID) (api
 	if err := authz.RequireAdmin(ctx, s.pool, userID, gymID); err != nil {
 		return api.GymOverview{}, err
 	}
-	return selectOverview(ctx, s.pool, gymID, s.clock.Now())
+	return getOverview(ctx, s.pool, gymID, s.clock.Now())
 }
 
 func (s *Service) publishGymChange(tx *postgres.Tx, gymID uuid.UUID) {

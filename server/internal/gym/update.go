@@ -39,7 +39,7 @@ func (s *Service) lockGymAsAdmin(ctx context.Context, tx *postgres.Tx, userID, g
 	if _, err := gymview.LockGymAsAdmin(ctx, tx, userID, gymID); err != nil {
 		return api.Gym{}, err
 	}
-	return selectVisibleGym(ctx, tx, userID, gymID, s.clock.Now())
+	return getVisibleGym(ctx, tx, userID, gymID, s.clock.Now())
 }
 
 // propagateChanges applies the settings that affect the gym's sessions, bookings and events.

@@ -43,12 +43,12 @@ func (h *Handler) CancelEvent(ctx context.Context, request CancelEventRequestObj
 }
 
 func (h *Handler) SignUpForEvent(ctx context.Context, request SignUpForEventRequestObject) (SignUpForEventResponseObject, error) {
-	event, err := h.Events.SignUp(ctx, getProfileID(ctx), request.ID)
+	event, err := h.Events.SignUpForEvent(ctx, getProfileID(ctx), request.ID)
 	return SignUpForEvent200JSONResponse(event), err
 }
 
 func (h *Handler) WithdrawFromEvent(ctx context.Context, request WithdrawFromEventRequestObject) (WithdrawFromEventResponseObject, error) {
-	event, err := h.Events.Withdraw(ctx, getProfileID(ctx), request.ID)
+	event, err := h.Events.WithdrawFromEvent(ctx, getProfileID(ctx), request.ID)
 	return WithdrawFromEvent200JSONResponse(event), err
 }
 

@@ -42,7 +42,7 @@ func (h *Handler) DeleteRankAward(ctx context.Context, request DeleteRankAwardRe
 }
 
 func (h *Handler) ListMyRanks(ctx context.Context, _ ListMyRanksRequestObject) (ListMyRanksResponseObject, error) {
-	ranks, err := h.Ranks.ListOwnRanks(ctx, getProfileID(ctx))
+	ranks, err := h.Ranks.ListMyRanks(ctx, getProfileID(ctx))
 	return ListMyRanks200JSONResponse{Items: ranks}, err
 }
 

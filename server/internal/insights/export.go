@@ -55,7 +55,7 @@ func (s *Service) writeMembers(ctx context.Context, writer spreadsheetWriter, sc
 	if err := writer.writeHeader("name", "email", "guardian", "role", "member_since", "visits", "last_visit"); err != nil {
 		return err
 	}
-	members, err := selectExportedMembers(ctx, s.pool, scope.GymID)
+	members, err := listExportedMembers(ctx, s.pool, scope.GymID)
 	if err != nil {
 		return fmt.Errorf("export members of gym %s: %w", scope.GymID, err)
 	}
@@ -79,7 +79,7 @@ func (s *Service) writeAttendance(ctx context.Context, writer spreadsheetWriter,
 		return err
 	}
 	for {
-		marks, err := selectExportedMarks(ctx, s.pool, scope.GymID, firstDate, exportBatchDayCount)
+		marks, err := listExportedMarks(ctx, s.pool, scope.GymID, firstDate, exportBatchDayCount)
 		if err != nil {
 			return fmt.Errorf("export attendance of gym %s from %s: %w", scope.GymID, firstDate.Format(time.DateOnly), err)
 		}

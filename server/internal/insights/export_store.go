@@ -32,7 +32,7 @@ type exportedMark struct {
 	IsWalkIn    bool
 }
 
-func selectExportedMembers(ctx context.Context, db postgres.Querier, gymID uuid.UUID) ([]exportedMember, error) {
+func listExportedMembers(ctx context.Context, db postgres.Querier, gymID uuid.UUID) ([]exportedMember, error) {
 	return postgres.QueryRows(ctx, db, pgx.RowToStructByPos[exportedMember], `
 		SELECT u.display_name, coalesce(u.email, ''), coalesce(guardian.display_name, ''), m.role, m.joined_at,
 			visits.visit_count, coalesce(to_char(visits.last_date, 'YYYY-MM-DD'), '')
@@ -48,8 +48,8 @@ func selectExportedMembers(ctx context.Context, db postgres.Querier, gymID uuid.
 		ORDER BY lower(unaccent(u.display_name)), m.id`, gymID)
 }
 
-// selectExportedMarks returns the marks of dayCount days, from the first date on or after firstDate that has any.
-func selectExportedMarks(ctx context.Context, db postgres.Querier, gymID uuid.UUID, firstDate time.Time, dayCount int) ([]exportedMark, error) {
+// listExportedMarks returns the marks of dayCount days, from the first date on or after firstDate that has any.
+func listExportedMarks(ctx context.Context, db postgres.Querier, gymID uuid.UUID, firstDate time.Time, dayCount int) ([]exportedMark, error) {
 	return postgres.QueryRows(ctx, db, pgx.RowToStructByPos[exportedMark], `
 		SELECT a.session_date, s.starts_at, s.discipline, s.title, coalesce(u.display_name, ''),
 			coalesce(CASE WHEN m.state = 'active' THEN u.email END, ''), a.status, a.is_walk_in

@@ -26,7 +26,7 @@ func (s *Service) GetInsights(ctx context.Context, userID, gymID uuid.UUID, para
 		weekCount = *params.WeekCount
 	}
 	firstDate := scope.getFirstDate(weekCount)
-	counts, err := selectPeriodCounts(ctx, s.pool, scope, firstDate)
+	counts, err := getPeriodCounts(ctx, s.pool, scope, firstDate)
 	if err != nil {
 		return api.GymInsights{}, fmt.Errorf("read %d weeks of insights of gym %s: %w", weekCount, gymID, err)
 	}

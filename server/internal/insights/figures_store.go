@@ -61,12 +61,12 @@ type periodCounts struct {
 	OversubscribedClasses []api.OversubscribedClass
 }
 
-// selectPeriodCounts reads the counts from firstDate until scope.Now in one round trip.
-func selectPeriodCounts(ctx context.Context, db postgres.Querier, scope reportScope, firstDate time.Time) (periodCounts, error) {
+// getPeriodCounts reads the counts from firstDate until scope.Now in one round trip.
+func getPeriodCounts(ctx context.Context, db postgres.Querier, scope reportScope, firstDate time.Time) (periodCounts, error) {
 	var counts periodCounts
 	startTime := localtime.ResolveInstant(firstDate, 0, scope.Location)
 
-	var batch pgx.Batch
+	batch := &pgx.Batch{}
 	batch.Queue(selectDailyMarksSQL, scope.GymID, firstDate, scope.Today).Query(func(rows pgx.Rows) (err error) {
 		counts.Days, err = pgx.CollectRows(rows, pgx.RowToStructByPos[dailyMarkCounts])
 		return err
@@ -78,7 +78,7 @@ func selectPeriodCounts(ctx context.Context, db postgres.Querier, scope reportSc
 		counts.OversubscribedClasses, err = pgx.CollectRows(rows, pgx.RowToStructByName[api.OversubscribedClass])
 		return err
 	})
-	if err := db.SendBatch(ctx, &batch).Close(); err != nil {
+	if err := db.SendBatch(ctx, batch).Close(); err != nil {
 		return counts, err
 	}
 
@@ -88,7 +88,7 @@ func selectPeriodCounts(ctx context.Context, db postgres.Querier, scope reportSc
 	return counts, nil
 }
 
-func selectTimezoneAndLanguage(
+func getTimezoneAndLanguage(
 	ctx context.Context, db postgres.Querier, gymID, userID uuid.UUID,
 ) (timezone string, language api.Language, err error) {
 	err = db.QueryRow(ctx,

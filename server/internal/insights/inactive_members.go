@@ -20,26 +20,26 @@ const (
 )
 
 // ListInactiveMembers returns a page of the inactive regulars of gymID, most recently seen first.
-func (s *Service) ListInactiveMembers(ctx context.Context, userID, gymID uuid.UUID, request pagination.Request) (api.InactiveMemberPage, error) {
+func (s *Service) ListInactiveMembers(ctx context.Context, userID, gymID uuid.UUID, page pagination.Request) (api.InactiveMemberPage, error) {
 	scope, err := s.authorizeReport(ctx, userID, gymID)
 	if err != nil {
 		return api.InactiveMemberPage{}, err
 	}
-	before, err := pagination.DecodeCursor(request, pagination.MaxTimeKey)
+	before, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
 	if err != nil {
 		return api.InactiveMemberPage{}, err
 	}
-	rows, err := selectInactiveMembers(ctx, s.pool, scope, before, request.QueryLimit())
+	rows, err := listInactiveMembers(ctx, s.pool, scope, before, page.QueryLimit())
 	if err != nil {
 		return api.InactiveMemberPage{}, fmt.Errorf("list inactive members of gym %s: %w", gymID, err)
 	}
 
-	rows, nextCursor, err := pagination.BuildPage(request, rows, func(row inactiveMemberRow) pagination.TimeKey {
+	rows, nextCursor, err := pagination.BuildPage(page, rows, func(row inactiveMemberRow) pagination.TimeKey {
 		return pagination.TimeKey{Time: row.LastVisitDate, ID: row.MembershipID}
 	})
-	page := api.InactiveMemberPage{Items: make([]api.InactiveMember, len(rows)), NextCursor: nextCursor}
+	result := api.InactiveMemberPage{Items: make([]api.InactiveMember, len(rows)), NextCursor: nextCursor}
 	for index, row := range rows {
-		page.Items[index], page.TotalCount = row.InactiveMember, row.TotalCount
+		result.Items[index], result.TotalCount = row.InactiveMember, row.TotalCount
 	}
-	return page, err
+	return result, err
 }

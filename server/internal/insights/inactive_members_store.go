@@ -17,7 +17,7 @@ type inactiveMemberRow struct {
 	TotalCount    int
 }
 
-func selectInactiveMembers(
+func listInactiveMembers(
 	ctx context.Context, db postgres.Querier, scope reportScope, before pagination.TimeKey, limit int,
 ) ([]inactiveMemberRow, error) {
 	return postgres.QueryRows(ctx, db, pgx.RowToStructByName[inactiveMemberRow], `

@@ -34,7 +34,6 @@ type reportScope struct {
 	Today    time.Time
 }
 
-// NewService returns a Service.
 func NewService(pool *pgxpool.Pool, clock clock.Clock) *Service {
 	return &Service{pool: pool, clock: clock}
 }
@@ -44,7 +43,7 @@ func (s *Service) authorizeReport(ctx context.Context, userID, gymID uuid.UUID) 
 	if err := authz.RequireAdmin(ctx, s.pool, userID, gymID); err != nil {
 		return reportScope{}, err
 	}
-	timezone, language, err := selectTimezoneAndLanguage(ctx, s.pool, gymID, userID)
+	timezone, language, err := getTimezoneAndLanguage(ctx, s.pool, gymID, userID)
 	if err != nil {
 		return reportScope{}, err
 	}

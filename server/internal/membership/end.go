@@ -51,7 +51,7 @@ func (s *Service) EndAllMemberships(ctx context.Context, tx *postgres.Tx, userID
 	if err := lockUserGyms(ctx, tx, userID); err != nil {
 		return err
 	}
-	memberships, err := selectMemberships(ctx, tx, userID, s.clock.Now())
+	memberships, err := listMemberships(ctx, tx, userID, s.clock.Now())
 	if err != nil {
 		return fmt.Errorf("list memberships of user %s: %w", userID, err)
 	}
@@ -67,7 +67,7 @@ func (s *Service) EndAllMemberships(ctx context.Context, tx *postgres.Tx, userID
 		s.publishMembershipChange(tx, userID, membership.GymID)
 		gymIDs[index] = membership.GymID
 	}
-	return s.schedule.ReleaseMember(ctx, tx, userID, gymIDs)
+	return s.schedule.RemoveMemberFromSchedule(ctx, tx, userID, gymIDs)
 }
 
 // EndGymMemberships revokes the invite codes and ends the memberships of gymID, whose lock
@@ -86,20 +86,20 @@ func (s *Service) EndGymMemberships(ctx context.Context, tx *postgres.Tx, gymID 
 	return userIDs, nil
 }
 
-func (s *Service) removeMember(ctx context.Context, tx *postgres.Tx, actingUserID uuid.UUID, member api.Member) error {
+func (s *Service) removeMember(ctx context.Context, tx *postgres.Tx, actorID uuid.UUID, member api.Member) error {
 	if err := s.checkNotLastAdmin(ctx, tx, member); err != nil {
 		return err
 	}
 	if err := updateState(ctx, tx, member.ID, api.MembershipStateRemoved); err != nil {
 		return err
 	}
-	if actingUserID != member.UserID {
+	if actorID != member.UserID {
 		if err := recordRemovalByAdmin(ctx, tx, member.ID, s.clock.Now()); err != nil {
 			return err
 		}
 	}
 	s.publishMembershipChange(tx, member.UserID, member.GymID)
-	if err := s.schedule.ReleaseMember(ctx, tx, member.UserID, []uuid.UUID{member.GymID}); err != nil {
+	if err := s.schedule.RemoveMemberFromSchedule(ctx, tx, member.UserID, []uuid.UUID{member.GymID}); err != nil {
 		return err
 	}
 	return s.events.WithdrawMembersOnlySignups(ctx, tx, member.UserID, member.GymID)

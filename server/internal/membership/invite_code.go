@@ -60,19 +60,19 @@ func (s *Service) CreateInviteCode(
 }
 
 // ListInviteCodes returns a page of the invite codes of gymID, newest first.
-func (s *Service) ListInviteCodes(ctx context.Context, userID, gymID uuid.UUID, request pagination.Request) (api.InviteCodePage, error) {
+func (s *Service) ListInviteCodes(ctx context.Context, userID, gymID uuid.UUID, page pagination.Request) (api.InviteCodePage, error) {
 	if err := authz.RequireAdmin(ctx, s.pool, userID, gymID); err != nil {
 		return api.InviteCodePage{}, err
 	}
-	before, err := pagination.DecodeCursor(request, pagination.MaxTimeKey)
+	before, err := pagination.DecodeCursor(page, pagination.MaxTimeKey)
 	if err != nil {
 		return api.InviteCodePage{}, err
 	}
-	rows, err := selectInviteCodes(ctx, s.pool, gymID, before, request.QueryLimit(), s.clock.Now())
+	rows, err := listInviteCodes(ctx, s.pool, gymID, before, page.QueryLimit(), s.clock.Now())
 	if err != nil {
 		return api.InviteCodePage{}, fmt.Errorf("list invite codes of gym %s: %w", gymID, err)
 	}
-	items, nextCursor, err := pagination.BuildPage(request, rows, func(inviteCode api.InviteCode) pagination.TimeKey {
+	items, nextCursor, err := pagination.BuildPage(page, rows, func(inviteCode api.InviteCode) pagination.TimeKey {
 		return pagination.TimeKey{Time: inviteCode.CreatedAt, ID: inviteCode.ID}
 	})
 	return api.InviteCodePage{Items: items, NextCursor: nextCursor}, err
@@ -81,7 +81,7 @@ func (s *Service) ListInviteCodes(ctx context.Context, userID, gymID uuid.UUID, 
 // RevokeInviteCode makes inviteCodeID invalid. Memberships that it created stay active.
 func (s *Service) RevokeInviteCode(ctx context.Context, userID, inviteCodeID uuid.UUID) error {
 	return postgres.RunInTx(ctx, s.pool, func(tx *postgres.Tx) error {
-		gymID, err := selectInviteCodeGymID(ctx, tx, inviteCodeID)
+		gymID, err := getInviteCodeGymID(ctx, tx, inviteCodeID)
 		if err != nil {
 			return err
 		}
@@ -112,11 +112,11 @@ func newInviteCode(gymID uuid.UUID, request api.CreateInviteCodeRequest, now tim
 		inviteCode.ExpiresAt = &expiresAt
 	}
 	var err error
-	inviteCode.Code, err = generateCode()
+	inviteCode.Code, err = generateInviteCode()
 	return inviteCode, err
 }
 
-func generateCode() (string, error) {
+func generateInviteCode() (string, error) {
 	code := make([]byte, inviteCodeLength)
 	for index := range code {
 		alphabetIndex, err := rand.Int(rand.Reader, big.NewInt(int64(len(inviteCodeAlphabet))))

@@ -36,7 +36,7 @@ func insertInviteCode(ctx context.Context, tx *postgres.Tx, inviteCode api.Invit
 	return inserted, nil
 }
 
-func selectInviteCodes(
+func listInviteCodes(
 	ctx context.Context, db postgres.Querier, gymID uuid.UUID, before pagination.TimeKey, limit int, now time.Time,
 ) ([]api.InviteCode, error) {
 	scanRow := func(row pgx.CollectableRow) (api.InviteCode, error) { return scanInviteCode(row, now) }
@@ -47,8 +47,8 @@ func selectInviteCodes(
 		LIMIT $4`, gymID, before.Time, before.ID, limit)
 }
 
-// selectInviteCodeByCode returns ErrInvalidInviteCode for an unknown code.
-func selectInviteCodeByCode(ctx context.Context, db postgres.Querier, code string, now time.Time) (api.InviteCode, error) {
+// getInviteCodeByCode returns ErrInvalidInviteCode for an unknown code.
+func getInviteCodeByCode(ctx context.Context, db postgres.Querier, code string, now time.Time) (api.InviteCode, error) {
 	inviteCode, err := scanInviteCode(db.QueryRow(ctx, `SELECT `+inviteCodeColumns+` FROM invite_codes WHERE code = $1`, code), now)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return inviteCode, ErrInvalidInviteCode
@@ -59,7 +59,7 @@ func selectInviteCodeByCode(ctx context.Context, db postgres.Querier, code strin
 	return inviteCode, nil
 }
 
-func selectInviteCodeGymID(ctx context.Context, db postgres.Querier, inviteCodeID uuid.UUID) (uuid.UUID, error) {
+func getInviteCodeGymID(ctx context.Context, db postgres.Querier, inviteCodeID uuid.UUID) (uuid.UUID, error) {
 	var gymID uuid.UUID
 	err := db.QueryRow(ctx, `SELECT gym_id FROM invite_codes WHERE id = $1`, inviteCodeID).Scan(&gymID)
 	if errors.Is(err, pgx.ErrNoRows) {

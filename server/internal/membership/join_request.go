@@ -14,12 +14,12 @@ import (
 	"matspot/server/internal/ratelimit"
 )
 
-// joinRequestsPerGym limits how often one user can notify the admins of one gym.
-var joinRequestsPerGym = ratelimit.Rule{Name: "join requests per user and gym", MaxAttempts: 10, Window: 24 * time.Hour}
+// joinRequestRule limits how often one user can notify the admins of one gym.
+var joinRequestRule = ratelimit.Rule{Name: "join requests per user and gym", MaxAttempts: 10, Window: 24 * time.Hour}
 
 // CreateJoinRequest creates a pending membership at the listed gym gymID and notifies its admins.
 func (s *Service) CreateJoinRequest(ctx context.Context, userID, gymID uuid.UUID) (api.Membership, error) {
-	if err := s.limiter.ConsumeAttempt(ctx, joinRequestsPerGym.NewCounter(userID.String(), gymID.String())); err != nil {
+	if err := s.limiter.ConsumeAttempt(ctx, joinRequestRule.NewCounter(userID.String(), gymID.String())); err != nil {
 		return api.Membership{}, err
 	}
 	return postgres.RunInTxWithResult(ctx, s.pool, func(tx *postgres.Tx) (api.Membership, error) {
@@ -30,7 +30,7 @@ func (s *Service) CreateJoinRequest(ctx context.Context, userID, gymID uuid.UUID
 		if err := checkJoinRequest(applicant); err != nil {
 			return api.Membership{}, err
 		}
-		adminUserIDs, err := selectAdminUserIDs(ctx, tx, gymID)
+		adminUserIDs, err := listAdminUserIDs(ctx, tx, gymID)
 		if err != nil {
 			return api.Membership{}, fmt.Errorf("list admins of gym %s: %w", gymID, err)
 		}

@@ -52,7 +52,7 @@ func lockUserGyms(ctx context.Context, tx *postgres.Tx, userID uuid.UUID) error 
 
 // lockMember locks the gym of membershipID, and reads the member again under that lock.
 func lockMember(ctx context.Context, tx *postgres.Tx, membershipID uuid.UUID) (gymview.LockedGym, api.Member, error) {
-	member, err := selectMember(ctx, tx, membershipID)
+	member, err := getMember(ctx, tx, membershipID)
 	if err != nil {
 		return gymview.LockedGym{}, member, err
 	}
@@ -60,7 +60,7 @@ func lockMember(ctx context.Context, tx *postgres.Tx, membershipID uuid.UUID) (g
 	if err != nil {
 		return gym, member, err
 	}
-	member, err = selectMember(ctx, tx, membershipID)
+	member, err = getMember(ctx, tx, membershipID)
 	return gym, member, err
 }
 

@@ -34,7 +34,7 @@ type memberFilter struct {
 	SearchesEmail bool
 }
 
-func selectMember(ctx context.Context, db postgres.Querier, membershipID uuid.UUID) (api.Member, error) {
+func getMember(ctx context.Context, db postgres.Querier, membershipID uuid.UUID) (api.Member, error) {
 	row, err := postgres.QueryOneRow(ctx, db, pgx.RowToStructByNameLax[memberRow], selectMembersSQL+` WHERE m.id = $1`, membershipID)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return api.Member{}, ErrMembershipNotFound
@@ -45,7 +45,7 @@ func selectMember(ctx context.Context, db postgres.Querier, membershipID uuid.UU
 	return row.Member, nil
 }
 
-func selectMembers(
+func listMembers(
 	ctx context.Context, db postgres.Querier, filter memberFilter, after pagination.TextKey, limit int,
 ) ([]memberRow, error) {
 	return postgres.QueryRows(ctx, db, pgx.RowToStructByNameLax[memberRow], selectMembersSQL+`
@@ -59,7 +59,7 @@ func selectMembers(
 		filter.GymID, filter.State, after.Text, after.ID, filter.SearchTerms, filter.SearchesEmail, limit)
 }
 
-func selectInstructors(ctx context.Context, db postgres.Querier, gymID uuid.UUID) ([]api.Instructor, error) {
+func listInstructors(ctx context.Context, db postgres.Querier, gymID uuid.UUID) ([]api.Instructor, error) {
 	return postgres.QueryRows(ctx, db, pgx.RowToStructByName[api.Instructor], `
 		SELECT m.user_id, u.display_name, u.photo_url
 		FROM memberships m

@@ -23,17 +23,17 @@ func (s *Service) ListMembers(ctx context.Context, userID, gymID uuid.UUID, para
 	if filter.State == api.MemberStateFilterPending && role != api.RoleAdmin {
 		return api.MemberPage{}, authz.ErrForbidden
 	}
-	request := pagination.NewRequest(params.Cursor, params.Limit)
-	after, err := pagination.DecodeCursor(request, pagination.TextKey{})
+	page := pagination.NewRequest(params.Cursor, params.Limit)
+	after, err := pagination.DecodeCursor(page, pagination.TextKey{})
 	if err != nil {
 		return api.MemberPage{}, err
 	}
 
-	rows, err := selectMembers(ctx, s.pool, filter, after, request.QueryLimit())
+	rows, err := listMembers(ctx, s.pool, filter, after, page.QueryLimit())
 	if err != nil {
 		return api.MemberPage{}, fmt.Errorf("list members of gym %s: %w", gymID, err)
 	}
-	rows, nextCursor, err := pagination.BuildPage(request, rows, func(row memberRow) pagination.TextKey {
+	rows, nextCursor, err := pagination.BuildPage(page, rows, func(row memberRow) pagination.TextKey {
 		return pagination.TextKey{Text: row.SortName, ID: row.ID}
 	})
 	members := make([]api.Member, len(rows))
@@ -45,7 +45,7 @@ func (s *Service) ListMembers(ctx context.Context, userID, gymID uuid.UUID, para
 
 // GetMember returns an active member to the gym's staff, or a pending one to its admins.
 func (s *Service) GetMember(ctx context.Context, userID, membershipID uuid.UUID) (api.Member, error) {
-	member, err := selectMember(ctx, s.pool, membershipID)
+	member, err := getMember(ctx, s.pool, membershipID)
 	if err != nil {
 		return api.Member{}, err
 	}
@@ -67,7 +67,7 @@ func (s *Service) ListInstructors(ctx context.Context, userID, gymID uuid.UUID) 
 	if _, err := authz.RequireStaff(ctx, s.pool, userID, gymID); err != nil {
 		return api.InstructorList{}, err
 	}
-	instructors, err := selectInstructors(ctx, s.pool, gymID)
+	instructors, err := listInstructors(ctx, s.pool, gymID)
 	if err != nil {
 		return api.InstructorList{}, fmt.Errorf("list instructors of gym %s: %w", gymID, err)
 	}

@@ -23,12 +23,12 @@ const selectMembershipsSQL = `
 	JOIN gyms g ON g.id = m.gym_id
 	WHERE m.user_id = $1 AND m.state IN ('active', 'pending')`
 
-func selectMemberships(ctx context.Context, db postgres.Querier, userID uuid.UUID, now time.Time) ([]api.Membership, error) {
+func listMemberships(ctx context.Context, db postgres.Querier, userID uuid.UUID, now time.Time) ([]api.Membership, error) {
 	scanRow := func(row pgx.CollectableRow) (api.Membership, error) { return scanMembership(row, now) }
 	return postgres.QueryRows(ctx, db, scanRow, selectMembershipsSQL+` ORDER BY m.joined_at, m.id`, userID)
 }
 
-func selectMembership(ctx context.Context, db postgres.Querier, userID, gymID uuid.UUID, now time.Time) (api.Membership, error) {
+func getMembership(ctx context.Context, db postgres.Querier, userID, gymID uuid.UUID, now time.Time) (api.Membership, error) {
 	membership, err := scanMembership(db.QueryRow(ctx, selectMembershipsSQL+` AND m.gym_id = $2`, userID, gymID), now)
 	if err != nil {
 		return membership, fmt.Errorf("read membership of user %s at gym %s: %w", userID, gymID, err)
@@ -44,7 +44,7 @@ func scanMembership(row pgx.Row, now time.Time) (api.Membership, error) {
 	return membership, err
 }
 
-func selectAdminUserIDs(ctx context.Context, db postgres.Querier, gymID uuid.UUID) ([]uuid.UUID, error) {
+func listAdminUserIDs(ctx context.Context, db postgres.Querier, gymID uuid.UUID) ([]uuid.UUID, error) {
 	return postgres.QueryRows(ctx, db, pgx.RowTo[uuid.UUID],
 		`SELECT user_id FROM memberships WHERE gym_id = $1 AND state = 'active' AND role = 'admin'`, gymID)
 }

@@ -11,14 +11,14 @@ import (
 	"matspot/server/internal/ratelimit"
 )
 
-var invalidCodesPerUser = ratelimit.Rule{Name: "invalid invite codes per user", MaxAttempts: 10, Window: 15 * time.Minute}
+var invalidInviteCodeRule = ratelimit.Rule{Name: "invalid invite codes per user", MaxAttempts: 10, Window: 15 * time.Minute}
 
 // RedeemInviteCode makes userID an active student of the gym of input. An active
 // member keeps their role and consumes no use. Every refused code, known or not,
 // gets ErrInvalidInviteCode.
 func (s *Service) RedeemInviteCode(ctx context.Context, userID uuid.UUID, input, clientIP string) (api.Membership, error) {
 	counters := []ratelimit.Counter{
-		invalidCodesPerUser.NewCounter(userID.String()),
+		invalidInviteCodeRule.NewCounter(userID.String()),
 		s.limiter.NewIPCounter("invalid invite codes", clientIP),
 	}
 	if err := s.limiter.ConsumeAttempt(ctx, counters...); err != nil {
@@ -38,7 +38,7 @@ func (s *Service) RedeemInviteCode(ctx context.Context, userID uuid.UUID, input,
 }
 
 func (s *Service) redeemCode(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, code string) (api.Membership, error) {
-	inviteCode, err := selectInviteCodeByCode(ctx, tx, code, s.clock.Now())
+	inviteCode, err := getInviteCodeByCode(ctx, tx, code, s.clock.Now())
 	if err != nil {
 		return api.Membership{}, err
 	}
@@ -53,7 +53,7 @@ func (s *Service) redeemCode(ctx context.Context, tx *postgres.Tx, userID uuid.U
 
 	now := s.clock.Now()
 	if applicant.State == api.MembershipStateActive {
-		return selectMembership(ctx, tx, userID, inviteCode.GymID, now)
+		return getMembership(ctx, tx, userID, inviteCode.GymID, now)
 	}
 	if applicant.RemovedByAdminAt != nil && !inviteCode.CreatedAt.After(*applicant.RemovedByAdminAt) {
 		return api.Membership{}, ErrInvalidInviteCode

@@ -20,7 +20,7 @@ import (
 	"matspot/server/internal/schedule"
 )
 
-// Dependencies are the collaborators of Service.
+// Dependencies are the services that a Service calls.
 type Dependencies struct {
 	Limiter       *ratelimit.Limiter
 	Publisher     *realtime.Publisher
@@ -40,7 +40,6 @@ type Service struct {
 	events        *event.Service
 }
 
-// NewService returns a Service.
 func NewService(pool *pgxpool.Pool, clock clock.Clock, dependencies Dependencies) *Service {
 	return &Service{
 		pool:          pool,
@@ -55,7 +54,7 @@ func NewService(pool *pgxpool.Pool, clock clock.Clock, dependencies Dependencies
 
 // ListMemberships returns the active and pending memberships of userID, oldest first.
 func (s *Service) ListMemberships(ctx context.Context, userID uuid.UUID) (api.MembershipList, error) {
-	memberships, err := selectMemberships(ctx, s.pool, userID, s.clock.Now())
+	memberships, err := listMemberships(ctx, s.pool, userID, s.clock.Now())
 	if err != nil {
 		return api.MembershipList{}, fmt.Errorf("list memberships of user %s: %w", userID, err)
 	}
@@ -82,7 +81,7 @@ func (s *Service) startMembership(
 		return api.Membership{}, err
 	}
 	s.publishMembershipChange(tx, userID, gymID)
-	return selectMembership(ctx, tx, userID, gymID, now)
+	return getMembership(ctx, tx, userID, gymID, now)
 }
 
 func (s *Service) publishMembershipChange(tx *postgres.Tx, userID, gymID uuid.UUID) {

@@ -35,13 +35,13 @@ func (s *Service) UpdateMembership(
 				return api.Member{}, err
 			}
 		}
-		member, err = selectMember(ctx, tx, membershipID)
+		member, err = getMember(ctx, tx, membershipID)
 		return redactMember(member, api.RoleAdmin), err
 	})
 }
 
 func (s *Service) changeState(
-	ctx context.Context, tx *postgres.Tx, adminUserID uuid.UUID, gym gymview.LockedGym, member api.Member, newState api.MembershipState,
+	ctx context.Context, tx *postgres.Tx, adminID uuid.UUID, gym gymview.LockedGym, member api.Member, newState api.MembershipState,
 ) error {
 	switch {
 	case member.State == api.MembershipStatePending && newState == api.MembershipStateActive:
@@ -49,7 +49,7 @@ func (s *Service) changeState(
 	case member.State == api.MembershipStatePending && newState == api.MembershipStateRejected:
 		return s.rejectJoinRequest(ctx, tx, gym, member)
 	case member.State == api.MembershipStateActive && newState == api.MembershipStateRemoved:
-		return s.removeMember(ctx, tx, adminUserID, member)
+		return s.removeMember(ctx, tx, adminID, member)
 	default:
 		return ErrStateConflict
 	}
@@ -91,7 +91,7 @@ func (s *Service) checkRoleChange(ctx context.Context, tx *postgres.Tx, member a
 
 // checkNotLastAdmin requires that tx holds the lock of the member's gym.
 func (s *Service) checkNotLastAdmin(ctx context.Context, tx *postgres.Tx, member api.Member) error {
-	membership, err := selectMembership(ctx, tx, member.UserID, member.GymID, s.clock.Now())
+	membership, err := getMembership(ctx, tx, member.UserID, member.GymID, s.clock.Now())
 	if err != nil {
 		return err
 	}

@@ -29,7 +29,7 @@ type claimedNotification struct {
 
 type claimQuery struct {
 	channelName string
-	currentTime time.Time
+	now         time.Time
 	// leaseExpiresAt is when the notifications become due again if the process stops.
 	leaseExpiresAt time.Time
 	excludedIDs    []uuid.UUID
@@ -55,7 +55,7 @@ func claimDueNotifications(ctx context.Context, db postgres.Querier, query claim
 			u.language, u.muted_notification_categories AS muted_categories,
 			coalesce((SELECT display_name FROM users WHERE id = n.child_profile_id), '') AS child_name,
 			CASE WHEN u.email_verified_at IS NOT NULL THEN u.email END AS verified_email`,
-		query.channelName, query.currentTime, query.leaseExpiresAt, query.excludedIDs, query.limit)
+		query.channelName, query.now, query.leaseExpiresAt, query.excludedIDs, query.limit)
 }
 
 func finishDelivery(ctx context.Context, db postgres.Querier, notificationID uuid.UUID) error {
@@ -68,14 +68,14 @@ func scheduleRetry(ctx context.Context, db postgres.Querier, notificationID uuid
 	return err
 }
 
-func moveToEmailChannel(ctx context.Context, db postgres.Querier, notificationID uuid.UUID, currentTime time.Time) error {
+func moveToEmailChannel(ctx context.Context, db postgres.Querier, notificationID uuid.UUID, now time.Time) error {
 	_, err := db.Exec(ctx, `
 		UPDATE notifications SET delivery_channel = $2, attempt_count = 0, next_attempt_at = $3 WHERE id = $1`,
-		notificationID, channelEmail, currentTime)
+		notificationID, channelEmail, now)
 	return err
 }
 
-func countUndelivered(ctx context.Context, db postgres.Querier) (int, error) {
+func countUndeliveredNotifications(ctx context.Context, db postgres.Querier) (int, error) {
 	var undeliveredCount int
 	err := db.QueryRow(ctx, `SELECT count(*) FROM notifications WHERE next_attempt_at IS NOT NULL`).Scan(&undeliveredCount)
 	if err != nil {

@@ -99,11 +99,11 @@ func (s *Service) claimNotifications(ctx context.Context, channel *deliveryChann
 	if len(inFlightIDs) == channel.concurrency {
 		return nil
 	}
-	currentTime := s.clock.Now()
+	now := s.clock.Now()
 	claimed, err := claimDueNotifications(ctx, s.pool, claimQuery{
 		channelName:    channel.name,
-		currentTime:    currentTime,
-		leaseExpiresAt: currentTime.Add(channel.timeout + saveTimeout),
+		now:            now,
+		leaseExpiresAt: now.Add(channel.timeout + saveTimeout),
 		excludedIDs:    inFlightIDs,
 		limit:          channel.concurrency - len(inFlightIDs),
 	})

@@ -15,7 +15,7 @@ func (s *Service) ListNotifications(ctx context.Context, userID uuid.UUID, page 
 	if err != nil {
 		return api.NotificationPage{}, err
 	}
-	rows, unreadCount, err := queryInbox(ctx, s.pool, userID, beforeKey, page.QueryLimit(), s.clock.Now())
+	rows, unreadCount, err := getInboxPage(ctx, s.pool, userID, beforeKey, page.QueryLimit(), s.clock.Now())
 	if err != nil {
 		return api.NotificationPage{}, err
 	}

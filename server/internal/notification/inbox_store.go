@@ -13,7 +13,7 @@ import (
 	"matspot/server/internal/postgres"
 )
 
-type newNotification struct {
+type notificationRow struct {
 	// ID is a version 7 UUID, so that rows with the same created_at sort in order of creation.
 	ID            uuid.UUID            `json:"id"`
 	UserID        uuid.UUID            `json:"user_id"`
@@ -28,7 +28,7 @@ type newNotification struct {
 // guardian's inbox. It returns the owner of each inbox.
 //
 // The planner assumes 100 rows for $1. LATERAL with LIMIT keeps it from scanning all users for them.
-func insertNotifications(ctx context.Context, tx *postgres.Tx, rows []newNotification, currentTime time.Time) ([]uuid.UUID, error) {
+func insertNotifications(ctx context.Context, tx *postgres.Tx, rows []notificationRow, now time.Time) ([]uuid.UUID, error) {
 	userIDs, err := postgres.QueryRows(ctx, tx, pgx.RowTo[uuid.UUID], `
 		INSERT INTO notifications (
 			id, subject_user_id, type, params, created_at, next_attempt_at, retry_until,
@@ -39,7 +39,7 @@ func insertNotifications(ctx context.Context, tx *postgres.Tx, rows []newNotific
 			CASE WHEN u.guardian_id IS NOT NULL THEN n.link || '?profile_id=' || u.id ELSE n.link END
 		FROM jsonb_populate_recordset(NULL::notifications, $1) n
 		JOIN LATERAL (SELECT * FROM users WHERE id = n.user_id LIMIT 1) u ON u.deletion_requested_at IS NULL
-		RETURNING user_id`, rows, currentTime)
+		RETURNING user_id`, rows, now)
 	if err != nil {
 		return nil, fmt.Errorf("insert %d notifications: %w", len(rows), err)
 	}
@@ -47,13 +47,13 @@ func insertNotifications(ctx context.Context, tx *postgres.Tx, rows []newNotific
 }
 
 // isUnreadSQL treats a reminder as read once its session or event has started.
-const isUnreadSQL = `n.read_at IS NULL AND (n.type NOT IN ('session_reminder', 'event_reminder') OR n.retry_until > @current_time)`
+const isUnreadSQL = `n.read_at IS NULL AND (n.type NOT IN ('session_reminder', 'event_reminder') OR n.retry_until > @now)`
 
-func queryInbox(
-	ctx context.Context, db postgres.Querier, userID uuid.UUID, beforeKey pagination.TimeKey, limit int, currentTime time.Time,
+func getInboxPage(
+	ctx context.Context, db postgres.Querier, userID uuid.UUID, beforeKey pagination.TimeKey, limit int, now time.Time,
 ) (items []api.Notification, unreadCount int, err error) {
 	args := pgx.NamedArgs{
-		"user_id": userID, "before_time": beforeKey.Time, "before_id": beforeKey.ID, "limit": limit, "current_time": currentTime,
+		"user_id": userID, "before_time": beforeKey.Time, "before_id": beforeKey.ID, "limit": limit, "now": now,
 	}
 	batch := &pgx.Batch{}
 	batch.Queue(`

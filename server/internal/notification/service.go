@@ -61,25 +61,25 @@ func (s *Service) CreateIndividualNotifications(ctx context.Context, tx *postgre
 	if len(drafts) == 0 {
 		return nil
 	}
-	currentTime := s.clock.Now()
-	rows := make([]newNotification, 0, len(drafts))
+	now := s.clock.Now()
+	rows := make([]notificationRow, 0, len(drafts))
 	for recipientID, draft := range drafts {
 		header := draft.getHeader()
 		if _, isDefined := typeDefinitions[header.Type]; !isDefined {
 			return fmt.Errorf("notification type %q is missing from typeDefinitions", header.Type)
 		}
-		rows = append(rows, newNotification{
+		rows = append(rows, notificationRow{
 			ID:            uuid.Must(uuid.NewV7()),
 			UserID:        recipientID,
 			SubjectUserID: header.SubjectUserID,
 			Type:          header.Type,
 			Params:        draft,
 			Link:          header.Link,
-			RetryUntil:    calculateRetryDeadline(currentTime, header.StartsAt),
+			RetryUntil:    calculateRetryDeadline(now, header.StartsAt),
 		})
 	}
 
-	inboxUserIDs, err := insertNotifications(ctx, tx, rows, currentTime)
+	inboxUserIDs, err := insertNotifications(ctx, tx, rows, now)
 	if err != nil {
 		return err
 	}
@@ -90,8 +90,8 @@ func (s *Service) CreateIndividualNotifications(ctx context.Context, tx *postgre
 	return nil
 }
 
-func calculateRetryDeadline(currentTime, startsAt time.Time) time.Time {
-	deadline := currentTime.Add(retryWindow)
+func calculateRetryDeadline(now, startsAt time.Time) time.Time {
+	deadline := now.Add(retryWindow)
 	if !startsAt.IsZero() && startsAt.Before(deadline) {
 		return startsAt
 	}
@@ -113,7 +113,7 @@ func (s *Service) DeleteUserNotifications(ctx context.Context, tx *postgres.Tx, 
 	return deleteUserNotifications(ctx, tx, userID)
 }
 
-// CountUndelivered returns the number of notifications that await a delivery attempt.
-func (s *Service) CountUndelivered(ctx context.Context) (int, error) {
-	return countUndelivered(ctx, s.pool)
+// CountUndeliveredNotifications returns the number of notifications that await a delivery attempt.
+func (s *Service) CountUndeliveredNotifications(ctx context.Context) (int, error) {
+	return countUndeliveredNotifications(ctx, s.pool)
 }

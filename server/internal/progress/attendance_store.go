@@ -22,7 +22,7 @@ type attendanceScope struct {
 
 const scopeCondition = `a.user_id = $1 AND ($2::uuid IS NULL OR a.gym_id = $2) AND a.status = 'present'`
 
-func selectAttendanceGroups(ctx context.Context, db postgres.Querier, scope attendanceScope) ([]attendanceGroup, error) {
+func listAttendanceGroups(ctx context.Context, db postgres.Querier, scope attendanceScope) ([]attendanceGroup, error) {
 	groups, err := postgres.QueryRows(ctx, db, scanAttendanceGroup, `
 		SELECT s.discipline, (SELECT timezone FROM gyms WHERE id = a.gym_id), array_agg(a.session_date),
 		       extract(epoch FROM sum(s.ends_at - s.starts_at))::bigint / 60, max(s.starts_at)
@@ -61,7 +61,7 @@ type attendedSessionRow struct {
 	sessionDate time.Time
 }
 
-func selectAttendedSessions(
+func listAttendedSessions(
 	ctx context.Context, db postgres.Querier, scope attendanceScope, afterKey historyKey, limit int,
 ) ([]attendedSessionRow, error) {
 	sessions, err := postgres.QueryRows(ctx, db, scanAttendedSession, `

@@ -20,7 +20,6 @@ type Service struct {
 	memberships *membership.Service
 }
 
-// NewService returns a Service.
 func NewService(pool *pgxpool.Pool, clock clock.Clock, memberships *membership.Service) *Service {
 	return &Service{pool: pool, clock: clock, memberships: memberships}
 }
@@ -40,7 +39,7 @@ func (s *Service) GetMemberProgress(ctx context.Context, userID, membershipID uu
 }
 
 func (s *Service) calculateProgress(ctx context.Context, scope attendanceScope) (api.Progress, error) {
-	groups, err := selectAttendanceGroups(ctx, s.pool, scope)
+	groups, err := listAttendanceGroups(ctx, s.pool, scope)
 	if err != nil {
 		return api.Progress{}, err
 	}
@@ -66,7 +65,7 @@ func (s *Service) listHistoryPage(ctx context.Context, scope attendanceScope, pa
 	if err != nil {
 		return api.AttendedSessionPage{}, err
 	}
-	rows, err := selectAttendedSessions(ctx, s.pool, scope, afterKey, page.QueryLimit())
+	rows, err := listAttendedSessions(ctx, s.pool, scope, afterKey, page.QueryLimit())
 	if err != nil {
 		return api.AttendedSessionPage{}, err
 	}

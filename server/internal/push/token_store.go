@@ -27,7 +27,6 @@ type TokenStore struct {
 	clock clock.Clock
 }
 
-// NewTokenStore returns a TokenStore on pool.
 func NewTokenStore(pool *pgxpool.Pool, clock clock.Clock) *TokenStore {
 	return &TokenStore{pool: pool, clock: clock}
 }

@@ -33,7 +33,7 @@ func (s *Service) AwardRanks(ctx context.Context, userID, systemID uuid.UUID, re
 		}
 		drafts := map[uuid.UUID]notification.Draft{}
 		for _, award := range newAwards {
-			s.publishChange(tx, gym.ID, realtime.UserTopic(award.UserID))
+			s.publishRankChange(tx, gym.ID, realtime.UserTopic(award.UserID))
 			drafts[award.UserID] = notification.RankAwarded{
 				GymName:     gym.Name,
 				Discipline:  system.Discipline,
@@ -42,7 +42,7 @@ func (s *Service) AwardRanks(ctx context.Context, userID, systemID uuid.UUID, re
 			}
 		}
 		delete(drafts, userID)
-		s.publishChange(tx, gym.ID, realtime.GymStaffTopic(gym.ID))
+		s.publishRankChange(tx, gym.ID, realtime.GymStaffTopic(gym.ID))
 		return s.notifications.CreateIndividualNotifications(ctx, tx, drafts)
 	})
 }
@@ -55,19 +55,19 @@ func (s *Service) SetExistingRank(ctx context.Context, userID, systemID uuid.UUI
 		if err := s.checkAwards(ctx, tx, gym, system, request.AwardedOn.Time, []api.MemberStep{step}); err != nil {
 			return err
 		}
-		s.publishChange(tx, gym.ID, realtime.GymStaffTopic(gym.ID), realtime.UserTopic(request.UserID))
+		s.publishRankChange(tx, gym.ID, realtime.GymStaffTopic(gym.ID), realtime.UserTopic(request.UserID))
 		return upsertExistingRank(ctx, tx, request, s.clock.Now())
 	})
 }
 
 // DeleteAward undoes awardID, so that its member's next highest award becomes current.
 func (s *Service) DeleteAward(ctx context.Context, userID, awardID uuid.UUID) error {
-	gymID, memberID, err := selectAwardOwners(ctx, s.pool, awardID)
+	gymID, memberID, err := getAwardKeys(ctx, s.pool, awardID)
 	if err != nil {
 		return err
 	}
 	return s.editGym(ctx, userID, gymID, authz.CheckAdmin, func(tx *postgres.Tx, _ gymview.LockedGym) error {
-		s.publishChange(tx, gymID, realtime.GymStaffTopic(gymID), realtime.UserTopic(memberID))
+		s.publishRankChange(tx, gymID, realtime.GymStaffTopic(gymID), realtime.UserTopic(memberID))
 		return deleteAward(ctx, tx, awardID)
 	})
 }
@@ -85,7 +85,7 @@ func (s *Service) checkAwards(
 		}
 		userIDs = append(userIDs, step.UserID)
 	}
-	beltsByUserID, err := selectMemberBelts(ctx, tx, system, userIDs)
+	beltsByUserID, err := getBeltsByUserID(ctx, tx, system, userIDs)
 	if err != nil {
 		return err
 	}

@@ -14,8 +14,8 @@ import (
 	"matspot/server/internal/postgres"
 )
 
-// selectMemberBelts returns the current belt in system, or nil, for each active member among userIDs.
-func selectMemberBelts(ctx context.Context, db postgres.Querier, system api.RankSystem, userIDs []uuid.UUID) (map[uuid.UUID]*api.Belt, error) {
+// getBeltsByUserID returns the current belt in system, or nil, for each active member among userIDs.
+func getBeltsByUserID(ctx context.Context, db postgres.Querier, system api.RankSystem, userIDs []uuid.UUID) (map[uuid.UUID]*api.Belt, error) {
 	var beltsByUserID map[uuid.UUID]*api.Belt
 	err := db.QueryRow(ctx, `
 		SELECT json_object_agg(m.user_id, (SELECT belt FROM current_rank_awards WHERE user_id = m.user_id AND system_id = $2))
@@ -30,7 +30,7 @@ func selectMemberBelts(ctx context.Context, db postgres.Querier, system api.Rank
 
 // insertAwards returns the awards of request that did not exist yet.
 func insertAwards(ctx context.Context, tx *postgres.Tx, awardedBy uuid.UUID, request api.AwardRanksRequest, now time.Time) ([]api.MemberStep, error) {
-	var batch pgx.Batch
+	batch := &pgx.Batch{}
 	var newAwards []api.MemberStep
 	for _, award := range request.Awards {
 		batch.Queue(`
@@ -45,7 +45,7 @@ func insertAwards(ctx context.Context, tx *postgres.Tx, awardedBy uuid.UUID, req
 			return nil
 		})
 	}
-	if err := tx.SendBatch(ctx, &batch).Close(); err != nil {
+	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return nil, fmt.Errorf("insert rank awards: %w", err)
 	}
 	return newAwards, nil
@@ -63,7 +63,7 @@ func upsertExistingRank(ctx context.Context, tx *postgres.Tx, request api.Existi
 	return nil
 }
 
-func selectAwardOwners(ctx context.Context, db postgres.Querier, awardID uuid.UUID) (gymID, userID uuid.UUID, err error) {
+func getAwardKeys(ctx context.Context, db postgres.Querier, awardID uuid.UUID) (gymID, userID uuid.UUID, err error) {
 	err = db.QueryRow(ctx, `SELECT gym_id, user_id FROM rank_award_details WHERE id = $1`, awardID).Scan(&gymID, &userID)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return gymID, userID, ErrAwardNotFound

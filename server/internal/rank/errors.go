@@ -7,7 +7,7 @@ import (
 	"matspot/server/internal/apperror"
 )
 
-// Refusals of this package.
+// Errors that are reported to the client.
 var (
 	ErrSystemNotFound     = apperror.NewNotFound("rank system")
 	ErrAwardNotFound      = apperror.NewNotFound("rank award")

@@ -11,9 +11,9 @@ import (
 	"matspot/server/internal/pagination"
 )
 
-// ListOwnRanks returns the ranks of userID at every gym, including gyms that the user has left.
-func (s *Service) ListOwnRanks(ctx context.Context, userID uuid.UUID) ([]api.MemberRank, error) {
-	return selectMemberRanks(ctx, s.pool, userID, userID, s.clock.Now())
+// ListMyRanks returns the ranks of userID at every gym, including gyms that the user has left.
+func (s *Service) ListMyRanks(ctx context.Context, userID uuid.UUID) ([]api.MemberRank, error) {
+	return listMemberRanks(ctx, s.pool, userID, userID, s.clock.Now())
 }
 
 // ListMemberRanks returns a member's ranks at the gym of membershipID to its staff.
@@ -22,7 +22,7 @@ func (s *Service) ListMemberRanks(ctx context.Context, userID, membershipID uuid
 	if err != nil {
 		return nil, err
 	}
-	ranks, err := selectMemberRanks(ctx, s.pool, userID, member.UserID, s.clock.Now())
+	ranks, err := listMemberRanks(ctx, s.pool, userID, member.UserID, s.clock.Now())
 	return slices.DeleteFunc(ranks, func(rank api.MemberRank) bool { return rank.GymID != member.GymID }), err
 }
 
@@ -36,7 +36,7 @@ func (s *Service) ListGradingCandidates(ctx context.Context, userID, gymID uuid.
 	if err != nil {
 		return api.GradingCandidatePage{}, err
 	}
-	rows, err := selectGradingCandidates(ctx, s.pool, gymID, s.clock.Now(), afterKey, page.QueryLimit())
+	rows, err := listGradingCandidates(ctx, s.pool, gymID, s.clock.Now(), afterKey, page.QueryLimit())
 	if err != nil {
 		return api.GradingCandidatePage{}, err
 	}

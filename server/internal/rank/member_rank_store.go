@@ -32,8 +32,8 @@ const nextStepSQL = `
 	WHERE r.id = c.rank_id
 	  AND (c.stripe_count < r.max_stripe_count OR EXISTS (SELECT FROM ranks WHERE system_id = r.system_id AND position > r.position))`
 
-// selectMemberRanks includes next_step where viewerID is staff, or a student of a gym that shows it.
-func selectMemberRanks(ctx context.Context, db postgres.Querier, viewerID, userID uuid.UUID, now time.Time) ([]api.MemberRank, error) {
+// listMemberRanks includes next_step where viewerID is staff, or a student of a gym that shows it.
+func listMemberRanks(ctx context.Context, db postgres.Querier, viewerID, userID uuid.UUID, now time.Time) ([]api.MemberRank, error) {
 	ranks, err := postgres.QueryRows(ctx, db, pgx.RowToStructByName[api.MemberRank], `
 		SELECT c.gym_id, g.name AS gym_name, c.discipline, c.system_name, c.belt,
 		       (SELECT to_json(next_step)
@@ -63,7 +63,7 @@ type candidateRow struct {
 	TotalCount int
 }
 
-func selectGradingCandidates(
+func listGradingCandidates(
 	ctx context.Context, db postgres.Querier, gymID uuid.UUID, now time.Time, afterKey pagination.TextKey, limit int,
 ) ([]candidateRow, error) {
 	rows, err := postgres.QueryRows(ctx, db, pgx.RowToStructByName[candidateRow], `

@@ -28,7 +28,6 @@ type Service struct {
 	memberships   *membership.Service
 }
 
-// NewService returns a Service.
 func NewService(
 	pool *pgxpool.Pool, clock clock.Clock, publisher *realtime.Publisher, notifications *notification.Service, memberships *membership.Service,
 ) *Service {
@@ -56,7 +55,7 @@ func (s *Service) editGym(
 	})
 }
 
-func (s *Service) publishChange(tx *postgres.Tx, gymID uuid.UUID, topics ...realtime.Topic) {
+func (s *Service) publishRankChange(tx *postgres.Tx, gymID uuid.UUID, topics ...realtime.Topic) {
 	for _, topic := range topics {
 		s.publisher.PublishAfterCommit(tx, topic, realtime.NewRankChangedMessage(gymID))
 	}

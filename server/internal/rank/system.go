@@ -20,18 +20,18 @@ func (s *Service) ListSystems(ctx context.Context, userID, gymID uuid.UUID) (api
 	if _, err := authz.RequireStaff(ctx, s.pool, userID, gymID); err != nil {
 		return api.RankSystemList{}, err
 	}
-	systems, err := selectSystems(ctx, s.pool, gymID)
+	systems, err := listSystems(ctx, s.pool, gymID)
 	if err != nil {
 		return api.RankSystemList{}, err
 	}
-	settings, err := selectSettings(ctx, s.pool, gymID)
+	settings, err := getSettings(ctx, s.pool, gymID)
 	return api.RankSystemList{Items: systems, Settings: settings}, err
 }
 
 // UpdateSettings replaces the rank settings of gymID.
 func (s *Service) UpdateSettings(ctx context.Context, userID, gymID uuid.UUID, settings api.RankSettings) error {
 	return s.editGym(ctx, userID, gymID, authz.CheckAdmin, func(tx *postgres.Tx, _ gymview.LockedGym) error {
-		s.publishChange(tx, gymID, realtime.GymTopic(gymID))
+		s.publishRankChange(tx, gymID, realtime.GymTopic(gymID))
 		return updateSettings(ctx, tx, gymID, settings)
 	})
 }
@@ -39,7 +39,7 @@ func (s *Service) UpdateSettings(ctx context.Context, userID, gymID uuid.UUID, s
 // CreateSystem adds a rank system to gymID.
 func (s *Service) CreateSystem(ctx context.Context, userID, gymID uuid.UUID, request api.RankSystemRequest) (system api.RankSystem, err error) {
 	err = s.editGym(ctx, userID, gymID, authz.CheckAdmin, func(tx *postgres.Tx, gym gymview.LockedGym) error {
-		systems, err := selectSystems(ctx, tx, gymID)
+		systems, err := listSystems(ctx, tx, gymID)
 		if err != nil {
 			return err
 		}
@@ -68,7 +68,7 @@ func (s *Service) DeleteSystem(ctx context.Context, userID, systemID uuid.UUID) 
 		if err := checkRankChanges(system.Ranks, nil); err != nil {
 			return err
 		}
-		s.publishChange(tx, gym.ID, realtime.GymTopic(gym.ID))
+		s.publishRankChange(tx, gym.ID, realtime.GymTopic(gym.ID))
 		return deleteSystem(ctx, tx, systemID)
 	})
 }
@@ -77,12 +77,12 @@ func (s *Service) DeleteSystem(ctx context.Context, userID, systemID uuid.UUID) 
 func (s *Service) editSystem(
 	ctx context.Context, userID, systemID uuid.UUID, checkRole func(api.Role) error, edit func(*postgres.Tx, gymview.LockedGym, api.RankSystem) error,
 ) error {
-	unlockedSystem, err := selectSystem(ctx, s.pool, systemID)
+	unlockedSystem, err := getSystem(ctx, s.pool, systemID)
 	if err != nil {
 		return err
 	}
 	return s.editGym(ctx, userID, unlockedSystem.GymID, checkRole, func(tx *postgres.Tx, gym gymview.LockedGym) error {
-		system, err := selectSystem(ctx, tx, systemID)
+		system, err := getSystem(ctx, tx, systemID)
 		if err != nil {
 			return err
 		}
@@ -104,8 +104,8 @@ func (s *Service) saveSystem(
 	if err := upsertSystem(ctx, tx, gym.ID, current.ID, request); err != nil {
 		return api.RankSystem{}, err
 	}
-	s.publishChange(tx, gym.ID, realtime.GymTopic(gym.ID))
-	return selectSystem(ctx, tx, current.ID)
+	s.publishRankChange(tx, gym.ID, realtime.GymTopic(gym.ID))
+	return getSystem(ctx, tx, current.ID)
 }
 
 // normalizeDisciplines spells the disciplines of request as knownDisciplines does, and makes the

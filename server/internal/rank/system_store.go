@@ -13,7 +13,7 @@ import (
 	"matspot/server/internal/postgres"
 )
 
-func selectSettings(ctx context.Context, db postgres.Querier, gymID uuid.UUID) (api.RankSettings, error) {
+func getSettings(ctx context.Context, db postgres.Querier, gymID uuid.UUID) (api.RankSettings, error) {
 	var settings api.RankSettings
 	err := db.QueryRow(ctx, `SELECT is_rank_progress_visible FROM gyms WHERE id = $1`, gymID).Scan(&settings.IsProgressVisible)
 	if err != nil {
@@ -36,7 +36,7 @@ const selectSystemsSQL = `
 	              FROM ranks WHERE system_id = s.id) r) AS ranks
 	FROM rank_systems s`
 
-func selectSystems(ctx context.Context, db postgres.Querier, gymID uuid.UUID) ([]api.RankSystem, error) {
+func listSystems(ctx context.Context, db postgres.Querier, gymID uuid.UUID) ([]api.RankSystem, error) {
 	systems, err := postgres.QueryRows(ctx, db, pgx.RowToStructByName[api.RankSystem],
 		selectSystemsSQL+` WHERE s.gym_id = $1 ORDER BY s.discipline, s.name, s.id`, gymID)
 	if err != nil {
@@ -45,7 +45,7 @@ func selectSystems(ctx context.Context, db postgres.Querier, gymID uuid.UUID) ([
 	return systems, nil
 }
 
-func selectSystem(ctx context.Context, db postgres.Querier, systemID uuid.UUID) (api.RankSystem, error) {
+func getSystem(ctx context.Context, db postgres.Querier, systemID uuid.UUID) (api.RankSystem, error) {
 	system, err := postgres.QueryOneRow(ctx, db, pgx.RowToStructByName[api.RankSystem], selectSystemsSQL+` WHERE s.id = $1`, systemID)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return api.RankSystem{}, ErrSystemNotFound
@@ -58,7 +58,7 @@ func selectSystem(ctx context.Context, db postgres.Querier, systemID uuid.UUID) 
 
 // upsertSystem stores request as systemID and deletes the ranks that request omits.
 func upsertSystem(ctx context.Context, tx *postgres.Tx, gymID, systemID uuid.UUID, request api.RankSystemRequest) error {
-	var batch pgx.Batch
+	batch := &pgx.Batch{}
 	batch.Queue(`
 		INSERT INTO rank_systems (id, gym_id, discipline, name, counted_disciplines) VALUES ($1, $2, $3, $4, $5)
 		ON CONFLICT (id) DO UPDATE SET (discipline, name, counted_disciplines) = ($3, $4, $5)`,
@@ -76,7 +76,7 @@ func upsertSystem(ctx context.Context, tx *postgres.Tx, gymID, systemID uuid.UUI
 			rank.MaxStripeCount, rank.RequiredClassCount, rank.RequiredDayCount)
 	}
 	batch.Queue(`DELETE FROM ranks WHERE system_id = $1 AND id <> ALL($2)`, systemID, rankIDs)
-	if err := tx.SendBatch(ctx, &batch).Close(); err != nil {
+	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return fmt.Errorf("store rank system %s: %w", systemID, err)
 	}
 	return nil

@@ -140,7 +140,7 @@ func (h *Hub) refreshClients(ctx context.Context, db postgres.Querier, clients [
 	ctx, cancel := context.WithTimeout(ctx, databaseTimeout)
 	defer cancel()
 	version := h.refreshCount.Add(1)
-	topicsByAuthTokenID, err := loadTopics(ctx, db, authTokenIDs, h.clock.Now())
+	topicsByAuthTokenID, err := getTopicsByAuthTokenID(ctx, db, authTokenIDs, h.clock.Now())
 	if err != nil {
 		return err
 	}

@@ -53,7 +53,7 @@ func (h *Hub) listenForPayloads(ctx context.Context) error {
 	}
 
 	for {
-		if err := h.dispatchPayloadsFor(ctx, connection, fullRefreshInterval); err != nil {
+		if err := h.dispatchPayloadsUntilTimeout(ctx, connection, fullRefreshInterval); err != nil {
 			return err
 		}
 		if err := h.refreshClients(ctx, connection, h.registry.listClients()); err != nil {
@@ -62,9 +62,9 @@ func (h *Hub) listenForPayloads(ctx context.Context) error {
 	}
 }
 
-// dispatchPayloadsFor returns nil when duration has elapsed.
-func (h *Hub) dispatchPayloadsFor(ctx context.Context, connection *pgx.Conn, duration time.Duration) error {
-	waitCtx, cancel := context.WithTimeout(ctx, duration)
+// dispatchPayloadsUntilTimeout returns nil when timeout has elapsed.
+func (h *Hub) dispatchPayloadsUntilTimeout(ctx context.Context, connection *pgx.Conn, timeout time.Duration) error {
+	waitCtx, cancel := context.WithTimeout(ctx, timeout)
 	defer cancel()
 	for {
 		notification, err := connection.WaitForNotification(waitCtx)

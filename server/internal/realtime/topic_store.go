@@ -11,10 +11,10 @@ import (
 	"matspot/server/internal/postgres"
 )
 
-// loadTopics returns the topics of each auth token in authTokenIDs that is valid at currentTime.
+// getTopicsByAuthTokenID returns the topics of each auth token in authTokenIDs that is valid at now.
 // They include the topics of the user's child profiles.
-func loadTopics(
-	ctx context.Context, db postgres.Querier, authTokenIDs []uuid.UUID, currentTime time.Time,
+func getTopicsByAuthTokenID(
+	ctx context.Context, db postgres.Querier, authTokenIDs []uuid.UUID, now time.Time,
 ) (map[uuid.UUID][]Topic, error) {
 	rows, err := db.Query(ctx, `
 		SELECT t.id, profile.id,
@@ -24,7 +24,7 @@ func loadTopics(
 		CROSS JOIN LATERAL (SELECT t.user_id AS id UNION ALL SELECT id FROM users WHERE guardian_id = t.user_id) profile
 		LEFT JOIN memberships m ON m.user_id = profile.id AND m.state = 'active'
 		WHERE t.id = ANY($1) AND t.expires_at > $2
-		GROUP BY t.id, profile.id`, authTokenIDs, currentTime)
+		GROUP BY t.id, profile.id`, authTokenIDs, now)
 	if err != nil {
 		return nil, fmt.Errorf("query topics of %d auth tokens: %w", len(authTokenIDs), err)
 	}

@@ -5,7 +5,7 @@ import (
 	"matspot/server/internal/apperror"
 )
 
-// Refusals of this package.
+// Errors that are reported to the client.
 var (
 	ErrTemplateNotFound = apperror.NewNotFound("class template")
 

@@ -11,8 +11,8 @@ import (
 
 const maxConsecutiveAbsences = 3
 
-// Subscription identifies a recurring booking.
-type Subscription struct {
+// Key identifies a recurring booking.
+type Key struct {
 	UserID     uuid.UUID
 	TemplateID uuid.UUID
 }
@@ -20,16 +20,16 @@ type Subscription struct {
 // EndExpiredRecurringBookings ends and returns the recurring bookings of gymID whose membership or
 // template has ended, that exceed the gym's share, or whose last maxConsecutiveAbsences marks are
 // all absent. It sends each user one notification. tx must hold the gym's lock.
-func (s *Service) EndExpiredRecurringBookings(ctx context.Context, tx *postgres.Tx, gymID uuid.UUID) ([]Subscription, error) {
+func (s *Service) EndExpiredRecurringBookings(ctx context.Context, tx *postgres.Tx, gymID uuid.UUID) ([]Key, error) {
 	expiredRows, err := deleteExpiredRecurringBookings(ctx, tx, gymID, s.clock.Now())
 	if err != nil {
 		return nil, err
 	}
 
-	subscriptions := make([]Subscription, len(expiredRows))
+	keys := make([]Key, len(expiredRows))
 	rowsByUser := map[uuid.UUID][]expiredRecurringBooking{}
 	for index, row := range expiredRows {
-		subscriptions[index] = row.Subscription
+		keys[index] = row.Key
 		rowsByUser[row.UserID] = append(rowsByUser[row.UserID], row)
 	}
 	drafts := make(map[uuid.UUID]notification.Draft, len(rowsByUser))
@@ -44,5 +44,5 @@ func (s *Service) EndExpiredRecurringBookings(ctx context.Context, tx *postgres.
 			OtherCount: len(rows) - 1,
 		}
 	}
-	return subscriptions, s.notifications.CreateIndividualNotifications(ctx, tx, drafts)
+	return keys, s.notifications.CreateIndividualNotifications(ctx, tx, drafts)
 }

@@ -13,7 +13,7 @@ import (
 )
 
 type expiredRecurringBooking struct {
-	Subscription
+	Key
 	GymName    string
 	Discipline string
 	Title      string
@@ -48,7 +48,7 @@ func deleteExpiredRecurringBookings(ctx context.Context, tx *postgres.Tx, gymID 
 						) latest_marks
 					) THEN 'absences'
 				END AS reason
-			FROM (`+rankedSubscriptionsSQL+`) r
+			FROM (`+rankedRecurringBookingsSQL+`) r
 			JOIN class_templates t ON t.id = r.template_id
 			JOIN gyms g ON g.id = t.gym_id
 		)

@@ -22,7 +22,7 @@ type pendingSession struct {
 func listPendingSessions(ctx context.Context, db postgres.Querier, gymID uuid.UUID, now time.Time) ([]pendingSession, error) {
 	sessions, err := postgres.QueryRows(ctx, db, pgx.RowToStructByName[pendingSession], `
 		SELECT r.id AS recurring_booking_id, r.user_id, s.id AS session_id
-		FROM (`+rankedSubscriptionsSQL+`) r
+		FROM (`+rankedRecurringBookingsSQL+`) r
 		JOIN sessions s ON s.template_id = r.template_id
 		JOIN gyms g ON g.id = s.gym_id
 		WHERE s.gym_id = $1 AND s.state = 'scheduled' AND s.starts_at > $2

@@ -20,7 +20,6 @@ type Service struct {
 	bookings      *booking.Service
 }
 
-// NewService returns a Service.
 func NewService(pool *pgxpool.Pool, clock clock.Clock, notifications *notification.Service, bookings *booking.Service) *Service {
 	return &Service{pool: pool, clock: clock, notifications: notifications, bookings: bookings}
 }

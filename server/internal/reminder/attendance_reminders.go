@@ -14,18 +14,18 @@ import (
 // sendAttendanceReminders reminds the instructor of each session with bookings that has ended
 // without a mark, while its marking window is open.
 func (s *Service) sendAttendanceReminders(ctx context.Context) error {
-	currentTime := s.clock.Now()
-	sessionIDs, err := listUnmarkedSessionIDs(ctx, s.pool, currentTime.Add(-attendance.MarkingGracePeriod), currentTime)
+	now := s.clock.Now()
+	sessionIDs, err := listUnmarkedSessionIDs(ctx, s.pool, now.Add(-attendance.MarkingGracePeriod), now)
 	if err != nil {
 		return err
 	}
-	var failures []error
+	var reminderErrors []error
 	for _, sessionID := range sessionIDs {
-		failures = append(failures, postgres.RunInTx(ctx, s.pool, func(tx *postgres.Tx) error {
+		reminderErrors = append(reminderErrors, postgres.RunInTx(ctx, s.pool, func(tx *postgres.Tx) error {
 			return s.remindInstructor(ctx, tx, sessionID)
 		}))
 	}
-	return errors.Join(failures...)
+	return errors.Join(reminderErrors...)
 }
 
 func (s *Service) remindInstructor(ctx context.Context, tx *postgres.Tx, sessionID uuid.UUID) error {

@@ -18,9 +18,9 @@ const isUnmarkedSQL = `
 		SELECT FROM memberships WHERE user_id = s.instructor_id AND gym_id = s.gym_id AND state = 'active' AND role <> 'student'
 	)`
 
-func listUnmarkedSessionIDs(ctx context.Context, db postgres.Querier, endsAfter, currentTime time.Time) ([]uuid.UUID, error) {
+func listUnmarkedSessionIDs(ctx context.Context, db postgres.Querier, endsAfter, now time.Time) ([]uuid.UUID, error) {
 	sessionIDs, err := postgres.QueryRows(ctx, db, pgx.RowTo[uuid.UUID],
-		`SELECT s.id FROM sessions s WHERE s.ends_at > $1 AND s.ends_at <= $2 AND `+isUnmarkedSQL, endsAfter, currentTime)
+		`SELECT s.id FROM sessions s WHERE s.ends_at > $1 AND s.ends_at <= $2 AND `+isUnmarkedSQL, endsAfter, now)
 	if err != nil {
 		return nil, fmt.Errorf("list unmarked sessions: %w", err)
 	}

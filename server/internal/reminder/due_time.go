@@ -8,14 +8,14 @@ import (
 
 // Times of day in the gym's location.
 const (
-	quietHoursStart = 22 * time.Hour
-	quietHoursEnd   = 7 * time.Hour
-	eveningTime     = 20 * time.Hour
+	quietHoursStart     = 22 * time.Hour
+	quietHoursEnd       = 7 * time.Hour
+	eveningReminderTime = 20 * time.Hour
 )
 
 const (
 	maxLeadTime = 24 * time.Hour
-	// maxEveningShift is the longest time from eveningTime to quietHoursEnd, including a DST change.
+	// maxEveningShift is the longest time from eveningReminderTime to quietHoursEnd, including a DST change.
 	maxEveningShift = 12 * time.Hour
 )
 
@@ -28,7 +28,7 @@ type timing struct {
 	reservedAt time.Time
 }
 
-// calculateDueTime moves a time within the quiet hours to eveningTime before them.
+// calculateDueTime moves a time within the quiet hours to eveningReminderTime before them.
 func (t timing) calculateDueTime() time.Time {
 	dueTime := t.startsAt.Add(-t.leadTime)
 	if !isWithinQuietHours(dueTime) {
@@ -39,16 +39,16 @@ func (t timing) calculateDueTime() time.Time {
 	if localtime.GetTimeOfDay(dueTime, location) < quietHoursEnd {
 		date = date.AddDate(0, 0, -1)
 	}
-	return localtime.ResolveInstant(date, eveningTime, location)
+	return localtime.ResolveInstant(date, eveningReminderTime, location)
 }
 
-// isDue reports whether the reminder is sent at currentTime. An overdue one waits for the end of
+// isDue reports whether the reminder is sent at now. An overdue one waits for the end of
 // the quiet hours.
-func (t timing) isDue(currentTime time.Time) bool {
+func (t timing) isDue(now time.Time) bool {
 	dueTime := t.calculateDueTime()
 	return t.reservedAt.Before(dueTime) &&
-		!currentTime.Before(dueTime) &&
-		!isWithinQuietHours(currentTime.In(t.startsAt.Location()))
+		!now.Before(dueTime) &&
+		!isWithinQuietHours(now.In(t.startsAt.Location()))
 }
 
 func isWithinQuietHours(localTime time.Time) bool {

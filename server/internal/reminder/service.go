@@ -20,7 +20,6 @@ type Service struct {
 	notifications *notification.Service
 }
 
-// NewService returns a Service on pool.
 func NewService(pool *pgxpool.Pool, clock clock.Clock, notifications *notification.Service) *Service {
 	return &Service{pool: pool, clock: clock, notifications: notifications}
 }

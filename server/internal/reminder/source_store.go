@@ -56,26 +56,26 @@ type candidate struct {
 }
 
 // listPendingSubjects returns one candidate per subject and lead time, with its earliest reservation.
-func (s source) listPendingSubjects(ctx context.Context, db postgres.Querier, currentTime time.Time) ([]candidate, error) {
-	return s.queryPending(ctx, db, currentTime, `
+func (s source) listPendingSubjects(ctx context.Context, db postgres.Querier, now time.Time) ([]candidate, error) {
+	return s.queryPendingReminders(ctx, db, now, `
 		SELECT subject_id, timezone, starts_at, lead_time, min(reserved_at) FROM pending
 		GROUP BY subject_id, timezone, starts_at, lead_time`, pgx.NamedArgs{})
 }
 
-func (s source) listPendingUsers(ctx context.Context, tx *postgres.Tx, subjectID uuid.UUID, currentTime time.Time) ([]candidate, error) {
-	return s.queryPending(ctx, tx, currentTime, `
+func (s source) listPendingUsers(ctx context.Context, tx *postgres.Tx, subjectID uuid.UUID, now time.Time) ([]candidate, error) {
+	return s.queryPendingReminders(ctx, tx, now, `
 		SELECT user_id, timezone, starts_at, lead_time, reserved_at FROM pending
 		WHERE subject_id = @subject_id`, pgx.NamedArgs{"subject_id": subjectID})
 }
 
-// queryPending runs selectSQL on "pending": the reservations that start soon enough for their
+// queryPendingReminders runs selectSQL on "pending": the reservations that start soon enough for their
 // reminder to be due. A child profile has the lead time of its guardian.
-func (s source) queryPending(
-	ctx context.Context, db postgres.Querier, currentTime time.Time, selectSQL string, args pgx.NamedArgs,
+func (s source) queryPendingReminders(
+	ctx context.Context, db postgres.Querier, now time.Time, selectSQL string, args pgx.NamedArgs,
 ) ([]candidate, error) {
-	args["current_time"] = currentTime
-	args["latest_due_time"] = currentTime.Add(maxEveningShift)
-	args["latest_start"] = currentTime.Add(maxEveningShift + maxLeadTime)
+	args["now"] = now
+	args["latest_due_time"] = now.Add(maxEveningShift)
+	args["latest_start"] = now.Add(maxEveningShift + maxLeadTime)
 	candidates, err := postgres.QueryRows(ctx, db, scanCandidate, `
 		WITH pending AS (
 			SELECT r.*, g.timezone, lead_time
@@ -84,7 +84,7 @@ func (s source) queryPending(
 			JOIN users profile ON profile.id = r.user_id
 			JOIN users account ON account.id = coalesce(profile.guardian_id, profile.id)
 			CROSS JOIN make_interval(mins => account.reminder_lead_min) AS lead_time
-			WHERE r.starts_at > @current_time AND r.starts_at <= @latest_start
+			WHERE r.starts_at > @now AND r.starts_at <= @latest_start
 				AND account.reminder_lead_min > 0 AND r.starts_at - lead_time <= @latest_due_time
 		)`+selectSQL, args)
 	if err != nil {
@@ -103,7 +103,7 @@ func scanCandidate(row pgx.CollectableRow) (candidate, error) {
 	return result, err
 }
 
-func (s source) markReminded(ctx context.Context, tx *postgres.Tx, subjectID uuid.UUID, userIDs []uuid.UUID) error {
+func (s source) markUsersReminded(ctx context.Context, tx *postgres.Tx, subjectID uuid.UUID, userIDs []uuid.UUID) error {
 	if _, err := tx.Exec(ctx, s.markRemindedSQL, subjectID, userIDs); err != nil {
 		return fmt.Errorf("mark reminders of %s as sent: %w", subjectID, err)
 	}

@@ -15,13 +15,13 @@ func (s *Service) sendStartReminders(ctx context.Context, source source) error {
 	if err != nil {
 		return err
 	}
-	var failures []error
+	var reminderErrors []error
 	for _, subjectID := range s.filterDueIDs(subjects) {
-		failures = append(failures, postgres.RunInTx(ctx, s.pool, func(tx *postgres.Tx) error {
+		reminderErrors = append(reminderErrors, postgres.RunInTx(ctx, s.pool, func(tx *postgres.Tx) error {
 			return s.remindUsers(ctx, tx, source, subjectID)
 		}))
 	}
-	return errors.Join(failures...)
+	return errors.Join(reminderErrors...)
 }
 
 // remindUsers decides again under the subject's lock, which orders it after a concurrent
@@ -36,17 +36,17 @@ func (s *Service) remindUsers(ctx context.Context, tx *postgres.Tx, source sourc
 		return err
 	}
 	userIDs := s.filterDueIDs(users)
-	if err := source.markReminded(ctx, tx, subjectID, userIDs); err != nil {
+	if err := source.markUsersReminded(ctx, tx, subjectID, userIDs); err != nil {
 		return err
 	}
 	return s.notifications.CreateNotifications(ctx, tx, draft, userIDs)
 }
 
 func (s *Service) filterDueIDs(candidates []candidate) []uuid.UUID {
-	currentTime := s.clock.Now()
+	now := s.clock.Now()
 	var ids []uuid.UUID
 	for _, candidate := range candidates {
-		if candidate.isDue(currentTime) {
+		if candidate.isDue(now) {
 			ids = append(ids, candidate.id)
 		}
 	}

@@ -49,8 +49,8 @@ func (c sessionChange) wasScheduled() bool {
 	return c.Before.isScheduled()
 }
 
-// selectSessionIDs returns the session ids of the changes that satisfy predicate.
-func selectSessionIDs(changes []sessionChange, predicate func(sessionChange) bool) []uuid.UUID {
+// filterSessionIDs returns the session ids of the changes that satisfy predicate.
+func filterSessionIDs(changes []sessionChange, predicate func(sessionChange) bool) []uuid.UUID {
 	var sessionIDs []uuid.UUID
 	for _, change := range changes {
 		if predicate(change) {
@@ -97,15 +97,15 @@ func (s *Service) saveChanges(ctx context.Context, tx *postgres.Tx, gymID uuid.U
 }
 
 func updateBookings(ctx context.Context, tx *postgres.Tx, changes []sessionChange, now time.Time) (affectedUsers, error) {
-	participants, err := booking.ListParticipants(ctx, tx, selectSessionIDs(changes, sessionChange.wasScheduled))
+	participants, err := booking.ListParticipants(ctx, tx, filterSessionIDs(changes, sessionChange.wasScheduled))
 	if err != nil {
 		return affectedUsers{}, err
 	}
-	if err := booking.CancelSessionBookings(ctx, tx, selectSessionIDs(changes, sessionChange.isCancellation), now); err != nil {
+	if err := booking.CancelSessionBookings(ctx, tx, filterSessionIDs(changes, sessionChange.isCancellation), now); err != nil {
 		return affectedUsers{}, err
 	}
 
-	formerParticipants, err := booking.ClearFormerParticipants(ctx, tx, selectSessionIDs(changes, sessionChange.isRestoration))
+	formerParticipants, err := booking.ClearFormerParticipants(ctx, tx, filterSessionIDs(changes, sessionChange.isRestoration))
 	if err != nil {
 		return affectedUsers{}, err
 	}

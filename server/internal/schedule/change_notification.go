@@ -53,8 +53,8 @@ func buildDrafts(
 	return drafts, nil
 }
 
-// classifyImpacts returns the impact of change on each user who must be told.
-// actorID is told only about their own bookings.
+// classifyImpacts returns the impact of change on each user who must be notified.
+// actorID is notified only about their own bookings.
 func classifyImpacts(change sessionChange, users affectedUsers, actorID uuid.UUID) map[uuid.UUID]impactKind {
 	kinds := map[uuid.UUID]impactKind{}
 	addUsers := func(kind impactKind, userIDs ...uuid.UUID) {

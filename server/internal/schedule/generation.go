@@ -22,13 +22,13 @@ func (s *Service) generateAllSessions(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	var failures []error
+	var generationErrors []error
 	for _, gymID := range gymIDs {
 		if err := s.generateGymSessions(ctx, gymID); err != nil {
-			failures = append(failures, fmt.Errorf("generate sessions of gym %s: %w", gymID, err))
+			generationErrors = append(generationErrors, fmt.Errorf("generate sessions of gym %s: %w", gymID, err))
 		}
 	}
-	return errors.Join(failures...)
+	return errors.Join(generationErrors...)
 }
 
 func (s *Service) generateGymSessions(ctx context.Context, gymID uuid.UUID) error {

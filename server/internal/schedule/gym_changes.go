@@ -21,9 +21,9 @@ func (s *Service) UnassignInstructor(ctx context.Context, tx *postgres.Tx, userI
 	return err
 }
 
-// ReleaseMember unassigns userID as an instructor, ends their recurring bookings and cancels
+// RemoveMemberFromSchedule unassigns userID as an instructor, ends their recurring bookings and cancels
 // their future bookings with promotion. tx must have locked gymIDs and ended the memberships.
-func (s *Service) ReleaseMember(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, gymIDs []uuid.UUID) error {
+func (s *Service) RemoveMemberFromSchedule(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, gymIDs []uuid.UUID) error {
 	if err := s.UnassignInstructor(ctx, tx, userID, gymIDs); err != nil {
 		return err
 	}
@@ -51,7 +51,7 @@ func (s *Service) CancelFutureSessions(ctx context.Context, tx *postgres.Tx, gym
 	if err := recurring.DeleteGymRecurringBookings(ctx, tx, gymID); err != nil {
 		return err
 	}
-	return s.editFutureGymSessions(ctx, tx, gymID, cancelPermanently)
+	return s.editFutureGymSessions(ctx, tx, gymID, cancelSessionPermanently)
 }
 
 // ChangeTimezone moves the future sessions of gymID, which tx has locked, so that they keep their wall-clock times.

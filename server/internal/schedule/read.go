@@ -22,7 +22,7 @@ func (s *Service) GetSchedule(ctx context.Context, userID, gymID uuid.UUID, para
 	if err != nil {
 		return api.Schedule{}, err
 	}
-	return readSchedule(ctx, s.pool, userID, gymID, params, location)
+	return getSchedule(ctx, s.pool, userID, gymID, params, location)
 }
 
 // GetSession returns sessionID with the booking of userID. A session of an

@@ -13,7 +13,7 @@ import (
 	"matspot/server/internal/sessionview"
 )
 
-func readSchedule(
+func getSchedule(
 	ctx context.Context, db postgres.Querier, userID, gymID uuid.UUID, params api.GetScheduleParams, location *time.Location,
 ) (api.Schedule, error) {
 	from, until := resolveDateRange(params.FromDate.Time, params.ToDate.Time, location)

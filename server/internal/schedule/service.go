@@ -29,7 +29,6 @@ type Service struct {
 	recurringBookings *recurring.Service
 }
 
-// NewService returns a Service.
 func NewService(
 	pool *pgxpool.Pool, clock clock.Clock, publisher *realtime.Publisher,
 	notifications *notification.Service, bookings *booking.Service, recurringBookings *recurring.Service,

@@ -58,6 +58,6 @@ func (s sessionRow) withoutCancellation() sessionRow {
 	return s
 }
 
-func cancelPermanently(session sessionRow) sessionRow {
+func cancelSessionPermanently(session sessionRow) sessionRow {
 	return session.withCancellation(cancelCauseAdmin, session.CancelReason)
 }

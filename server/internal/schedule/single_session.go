@@ -39,7 +39,7 @@ func (s *Service) CreateSession(ctx context.Context, userID, gymID uuid.UUID, re
 }
 
 // UpdateSession changes the given fields of a future session. An admin can change
-// any field; the session's instructor can only hand it to another instructor.
+// any field; the session's instructor can only change instructor_id.
 func (s *Service) UpdateSession(ctx context.Context, userID, sessionID uuid.UUID, request api.UpdateSessionRequest) (api.Session, error) {
 	return s.editSession(ctx, userID, sessionID, func(tx *postgres.Tx, target editTarget) (sessionRow, error) {
 		if err := checkUpdatePermission(userID, target, request); err != nil {

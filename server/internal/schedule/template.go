@@ -49,16 +49,16 @@ func (e templateEdit) applyToSession(session sessionRow) sessionRow {
 	}
 	startsAt := e.calculateStart(session)
 	if !startsAt.After(e.Now) {
-		return cancelPermanently(session)
+		return cancelSessionPermanently(session)
 	}
 
 	edited := session
 	edited.StartsAt = startsAt
-	replaceInherited(&edited.Discipline, e.Before.Discipline, e.After.Discipline)
-	replaceInherited(&edited.Title, e.Before.Title, e.After.Title)
-	replaceInherited(&edited.Room, e.Before.Room, e.After.Room)
-	replaceInherited(&edited.DurationMin, e.Before.DurationMin, e.After.DurationMin)
-	replaceInherited(&edited.InstructorID, e.Before.InstructorID, e.After.InstructorID)
+	replaceInheritedValue(&edited.Discipline, e.Before.Discipline, e.After.Discipline)
+	replaceInheritedValue(&edited.Title, e.Before.Title, e.After.Title)
+	replaceInheritedValue(&edited.Room, e.Before.Room, e.After.Room)
+	replaceInheritedValue(&edited.DurationMin, e.Before.DurationMin, e.After.DurationMin)
+	replaceInheritedValue(&edited.InstructorID, e.Before.InstructorID, e.After.InstructorID)
 	if e.changesCapacity(session) {
 		edited.Capacity = max(e.After.Capacity, session.BookedCount)
 		edited.IsCapacityClamped = edited.Capacity > e.After.Capacity
@@ -93,8 +93,8 @@ func (e templateEdit) calculateStart(session sessionRow) time.Time {
 	return localtime.ResolveInstant(date, timeOfDay, location)
 }
 
-// replaceInherited sets field to newValue when it equals oldValue.
-func replaceInherited[T comparable](field *T, oldValue, newValue T) {
+// replaceInheritedValue sets field to newValue when it equals oldValue.
+func replaceInheritedValue[T comparable](field *T, oldValue, newValue T) {
 	if *field == oldValue {
 		*field = newValue
 	}

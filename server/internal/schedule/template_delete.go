@@ -25,14 +25,14 @@ func (s *Service) DeleteClassTemplate(ctx context.Context, userID, templateID uu
 		if err != nil {
 			return err
 		}
-		endedSubscriptions, err := s.recurringBookings.EndExpiredRecurringBookings(ctx, tx, gym.ID)
+		endedKeys, err := s.recurringBookings.EndExpiredRecurringBookings(ctx, tx, gym.ID)
 		if err != nil {
 			return err
 		}
 		// A subscriber's notification already says that the dates are cancelled.
-		for _, subscription := range endedSubscriptions {
-			if subscription.TemplateID == templateID {
-				delete(drafts, subscription.UserID)
+		for _, key := range endedKeys {
+			if key.TemplateID == templateID {
+				delete(drafts, key.UserID)
 			}
 		}
 		return s.notifications.CreateIndividualNotifications(ctx, tx, drafts)
@@ -48,7 +48,7 @@ func (s *Service) cancelTemplateSessions(
 	if err != nil {
 		return nil, err
 	}
-	changes := buildChanges(sessions, cancelPermanently)
+	changes := buildChanges(sessions, cancelSessionPermanently)
 	users, err := s.saveChanges(ctx, tx, gym.ID, changes, now)
 	if err != nil {
 		return nil, err

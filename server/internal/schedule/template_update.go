@@ -92,11 +92,11 @@ func (s *Service) planTemplateUpdate(
 
 // calculateEffect counts the sessions that the unsaved changes edit or cancel, and their distinct participants.
 func calculateEffect(ctx context.Context, db postgres.Querier, changes []sessionChange) (api.ClassTemplateUpdateEffect, error) {
-	participants, err := booking.ListParticipants(ctx, db, selectSessionIDs(changes, sessionChange.wasScheduled))
+	participants, err := booking.ListParticipants(ctx, db, filterSessionIDs(changes, sessionChange.wasScheduled))
 	if err != nil {
 		return api.ClassTemplateUpdateEffect{}, err
 	}
-	editedIDs, cancelledIDs := selectSessionIDs(changes, sessionChange.isEdit), selectSessionIDs(changes, sessionChange.isCancellation)
+	editedIDs, cancelledIDs := filterSessionIDs(changes, sessionChange.isEdit), filterSessionIDs(changes, sessionChange.isCancellation)
 	return api.ClassTemplateUpdateEffect{
 		ChangedSessionCount:   len(editedIDs),
 		ChangedUserCount:      countDistinctUsers(participants, editedIDs),

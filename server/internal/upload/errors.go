@@ -5,7 +5,7 @@ import (
 	"matspot/server/internal/apperror"
 )
 
-// Refusals of this package.
+// Errors that are reported to the client.
 var (
 	ErrMalformedForm = apperror.New(apperror.KindMalformed, api.ErrorCodeMalformedRequest, "the body is not a valid multipart form")
 	ErrMissingPhoto  = apperror.NewFieldError(photoFieldName, api.FieldErrorCodeRequired, "is required")

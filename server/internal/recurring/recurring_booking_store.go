@@ -17,8 +17,8 @@ import (
 // subscriberLimitSQL is the number of recurring bookings that the gym g allows for the template t. It rounds down.
 const subscriberLimitSQL = `t.capacity * g.recurring_booking_share_percent / 100`
 
-// rankedSubscriptionsSQL selects the recurring bookings of the gym $1, each with its 1-based rank within its template.
-const rankedSubscriptionsSQL = `
+// rankedRecurringBookingsSQL selects the recurring bookings of the gym $1, each with its 1-based rank within its template.
+const rankedRecurringBookingsSQL = `
 	SELECT r.*, row_number() OVER (PARTITION BY r.template_id ORDER BY r.sequence_number) AS rank
 	FROM recurring_bookings r JOIN class_templates t ON t.id = r.template_id
 	WHERE t.gym_id = $1`

@@ -8,7 +8,7 @@ import (
 )
 
 // Announcement is a message from a gym's staff. Session or Event is set when it addresses the
-// people who take part in one.
+// participants of one.
 type Announcement struct {
 	GymName  string       `json:"gym_name"`
 	Session  *SessionInfo `json:"session,omitempty"`
