@@ -44,7 +44,7 @@ describe('invalidation', () => {
     expect(queryFn).toHaveBeenCalledTimes(expectedCount);
   });
 
-  test('a burst of 100 messages in 2 seconds causes 3 refetches', async () => {
+  test('a burst of 100 messages in 2 seconds causes 2 refetches', async () => {
     jest.useFakeTimers();
     const { queryClient, queryFn } = observeGymQuery();
     const batcher = createMessageBatcher((batch) => invalidateAffectedQueries(queryClient, batch));
@@ -55,7 +55,7 @@ describe('invalidation', () => {
     }
     await jest.advanceTimersByTimeAsync(5 * BATCH_INTERVAL_MS);
 
-    expect(queryFn).toHaveBeenCalledTimes(3);
+    expect(queryFn).toHaveBeenCalledTimes(2);
   });
 
   test('a message that arrives during a request causes another request', async () => {

@@ -20,6 +20,7 @@ import {
   listTeachingSessions,
   type Gym,
   type Roster,
+  type Schedule,
   type Session,
 } from './generated';
 import { getProfileHeaders } from './httpClient';
@@ -53,6 +54,7 @@ export function useTeachingSessions({ enabled = true } = {}): UseInfiniteQueryRe
     enabled,
     meta: {
       isPersisted: true,
+      isSessionList: true,
       invalidatedBy: [{ type: 'session_changed' }, { type: 'schedule_changed' }],
     },
   });
@@ -64,8 +66,10 @@ export function useGymSessions(gym: Gym | undefined): UseQueryResult<Session[]> 
   return useQuery({
     queryKey: attendanceKeys.gymSessions(gym?.id),
     queryFn: gym ? () => fetchGymSessions(userId, gym) : skipToken,
+    select: (schedule) => schedule.items,
     meta: {
       isPersisted: true,
+      isSessionList: true,
       invalidatedBy: [
         { type: 'session_changed', gym_id: gym?.id },
         { type: 'schedule_changed', gym_id: gym?.id },
@@ -74,7 +78,7 @@ export function useGymSessions(gym: Gym | undefined): UseQueryResult<Session[]> 
   });
 }
 
-async function fetchGymSessions(userId: string, gym: Gym): Promise<Session[]> {
+async function fetchGymSessions(userId: string, gym: Gym): Promise<Schedule> {
   const today = getDateAtOffset(getCurrentTime(), gym.utc_offset_min);
   const { data } = await getSchedule({
     path: { id: gym.id },
@@ -84,7 +88,7 @@ async function fetchGymSessions(userId: string, gym: Gym): Promise<Session[]> {
     },
     headers: getProfileHeaders(userId),
   });
-  return data.items;
+  return data;
 }
 
 export function getRosterQueryOptions(userId: string, sessionId: string) {

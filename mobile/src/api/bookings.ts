@@ -40,8 +40,11 @@ export function useMyBookings(period: ListPeriod): UseInfiniteQueryResult<Sessio
     select: (data) => flattenPages(data).filter((session) => session.my_booking),
     meta: {
       isPersisted: true,
+      isSessionList: true,
       invalidatedBy:
-        period === 'upcoming' ? [{ type: 'session_changed' }, { type: 'schedule_changed' }] : [],
+        period === 'upcoming'
+          ? [{ type: 'booking_changed' }, { type: 'session_changed' }, { type: 'schedule_changed' }]
+          : [],
     },
   });
 }

@@ -8,6 +8,8 @@ type AppQueryMeta = {
   isPersisted?: boolean;
   /** Realtime messages that invalidate the query. An omitted id matches every id. */
   invalidatedBy?: readonly RealtimeMessage[];
+  /** Marks data as SessionListData, which a message about an unlisted session does not invalidate. */
+  isSessionList?: boolean;
 };
 
 declare module '@tanstack/react-query' {

@@ -28,7 +28,11 @@ export function useRecurringBookings(): UseQueryResult<RecurringBooking[]> {
     },
     meta: {
       isPersisted: true,
-      invalidatedBy: [{ type: 'schedule_changed' }, { type: 'notification_created' }],
+      invalidatedBy: [
+        { type: 'booking_changed' },
+        { type: 'schedule_changed' },
+        { type: 'notification_created' },
+      ],
     },
   });
 }

@@ -1,5 +1,4 @@
 import {
-  type InfiniteData,
   type QueryClient,
   queryOptions,
   useQuery,
@@ -17,13 +16,12 @@ import {
   type Session,
 } from './generated';
 import { getProfileHeaders } from './httpClient';
-import { flattenPages } from './pagination';
-
-interface SessionItems {
-  items: Session[];
-}
-
-type SessionListData = SessionItems | InfiniteData<SessionItems>;
+import {
+  findSession,
+  replaceSession,
+  type SessionItems,
+  type SessionListData,
+} from './sessionLists';
 
 export const sessionKeys = {
   all: ['sessions'] as const,
@@ -48,6 +46,7 @@ export function getWeekQueryOptions(profileId: string, gymId: string, weekStartD
     },
     meta: {
       isPersisted: true,
+      isSessionList: true,
       invalidatedBy: [
         { type: 'session_changed', gym_id: gymId },
         { type: 'schedule_changed', gym_id: gymId },
@@ -76,7 +75,9 @@ export function useSuggestedSession({
     enabled,
     meta: {
       isPersisted: true,
+      isSessionList: true,
       invalidatedBy: [
+        { type: 'booking_changed' },
         { type: 'session_changed' },
         { type: 'schedule_changed' },
         { type: 'membership_changed' },
@@ -118,11 +119,6 @@ export function useSession(sessionId: string): UseQueryResult<Session> {
   });
 }
 
-function findSession(data: SessionListData | undefined, sessionId: string): Session | undefined {
-  const sessions = data && ('pages' in data ? flattenPages(data) : data.items);
-  return sessions?.find(({ id }) => id === sessionId);
-}
-
 function findListedSession(queryClient: QueryClient, profileId: string, sessionId: string) {
   return findListedCopies(queryClient, profileId, sessionId)
     .sort((first, second) => second.updatedAtMs - first.updatedAtMs)
@@ -137,14 +133,6 @@ function findListedCopies(queryClient: QueryClient, profileId: string, sessionId
       const updatedAtMs = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
       return data && session ? [{ queryKey, data, session, updatedAtMs }] : [];
     });
-}
-
-function replaceSession(data: SessionListData, session: Session): SessionListData {
-  const replaceInPage = (page: SessionItems) => ({
-    ...page,
-    items: page.items.map((item) => (item.id === session.id ? session : item)),
-  });
-  return 'pages' in data ? { ...data, pages: data.pages.map(replaceInPage) } : replaceInPage(data);
 }
 
 /**

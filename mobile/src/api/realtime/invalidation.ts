@@ -1,6 +1,7 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 
 import type { RealtimeMessage } from '../generated';
+import { findSession, type SessionListData } from '../sessionLists';
 
 export const BATCH_INTERVAL_MS = 1_000;
 
@@ -16,10 +17,19 @@ function matchesFilter(message: RealtimeMessage, filter: RealtimeMessage): boole
   );
 }
 
+/** Reports whether query is a session list that does not contain sessionId. */
+function excludesSession({ meta, state }: Query, sessionId: string): boolean {
+  // The data of a pending or failed request may lack a session that was created since.
+  const isCurrent = state.status === 'success' && state.fetchStatus === 'idle';
+  if (!meta?.isSessionList || !isCurrent) return false;
+  return findSession(state.data as SessionListData, sessionId) === undefined;
+}
+
 function isInvalidatedBy(query: Query, message: RealtimeMessage): boolean {
   const filters = query.meta?.invalidatedBy ?? [];
   // 'ready' follows each connection: messages may have been missed, and the server is reachable.
   if (message.type === 'ready') return filters.length > 0 || query.state.status === 'error';
+  if (message.session_id && excludesSession(query, message.session_id)) return false;
   return filters.some((filter) => matchesFilter(message, filter));
 }
 
@@ -36,7 +46,10 @@ export async function invalidateAffectedQueries(
   await queryClient.invalidateQueries({ predicate }, options);
 }
 
-/** Passes the first message to onBatch at once, and later ones once per BATCH_INTERVAL_MS. */
+/**
+ * Passes messages to onBatch at most once per BATCH_INTERVAL_MS. The first is passed at once,
+ * unless it is a session_changed, which arrives in bursts when a whole gym books.
+ */
 export function createMessageBatcher(
   onBatch: (messages: RealtimeMessage[]) => void,
 ): MessageBatcher {
@@ -53,7 +66,9 @@ export function createMessageBatcher(
   return {
     add: (message) => {
       pendingMessages.push(message);
-      if (timer === undefined) flushMessages();
+      if (timer !== undefined) return;
+      if (message.type === 'session_changed') timer = setTimeout(flushMessages, BATCH_INTERVAL_MS);
+      else flushMessages();
     },
     cancel: () => clearTimeout(timer),
   };
