@@ -7,6 +7,7 @@ import {
   updateCurrentUser,
   useAuthStore,
 } from '../store/authStore';
+import { DAY_MS } from '../utils/dates';
 import {
   changePassword,
   confirmEmailChange,
@@ -22,7 +23,7 @@ import {
 } from './generated';
 import { getPhotoUploadOptions } from './photoUpload';
 
-export const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
+export const TOKEN_RENEWAL_INTERVAL_MS = DAY_MS;
 
 /** Reloads the signed-in user into the auth store, which is where screens read it. */
 async function refreshAccount(): Promise<User> {

@@ -24,9 +24,8 @@ import {
   type Session,
 } from './generated';
 import { getProfileHeaders } from './httpClient';
-import { cursorPagination, flattenPages } from './pagination';
+import { cursorPagination, flattenPages, MAX_PAGE_SIZE } from './pagination';
 
-const MAX_PAGE_SIZE = 200;
 /** A session that started two days ago and ended after midnight can still be marked. */
 const GYM_SESSION_PAST_DAYS = 2;
 const GYM_SESSION_FUTURE_DAYS = 7;

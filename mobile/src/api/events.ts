@@ -3,8 +3,6 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
-  type InfiniteData,
-  type QueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -30,11 +28,9 @@ import {
   type UpdateEventRequest,
 } from './generated';
 import { getProfileHeaders } from './httpClient';
-import { cursorPagination, flattenPages } from './pagination';
+import { getInitialDataOptions } from './listCache';
+import { cursorPagination, flattenPages, MAX_PAGE_SIZE } from './pagination';
 import { sendVerifiedWrite } from './verifiedWrite';
-
-/** The largest page, because the type filter runs on the loaded pages. */
-const PAGE_SIZE = 200;
 
 const eventKeys = {
   all: ['events'] as const,
@@ -55,7 +51,8 @@ export function useGymEvents(gymId: string, period: ListPeriod = 'upcoming'): Ev
     queryFn: async ({ pageParam: cursor }) => {
       const { data } = await listGymEvents({
         path: { id: gymId },
-        query: { period, cursor, limit: PAGE_SIZE },
+        // The type filter runs on the loaded pages, so they are as large as possible.
+        query: { period, cursor, limit: MAX_PAGE_SIZE },
         headers: getProfileHeaders(profileId),
       });
       return data;
@@ -97,18 +94,6 @@ export function useMyEvents(): EventListQuery {
   });
 }
 
-function findListedEvent(queryClient: QueryClient, profileId: string, eventId: string) {
-  return queryClient
-    .getQueriesData<InfiniteData<EventPage>>({ queryKey: eventKeys.lists(profileId) })
-    .map(([queryKey, data]) => ({
-      event: data && flattenPages(data).find(({ id }) => id === eventId),
-      updatedAtMs: queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0,
-    }))
-    .sort((first, second) => second.updatedAtMs - first.updatedAtMs)
-    .find(({ event }) => event);
-}
-
-/** Starts from the newest copy in a cached list, so the event opens at once and offline. */
 export function useEvent(eventId: string): UseQueryResult<Event> {
   const queryClient = useQueryClient();
   const profileId = useProfileId();
@@ -116,8 +101,7 @@ export function useEvent(eventId: string): UseQueryResult<Event> {
     queryKey: eventKeys.detail(profileId, eventId),
     queryFn: async () =>
       (await getEvent({ path: { id: eventId }, headers: getProfileHeaders(profileId) })).data,
-    initialData: () => findListedEvent(queryClient, profileId, eventId)?.event,
-    initialDataUpdatedAt: () => findListedEvent(queryClient, profileId, eventId)?.updatedAtMs,
+    ...getInitialDataOptions<Event>(queryClient, eventKeys.lists(profileId), eventId),
     refetchOnMount: 'always',
     meta: {
       invalidatedBy: [{ type: 'event_changed', event_id: eventId }, { type: 'membership_changed' }],
@@ -130,7 +114,7 @@ export function useEventAttendees(eventId: string): UseInfiniteQueryResult<Event
     ...cursorPagination,
     queryKey: [...eventKeys.detail(useProfileId(), eventId), 'attendees'],
     queryFn: async ({ pageParam: cursor }) =>
-      (await listEventAttendees({ path: { id: eventId }, query: { cursor, limit: PAGE_SIZE } }))
+      (await listEventAttendees({ path: { id: eventId }, query: { cursor, limit: MAX_PAGE_SIZE } }))
         .data,
     select: flattenPages,
     meta: {

@@ -10,6 +10,7 @@ import {
 
 import { useProfileId } from '../store/authStore';
 import { useSelectedGymId } from '../store/selectedGymStore';
+import { isActiveMembership, isStaffMembership } from '../utils/memberships';
 import {
   createJoinRequest,
   endMembership,
@@ -58,20 +59,24 @@ interface SelectedGym {
 export function useSelectedGym(): SelectedGym {
   const selectedGymId = useSelectedGymId();
   const { data: memberships = [] } = useMyMemberships();
-  const activeMemberships = memberships.filter(({ state }) => state === 'active');
+  const activeMemberships = memberships.filter(isActiveMembership);
   const membership =
     activeMemberships.find(({ gym_id }) => gym_id === selectedGymId) ?? activeMemberships[0];
   return {
     gym: membership?.gym,
     membership,
     isAdmin: membership?.role === 'admin',
-    isStaff: membership !== undefined && membership.role !== 'student',
+    isStaff: membership !== undefined && isStaffMembership(membership),
   };
 }
 
 /** Returns the acting profile's active or pending membership at gymId. */
 export function useGymMembership(gymId: string | undefined): Membership | undefined {
   return useMyMemberships().data?.find(({ gym_id }) => gym_id === gymId);
+}
+
+export function useIsGymAdmin(gymId: string | undefined): boolean {
+  return useGymMembership(gymId)?.role === 'admin';
 }
 
 /** Refetches the queries that depend on the memberships of gymId. */

@@ -1,5 +1,8 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 
+/** The largest limit that the API accepts. */
+export const MAX_PAGE_SIZE = 200;
+
 /** Options of useInfiniteQuery for a list that is paginated by next_cursor. */
 export const cursorPagination = {
   initialPageParam: undefined as string | undefined,

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { DAY_MS } from '../utils/dates';
 import { hasErrorCode } from './apiError';
 import type { RealtimeMessage } from './generated';
 
@@ -8,7 +9,7 @@ type AppQueryMeta = {
   isPersisted?: boolean;
   /** Realtime messages that invalidate the query. An omitted id matches every id. */
   invalidatedBy?: readonly RealtimeMessage[];
-  /** Marks data as SessionListData, which a message about an unlisted session does not invalidate. */
+  /** Marks a list of sessions, which a message about an unlisted session does not invalidate. */
   isSessionList?: boolean;
 };
 
@@ -18,7 +19,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
-export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+export const CACHE_MAX_AGE_MS = 14 * DAY_MS;
 const STALE_TIME_MS = 30_000;
 
 export function createQueryClient(): QueryClient {

@@ -16,18 +16,13 @@ import {
   type Session,
 } from './generated';
 import { getProfileHeaders } from './httpClient';
-import {
-  findSession,
-  replaceSession,
-  type SessionItems,
-  type SessionListData,
-} from './sessionLists';
+import { getInitialDataOptions, replaceCachedCopies } from './listCache';
 
 export const sessionKeys = {
   all: ['sessions'] as const,
   detail: (profileId: string, sessionId: string) =>
     [...sessionKeys.all, profileId, 'detail', sessionId] as const,
-  /** The prefix of every query whose data is a `SessionListData`. */
+  /** The prefix of every query whose data is one or several pages of sessions. */
   lists: (profileId: string) => [...sessionKeys.all, profileId, 'list'] as const,
   week: (profileId: string, gymId: string, weekStartDate: LocalDate) =>
     [...sessionKeys.lists(profileId), 'week', gymId, weekStartDate] as const,
@@ -64,7 +59,7 @@ export function useSuggestedSession({
   enabled,
 }: {
   enabled: boolean;
-}): UseQueryResult<SessionItems> {
+}): UseQueryResult<{ items: Session[] }> {
   const profileId = useProfileId();
   return useQuery({
     queryKey: [...sessionKeys.lists(profileId), 'suggested'],
@@ -106,33 +101,14 @@ export function getSessionQueryOptions(profileId: string, sessionId: string) {
   });
 }
 
-/** Starts from the newest copy in a cached list, so the session opens at once and offline. */
 export function useSession(sessionId: string): UseQueryResult<Session> {
   const queryClient = useQueryClient();
   const profileId = useProfileId();
-  const findCopy = () => findListedSession(queryClient, profileId, sessionId);
   return useQuery({
     ...getSessionQueryOptions(profileId, sessionId),
-    initialData: () => findCopy()?.session,
-    initialDataUpdatedAt: () => findCopy()?.updatedAtMs,
+    ...getInitialDataOptions<Session>(queryClient, sessionKeys.lists(profileId), sessionId),
     refetchOnMount: 'always',
   });
-}
-
-function findListedSession(queryClient: QueryClient, profileId: string, sessionId: string) {
-  return findListedCopies(queryClient, profileId, sessionId)
-    .sort((first, second) => second.updatedAtMs - first.updatedAtMs)
-    .at(0);
-}
-
-function findListedCopies(queryClient: QueryClient, profileId: string, sessionId: string) {
-  return queryClient
-    .getQueriesData<SessionListData>({ queryKey: sessionKeys.lists(profileId) })
-    .flatMap(([queryKey, data]) => {
-      const session = findSession(data, sessionId);
-      const updatedAtMs = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
-      return data && session ? [{ queryKey, data, session, updatedAtMs }] : [];
-    });
 }
 
 /**
@@ -141,8 +117,6 @@ function findListedCopies(queryClient: QueryClient, profileId: string, sessionId
  */
 export function cacheSession(queryClient: QueryClient, profileId: string, session: Session): void {
   queryClient.setQueryData(sessionKeys.detail(profileId, session.id), session);
-  for (const { queryKey, data } of findListedCopies(queryClient, profileId, session.id)) {
-    queryClient.setQueryData(queryKey, replaceSession(data, session));
-  }
+  replaceCachedCopies(queryClient, sessionKeys.lists(profileId), session);
   void queryClient.invalidateQueries({ queryKey: sessionKeys.all });
 }

@@ -8,6 +8,7 @@ import {
 } from '../api/attendance';
 import { getMembershipsQueryOptions, useSelectedGym } from '../api/memberships';
 import { useCurrentUser } from '../store/authStore';
+import { isStaffMembership } from '../utils/memberships';
 import { shouldPrefetchRoster } from '../utils/teachingSessions';
 import { useCurrentTime } from './useCurrentTime';
 
@@ -17,9 +18,7 @@ export function useAttendancePrefetch(): void {
   const currentTime = useCurrentTime();
   const { gym, isAdmin } = useSelectedGym();
   const { data: memberships = [] } = useQuery(getMembershipsQueryOptions(userId));
-  const staffGymIds = memberships
-    .filter(({ state, role }) => state === 'active' && role !== 'student')
-    .map(({ gym_id }) => gym_id);
+  const staffGymIds = memberships.filter(isStaffMembership).map(({ gym_id }) => gym_id);
   const { data: teachingSessions = [] } = useTeachingSessions({ enabled: staffGymIds.length > 0 });
   const { data: gymSessions = [] } = useGymSessions(isAdmin ? gym : undefined);
   const sessionIds = new Set(

@@ -12,6 +12,8 @@ export type LocalDate = string;
 export type LocalTime = string;
 
 export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 /** Returns the wall-clock date of timestamp as sent, without time zone conversion. */
 export function getLocalDate(timestamp: Timestamp): LocalDate {

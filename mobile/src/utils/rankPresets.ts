@@ -1,4 +1,4 @@
-import type { RankColor, RankDefinition } from '../api/generated';
+import type { RankColor, RankDefinition, RankSystemRequest } from '../api/generated';
 
 export type PresetRank = Omit<RankDefinition, 'id' | 'name'>;
 
@@ -52,3 +52,18 @@ export const RANK_PRESETS: Record<RankPresetName, RankPreset> = {
     ranks: GENERIC_COLORS.map((color) => ({ ...GENERIC_STEP, color })),
   },
 };
+
+/** Returns the system of a preset, limited to the disciplines that the gym offers. */
+export function getPresetValues(
+  presetName: RankPresetName,
+  gymDisciplines: string[],
+  formatRankName: (rank: PresetRank) => string,
+): Omit<RankSystemRequest, 'name'> {
+  const { countedDisciplines, ranks } = RANK_PRESETS[presetName];
+  const offeredDisciplines = countedDisciplines.filter((name) => gymDisciplines.includes(name));
+  return {
+    discipline: offeredDisciplines[0] ?? gymDisciplines[0] ?? '',
+    counted_disciplines: offeredDisciplines,
+    ranks: ranks.map((rank) => ({ ...rank, name: formatRankName(rank) })),
+  };
+}

@@ -1,4 +1,4 @@
-import type { Belt, RankSystem } from '../api/generated';
+import type { Belt, Membership, RankSystem } from '../api/generated';
 
 /** Returns the belt of every step of system, lowest first. */
 export function listBelts(system: RankSystem): Belt[] {
@@ -27,4 +27,9 @@ export function listAwardableBelts(system: RankSystem, memberBelts: Belt[] | und
     (belt) => belt.rank_id === current?.rank_id && belt.stripe_count === current.stripe_count,
   );
   return belts.slice(currentIndex + 1);
+}
+
+/** Reports whether the holder of staffMembership may award userId. Only admins award themselves. */
+export function canAwardUser(staffMembership: Membership | undefined, userId: string): boolean {
+  return staffMembership?.role === 'admin' || staffMembership?.user_id !== userId;
 }

@@ -29,8 +29,10 @@ export function findNextStartTime(
   return discipline === null ? schedule.next_session_starts_at : undefined;
 }
 
+export function isDateInClosure(date: LocalDate, { first_date, last_date }: GymClosure): boolean {
+  return first_date <= date && date <= last_date;
+}
+
 export function findClosure(schedule: Schedule, date: LocalDate): GymClosure | undefined {
-  return schedule.closures.find(
-    ({ first_date, last_date }) => first_date <= date && date <= last_date,
-  );
+  return schedule.closures.find((closure) => isDateInClosure(date, closure));
 }

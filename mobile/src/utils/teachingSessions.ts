@@ -1,7 +1,6 @@
 import type { Roster, Session } from '../api/generated';
-import { MINUTE_MS } from './dates';
+import { HOUR_MS, MINUTE_MS } from './dates';
 
-const HOUR_MS = 60 * MINUTE_MS;
 const MARKING_LEAD_TIME_MS = 30 * MINUTE_MS;
 const MARKING_GRACE_PERIOD_MS = 24 * HOUR_MS;
 const PREFETCH_LEAD_TIME_MS = 24 * HOUR_MS;

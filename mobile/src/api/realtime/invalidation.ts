@@ -1,7 +1,7 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 
-import type { RealtimeMessage } from '../generated';
-import { findSession, type SessionListData } from '../sessionLists';
+import type { RealtimeMessage, Session } from '../generated';
+import { findListItem, type ListData } from '../listCache';
 
 export const BATCH_INTERVAL_MS = 1_000;
 
@@ -22,7 +22,7 @@ function excludesSession({ meta, state }: Query, sessionId: string): boolean {
   // The data of a pending or failed request may lack a session that was created since.
   const isCurrent = state.status === 'success' && state.fetchStatus === 'idle';
   if (!meta?.isSessionList || !isCurrent) return false;
-  return findSession(state.data as SessionListData, sessionId) === undefined;
+  return findListItem(state.data as ListData<Session>, sessionId) === undefined;
 }
 
 function isInvalidatedBy(query: Query, message: RealtimeMessage): boolean {

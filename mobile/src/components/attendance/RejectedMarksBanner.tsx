@@ -6,6 +6,7 @@ import { showErrorToast } from '../../services/feedback';
 import { updateAttendanceQueue, useAttendanceQueue } from '../../store/attendanceQueueStore';
 import { useCurrentUser } from '../../store/authStore';
 import type { RejectedMark } from '../../utils/attendanceQueue';
+import { joinDetails } from '../../utils/joinDetails';
 import { Banner, Button, ListRow, RowGroup, Sheet, StatusPill, Text } from '../ui';
 
 /** Names the members whose marks the server rejected, until the user clears the list. */
@@ -55,7 +56,10 @@ function RejectedMarkRow({ mark }: { mark: RejectedMark }): ReactNode {
   return (
     <ListRow
       title={mark.display_name}
-      subtitle={`${formatDiscipline(discipline)} · ${formatDate(starts_at)} ${formatTime(starts_at)}`}
+      subtitle={joinDetails(
+        formatDiscipline(discipline),
+        `${formatDate(starts_at)} ${formatTime(starts_at)}`,
+      )}
       status={<StatusPill label={t(`status.${mark.status}`)} />}
     >
       <Text variant="caption" color="danger">

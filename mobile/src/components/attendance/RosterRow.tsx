@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { AttendanceStatus } from '../../api/generated';
 import type { MarkHandler } from '../../hooks/useRosterMarking';
 import { createThemedStyles, radius, sizes } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
 import type { RosterMember } from '../../utils/roster';
 import { GuardianName } from '../family/GuardianName';
 import { SmallBelts } from '../ranks/SmallBelts';
@@ -34,7 +35,7 @@ export const RosterRow = memo(function RosterRow({
       return isFirstClass ? t('row.firstClass') : t('row.classCount', { count: classCount });
     }
     if (member.status === undefined) return t('row.noLongerListed');
-    return isFirstClass ? `${t('row.walkIn')} · ${t('row.firstClass')}` : t('row.walkIn');
+    return joinDetails(t('row.walkIn'), isFirstClass && t('row.firstClass'));
   }
 
   return (

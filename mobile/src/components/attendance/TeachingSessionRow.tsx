@@ -19,7 +19,7 @@ interface TeachingSessionRowProps {
 /** Opens Attendance, or Session Detail for a cancelled session. */
 export function TeachingSessionRow({ session, detail }: TeachingSessionRowProps): ReactNode {
   const { t } = useTranslation('attendance');
-  const { formatDate, formatDiscipline } = useFormatters();
+  const { formatDiscipline } = useFormatters();
   const { formatSessionTimeRange } = useSessionFormatters();
   const navigation = useNavigation();
   const { pendingMarks } = useAttendanceQueue();
@@ -38,8 +38,8 @@ export function TeachingSessionRow({ session, detail }: TeachingSessionRowProps)
       subtitle={joinDetails(formatSessionTimeRange(session), session.title)}
       leading={
         <DateTile
-          label={formatDate(starts_at, 'weekdayShort')}
-          day={formatDate(starts_at, 'day')}
+          date={starts_at}
+          labelFormat="weekdayShort"
           tone={isCancelled ? 'neutral' : getDisciplineTone(discipline)}
         />
       }

@@ -7,17 +7,7 @@ import type { MemberName } from '../../utils/attendanceQueue';
 import type { RosterMember } from '../../utils/roster';
 import { matchesSearchQuery } from '../../utils/searchText';
 import { QueryState } from '../query/QueryState';
-import {
-  Avatar,
-  Button,
-  EmptyState,
-  Icon,
-  List,
-  ListRow,
-  SearchField,
-  Sheet,
-  StatusPill,
-} from '../ui';
+import { Button, EmptyState, Icon, List, PersonRow, SearchField, Sheet, StatusPill } from '../ui';
 
 interface WalkInSearchProps {
   gymId: string;
@@ -69,17 +59,17 @@ function WalkInSearch({ gymId, rosterMembers, onMark }: WalkInSearchProps): Reac
   function renderMember(member: MemberName) {
     const name = member.display_name;
     const rosterMember = rosterMembers.find(({ user_id }) => user_id === member.user_id);
-    const avatar = <Avatar name={name} photoUrl={member.photo_url} />;
+
     if (rosterMember?.status === 'present') {
       const pill = <StatusPill tone="success" icon="checkmark" label={t('status.present')} />;
-      return <ListRow title={name} leading={avatar} trailing={pill} />;
+      return <PersonRow person={member} trailing={pill} />;
     }
     return (
-      <ListRow
+      <PersonRow
         aria-label={t('walkIn.markPresent', { name })}
-        title={name}
+        person={member}
         subtitle={rosterMember?.is_walk_in === false ? t('walkIn.booked') : undefined}
-        leading={avatar}
+
         trailing={<Icon name="add-circle" size={28} color="primary" />}
         onPress={() => onMark([rosterMember ?? member], 'present')}
       />

@@ -40,8 +40,8 @@ export function BookingRow({ session }: BookingRowProps) {
       )}
       leading={
         <DateTile
-          label={formatDate(startsAt, isWithinWeek ? 'weekdayShort' : 'month')}
-          day={formatDate(startsAt, 'day')}
+          date={startsAt}
+          labelFormat={isWithinWeek ? 'weekdayShort' : 'month'}
           tone={getDisciplineTone(session.discipline)}
         />
       }

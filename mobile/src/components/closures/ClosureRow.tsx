@@ -4,6 +4,7 @@ import type { GymClosure } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { countDaysBetween, type LocalDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/joinDetails';
+import { isDateInClosure } from '../../utils/schedule';
 import { DateTile, IconButton, ListRow, Text } from '../ui';
 
 interface ClosureRowProps {
@@ -15,9 +16,9 @@ interface ClosureRowProps {
 
 export function ClosureRow({ closure, today, onDelete }: ClosureRowProps) {
   const { t } = useTranslation('closures');
-  const { formatDate, formatDateRange } = useFormatters();
+  const { formatDateRange } = useFormatters();
   const { first_date: firstDate, last_date: lastDate, reason } = closure;
-  const isCurrent = firstDate <= today && today <= lastDate;
+  const isCurrent = isDateInClosure(today, closure);
 
   return (
     <ListRow
@@ -26,13 +27,7 @@ export function ClosureRow({ closure, today, onDelete }: ClosureRowProps) {
         formatDateRange(firstDate, lastDate),
         t('list.dayCount', { count: countDaysBetween(firstDate, lastDate) + 1 }),
       )}
-      leading={
-        <DateTile
-          label={formatDate(firstDate, 'month')}
-          day={formatDate(firstDate, 'day')}
-          tone={isCurrent ? 'warning' : 'indigo'}
-        />
-      }
+      leading={<DateTile date={firstDate} tone={isCurrent ? 'warning' : 'indigo'} />}
       inlineActions
       actions={
         <IconButton

@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 
 import type { Gym } from '../../api/generated';
 import { showInfoToast } from '../../services/feedback';
+import { getPhoneUrl } from '../../utils/contactUrls';
 import { Card, IconTile, ListRow, RowGroup, SectionHeader, Text } from '../ui';
 
 export function GymAboutSection({ gym }: { gym: Gym }): ReactNode {
@@ -48,9 +49,4 @@ export function GymAboutSection({ gym }: { gym: Gym }): ReactNode {
       )}
     </>
   );
-}
-
-/** Drops separators, and the "(0)" of "+49 (0)30 …", which is not dialled after a country code. */
-function getPhoneUrl(phone: string): string {
-  return `tel:${phone.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^+\d]/g, '')}`;
 }

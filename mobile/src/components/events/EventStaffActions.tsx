@@ -7,6 +7,7 @@ import type { Event } from '../../api/generated';
 import { useGymMembership } from '../../api/memberships';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { isEventEditable } from '../../utils/events';
+import { isStaffMembership } from '../../utils/memberships';
 import { SendAnnouncementRow } from '../announcements/SendAnnouncementRow';
 import { ConfirmActionSheet } from '../form/ConfirmActionSheet';
 import { IconTile, ListRow, RowGroup, SectionHeader } from '../ui';
@@ -19,7 +20,7 @@ export function EventStaffActions({ event }: { event: Event }) {
   const currentTime = useCurrentTime();
   const { mutateAsync: cancelEvent } = useCancelEvent(event.id);
   const [isConfirming, setIsConfirming] = useState(false);
-  if (membership?.state !== 'active' || membership.role === 'student') return null;
+  if (!membership || !isStaffMembership(membership)) return null;
 
   const isAdmin = membership.role === 'admin';
   const canEdit = isAdmin && isEventEditable(event, currentTime);

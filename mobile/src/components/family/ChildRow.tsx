@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ChildProfile } from '../../api/generated';
 import { getMembershipsQueryOptions } from '../../api/memberships';
 import { joinDetails } from '../../utils/joinDetails';
+import { isActiveMembership } from '../../utils/memberships';
 import { Avatar, ListRow } from '../ui';
 
 interface ChildRowProps {
@@ -15,9 +16,7 @@ interface ChildRowProps {
 export function ChildRow({ child, onPress }: ChildRowProps): ReactNode {
   const { t } = useTranslation('family');
   const { data: memberships } = useQuery(getMembershipsQueryOptions(child.id));
-  const gymNames = memberships
-    ?.filter(({ state }) => state === 'active')
-    .map(({ gym }) => gym.name);
+  const gymNames = memberships?.filter(isActiveMembership).map(({ gym }) => gym.name);
 
   return (
     <ListRow

@@ -11,15 +11,11 @@ import { getErrorMessage } from '../../i18n/errorMessages';
 import { radius, sizes, spacing } from '../../theme';
 import { BookingButton } from '../booking/BookingButton';
 import { SessionStatusPill } from '../booking/SessionStatusPill';
-import { Avatar, Button, ListRow, Row, SkeletonBlock, useScreenReaderAnnouncement } from '../ui';
+import { Button, PersonRow, Row, SkeletonBlock, useScreenReaderAnnouncement } from '../ui';
 
 interface FamilyBookingRowProps {
   profile: FamilyProfile;
   sessionId: string;
-}
-
-function getProfileRowProps({ display_name: name, photo_url: photoUrl }: FamilyProfile) {
-  return { title: name, leading: <Avatar name={name} photoUrl={photoUrl} /> };
 }
 
 export function FamilyBookingRow({ profile, sessionId }: FamilyBookingRowProps): ReactNode {
@@ -28,8 +24,8 @@ export function FamilyBookingRow({ profile, sessionId }: FamilyBookingRowProps):
   if (session) return <LoadedRow profile={profile} session={session} />;
 
   return error ? (
-    <ListRow
-      {...getProfileRowProps(profile)}
+    <PersonRow
+      person={profile}
       subtitle={getErrorMessage(error)}
       actions={
         <Button
@@ -41,8 +37,8 @@ export function FamilyBookingRow({ profile, sessionId }: FamilyBookingRowProps):
       }
     />
   ) : (
-    <ListRow
-      {...getProfileRowProps(profile)}
+    <PersonRow
+      person={profile}
       actions={
         <SkeletonBlock width={76} height={sizes.touchTarget} borderRadius={radius.control} />
       }
@@ -61,8 +57,8 @@ function LoadedRow({ profile, session }: LoadedRowProps): ReactNode {
   useScreenReaderAnnouncement(booking.failure?.message);
 
   return (
-    <ListRow
-      {...getProfileRowProps(profile)}
+    <PersonRow
+      person={profile}
       subtitle={booking.failure?.message}
       subtitleColor={booking.failure?.tone}
       actions={
@@ -79,7 +75,7 @@ function LoadedRow({ profile, session }: LoadedRowProps): ReactNode {
           <SessionStatusPill session={session} />
         </Row>
       )}
-    </ListRow>
+    </PersonRow>
   );
 }
 

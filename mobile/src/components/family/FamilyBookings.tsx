@@ -6,6 +6,7 @@ import { useFamilyProfiles } from '../../api/family';
 import type { Session } from '../../api/generated';
 import { getMembershipsQueryOptions } from '../../api/memberships';
 import { useProfileId } from '../../store/authStore';
+import { hasActiveMembership } from '../../utils/memberships';
 import { RowGroup, SectionHeader } from '../ui';
 import { FamilyBookingRow } from './FamilyBookingRow';
 
@@ -22,9 +23,7 @@ export function FamilyBookings({ session }: FamilyBookingsProps): ReactNode {
     queries: otherProfiles.map(({ id }) => getMembershipsQueryOptions(id)),
   });
   const memberProfiles = otherProfiles.filter((_, index) =>
-    membershipQueries[index]?.data?.some(
-      ({ gym_id, state }) => gym_id === session.gym_id && state === 'active',
-    ),
+    hasActiveMembership(membershipQueries[index]?.data ?? [], session.gym_id),
   );
   if (memberProfiles.length === 0) return null;
 

@@ -4,7 +4,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { ConfirmSheet } from '../ui';
 
-interface ConfirmActionSheetProps extends Omit<
+export interface ConfirmActionSheetProps extends Omit<
   ComponentProps<typeof ConfirmSheet>,
   'onConfirm' | 'pending' | 'error'
 > {

@@ -8,6 +8,7 @@ import { useFormField } from '../../hooks/useFormField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { BUILT_IN_DISCIPLINES, isSameDisciplineName } from '../../utils/disciplines';
 import { createTrimmedSchema } from '../../utils/formSchemas';
+import { toggleItem } from '../../utils/toggleItem';
 import { FormTextField } from '../form/FormTextField';
 import { SubmitButton } from '../form/SubmitButton';
 import { Chip, ChipRow, Field, Sheet } from '../ui';
@@ -22,11 +23,6 @@ export function DisciplinesField({ form }: GymFormProps): ReactNode {
   // A custom discipline stays among the options after it is deselected.
   const [options, setOptions] = useState([...new Set([...BUILT_IN_DISCIPLINES, ...selected])]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function toggleDiscipline(discipline: string): void {
-    const others = selected.filter((other) => other !== discipline);
-    onChange(selected.includes(discipline) ? others : [...others, discipline]);
-  }
 
   function addDiscipline(name: string): void {
     const matchesName = (option: string) =>
@@ -45,7 +41,7 @@ export function DisciplinesField({ form }: GymFormProps): ReactNode {
             key={discipline}
             label={formatDiscipline(discipline)}
             selected={selected.includes(discipline)}
-            onPress={() => toggleDiscipline(discipline)}
+            onPress={() => onChange(toggleItem(selected, discipline))}
           />
         ))}
         <Chip icon="add" label={t('form.addDiscipline')} onPress={() => setIsSheetOpen(true)} />

@@ -7,6 +7,7 @@ import { useMyMemberships } from '../../api/memberships';
 import { useIsActingForChild } from '../../store/authStore';
 import { selectGym } from '../../store/selectedGymStore';
 import { radius, sizes, spacing } from '../../theme';
+import { isActiveMembership } from '../../utils/memberships';
 import {
   Dropdown,
   type DropdownAction,
@@ -34,7 +35,7 @@ export function GymSwitcher({ gym, caption, title }: GymSwitcherProps) {
   const nameVariant = useIsNarrowLayout() ? 'section' : 'heading';
 
   const options = memberships
-    .filter(({ state }) => state === 'active')
+    .filter(isActiveMembership)
     .map((membership) => ({ value: membership.gym_id, label: membership.gym.name }));
   const actions: DropdownAction[] = [
     {

@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { InactiveMember } from '../../api/generated';
 import { joinDetails } from '../../utils/joinDetails';
-import { Avatar, ListRow } from '../ui';
+import { PersonRow } from '../ui';
 
 export function InactiveMemberRow({ member }: { member: InactiveMember }): ReactNode {
   const { t } = useTranslation('insights');
   const navigation = useNavigation();
 
   return (
-    <ListRow
-      leading={<Avatar name={member.display_name} photoUrl={member.photo_url} />}
-      title={member.display_name}
+    <PersonRow
+      person={member}
       subtitle={joinDetails(
         t('inactive.lastSeen', { dayCount: member.inactive_day_count }),
         t('inactive.frequency', { visitCount: Math.round(member.visits_per_week) }),

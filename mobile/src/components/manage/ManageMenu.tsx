@@ -7,13 +7,23 @@ import { RanksMenuRow } from '../ranks/RanksMenuRow';
 import { RecurringShareRow } from '../recurring/RecurringShareRow';
 import { IconTile, ListRow, RowGroup, SectionHeader, StatusPill } from '../ui';
 
-interface MenuGroupProps {
+interface ManageMenuProps {
   gymId: string;
   /** The rows work without their counts, so they do not wait for the overview. */
   overview: GymOverview | undefined;
 }
 
-export function PeopleMenu({ gymId, overview }: MenuGroupProps): ReactNode {
+export function ManageMenu(props: ManageMenuProps): ReactNode {
+  return (
+    <>
+      <PeopleMenu {...props} />
+      <TrainingMenu {...props} />
+      <GymMenu gymId={props.gymId} />
+    </>
+  );
+}
+
+function PeopleMenu({ gymId, overview }: ManageMenuProps): ReactNode {
   const { t } = useTranslation('manage');
   const navigation = useNavigation();
   const requestCount = overview?.pending_request_count ?? 0;
@@ -50,7 +60,7 @@ export function PeopleMenu({ gymId, overview }: MenuGroupProps): ReactNode {
   );
 }
 
-export function TrainingMenu({ gymId, overview }: MenuGroupProps): ReactNode {
+function TrainingMenu({ gymId, overview }: ManageMenuProps): ReactNode {
   const { t } = useTranslation(['manage', 'templates', 'closures']);
   const navigation = useNavigation();
   const unassignedCount = overview?.unassigned_session_count ?? 0;
@@ -98,7 +108,7 @@ export function TrainingMenu({ gymId, overview }: MenuGroupProps): ReactNode {
   );
 }
 
-export function GymMenu({ gymId }: Pick<MenuGroupProps, 'gymId'>): ReactNode {
+function GymMenu({ gymId }: Pick<ManageMenuProps, 'gymId'>): ReactNode {
   const { t } = useTranslation(['manage', 'announcements', 'insights']);
   const navigation = useNavigation();
 

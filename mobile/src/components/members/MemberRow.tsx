@@ -3,15 +3,14 @@ import type { ReactNode } from 'react';
 import type { Member } from '../../api/generated';
 import { GuardianName } from '../family/GuardianName';
 import { SmallBelts } from '../ranks/SmallBelts';
-import { Avatar, ListRow, Text } from '../ui';
+import { PersonRow, Text } from '../ui';
 import { RolePill } from './RolePill';
 
 export function MemberRow({ member, onPress }: { member: Member; onPress: () => void }): ReactNode {
   return (
-    <ListRow
+    <PersonRow
       chevron
-      leading={<Avatar name={member.display_name} photoUrl={member.photo_url} />}
-      title={member.display_name}
+      person={member}
       status={member.role !== 'student' && <RolePill role={member.role} />}
       onPress={onPress}
     >
@@ -22,6 +21,6 @@ export function MemberRow({ member, onPress }: { member: Member; onPress: () => 
         </Text>
       )}
       <SmallBelts belts={member.belts} />
-    </ListRow>
+    </PersonRow>
   );
 }

@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Member } from '../../api/generated';
-import { useMembers } from '../../api/members';
-import { useGymMembership } from '../../api/memberships';
+import { useIsGymAdmin } from '../../api/memberships';
 import { getPaginationProps } from '../../api/pagination';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useMemberSearch } from '../../hooks/useMemberSearch';
 import { QueryState } from '../query/QueryState';
 import { EmptyState, List, SearchField } from '../ui';
 import { MemberRow } from './MemberRow';
-
-const MAX_SEARCH_LENGTH = 100;
 
 interface MemberSearchListProps {
   gymId: string;
@@ -27,20 +24,13 @@ export function MemberSearchList({
 }: MemberSearchListProps): ReactNode {
   const { t } = useTranslation('manage');
   const navigation = useNavigation();
-  const isAdmin = useGymMembership(gymId)?.role === 'admin';
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
-  const query = useMembers(gymId, { search });
+  const isAdmin = useIsGymAdmin(gymId);
+  const { search, query, searchFieldProps } = useMemberSearch(gymId);
   const emptyReason = search ? 'noMatch' : 'noOthers';
 
   return (
     <>
-      <SearchField
-        placeholder={t('members.search')}
-        maxLength={MAX_SEARCH_LENGTH}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
+      <SearchField placeholder={t('members.search')} {...searchFieldProps} />
       <QueryState query={query}>
         {(members) => (
           <List

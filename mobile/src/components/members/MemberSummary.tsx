@@ -5,16 +5,11 @@ import { Linking } from 'react-native';
 import type { Member } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { showErrorToast } from '../../services/feedback';
+import { getEmailUrl } from '../../utils/contactUrls';
 import { toDeviceTimestamp } from '../../utils/dates';
 import { GuardianName } from '../family/GuardianName';
 import { Avatar, Column, IconTile, ListRow, Row, RowGroup, Text } from '../ui';
 import { RolePill } from './RolePill';
-
-function composeEmail(address: string): void {
-  Linking.openURL(`mailto:${encodeURIComponent(address).replace('%40', '@')}`).catch(
-    showErrorToast,
-  );
-}
 
 export function MemberSummary({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation('manage');
@@ -39,7 +34,7 @@ export function MemberSummary({ member }: { member: Member }): ReactNode {
             leading={<IconTile icon="mail" />}
             title={t('member.sendEmail')}
             subtitle={email}
-            onPress={() => composeEmail(email)}
+            onPress={() => void Linking.openURL(getEmailUrl(email)).catch(showErrorToast)}
           />
         )}
         <ListRow

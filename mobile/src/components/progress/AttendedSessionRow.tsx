@@ -29,13 +29,7 @@ export function AttendedSessionRow({
     <ListRow
       title={formatDiscipline(discipline)}
       subtitle={joinDetails(`${day} ${formatTime(starts_at)}`, session.title)}
-      leading={
-        <DateTile
-          label={formatDate(starts_at, 'month')}
-          day={formatDate(starts_at, 'day')}
-          tone={getDisciplineTone(discipline)}
-        />
-      }
+      leading={<DateTile date={starts_at} tone={getDisciplineTone(discipline)} />}
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.session_id })}
     >
       {showsGym && <Text variant="caption">{session.gym_name}</Text>}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { GradingCandidate } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRankFormatters } from '../../hooks/useRankFormatters';
-import { Avatar, ListRow, StatusPill, Text } from '../ui';
+import { PersonRow, StatusPill, Text } from '../ui';
 import { SmallBelts } from './SmallBelts';
 
 interface GradingCandidateRowProps {
@@ -23,9 +23,8 @@ export function GradingCandidateRow({
   const navigation = useNavigation();
   const { type, class_count, day_count } = candidate.next_step;
   return (
-    <ListRow
-      leading={<Avatar name={candidate.display_name} photoUrl={candidate.photo_url} />}
-      title={candidate.display_name}
+    <PersonRow
+      person={candidate}
       subtitle={formatClassAndDayCounts(class_count, day_count)}
       status={
         <StatusPill tone={type === 'rank' ? 'pink' : 'success'} label={t(`candidates.${type}`)} />
@@ -34,6 +33,6 @@ export function GradingCandidateRow({
     >
       {showsDiscipline && <Text variant="caption">{formatDiscipline(candidate.discipline)}</Text>}
       <SmallBelts belts={[candidate.belt]} />
-    </ListRow>
+    </PersonRow>
   );
 }

@@ -11,7 +11,7 @@ import { useFormField } from '../../hooks/useFormField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showSuccessToast } from '../../services/feedback';
 import { getLocalDate, type LocalDate } from '../../utils/dates';
-import { findCurrentBelt, listAwardableBelts } from '../../utils/ranks';
+import { canAwardUser, findCurrentBelt, listAwardableBelts } from '../../utils/ranks';
 import { FormDateTimeField } from '../form/FormDateTimeField';
 import { FormTextField } from '../form/FormTextField';
 import { SubmitButton } from '../form/SubmitButton';
@@ -62,8 +62,7 @@ export function GradingForm({ event, systems, initialSystem, today }: GradingFor
   const getNextBelt = (attendee: EventAttendee) => listAwardableBelts(system, attendee.belts)[0];
 
   function isEligible(attendee: EventAttendee): boolean {
-    const isPermitted =
-      ownMembership?.role === 'admin' || ownMembership?.user_id !== attendee.user_id;
+    const isPermitted = canAwardUser(ownMembership, attendee.user_id);
     return isPermitted && !attendee.is_guest && getNextBelt(attendee) !== undefined;
   }
 

@@ -6,7 +6,7 @@ import type { Member, RankAward } from '../../api/generated';
 import { useGymMembership } from '../../api/memberships';
 import { useDeleteRankAward, useMemberRanks, useRankSystems } from '../../api/ranks';
 import { useRankFormatters } from '../../hooks/useRankFormatters';
-import { listAwardableBelts } from '../../utils/ranks';
+import { canAwardUser, listAwardableBelts } from '../../utils/ranks';
 import { ConfirmActionSheet } from '../form/ConfirmActionSheet';
 import { QueryState } from '../query/QueryState';
 import { IconTile, ListRow, RowGroup, SectionHeader, Skeleton, SkeletonRows } from '../ui';
@@ -26,7 +26,7 @@ export function MemberRanksSection({ member }: { member: Member }): ReactNode {
 
   const isAdmin = ownMembership?.role === 'admin';
   const canAward =
-    (isAdmin || ownMembership?.id !== member.id) &&
+    canAwardUser(ownMembership, member.user_id) &&
     systems.some((system) => listAwardableBelts(system, member.belts).length > 0);
   const params = { gymId: member.gym_id, membershipId: member.id };
   if (!canAward && !isAdmin && !member.belts) return null;

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGymMembership } from '../../api/memberships';
+import { useIsGymAdmin } from '../../api/memberships';
 import { EmptyState } from '../ui';
 import { PresetSheet } from './PresetSheet';
 
 export function NoRankSystems({ gymId }: { gymId: string }): ReactNode {
   const { t } = useTranslation('ranks');
-  const isAdmin = useGymMembership(gymId)?.role === 'admin';
+  const isAdmin = useIsGymAdmin(gymId);
   const [isPresetSheetOpen, setIsPresetSheetOpen] = useState(false);
   return (
     <>

@@ -8,6 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useFormField } from '../../hooks/useFormField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showSuccessToast } from '../../services/feedback';
+import { toggleItem } from '../../utils/toggleItem';
 import { FormTextField } from '../form/FormTextField';
 import { SubmitButton } from '../form/SubmitButton';
 import { UnsavedChangesGuard } from '../form/UnsavedChangesGuard';
@@ -56,15 +57,6 @@ export function RankSystemForm({
   const disciplines = [...new Set([...gym.disciplines, ...initialValues.counted_disciplines])];
   const otherDisciplines = disciplines.filter((name) => name !== disciplineField.value);
 
-  function toggleCounted(discipline: string): void {
-    const { value, onChange } = countedField;
-    onChange(
-      value.includes(discipline)
-        ? value.filter((name) => name !== discipline)
-        : [...value, discipline],
-    );
-  }
-
   return (
     <Screen
       layout="form"
@@ -86,7 +78,7 @@ export function RankSystemForm({
                 key={name}
                 label={formatDiscipline(name)}
                 selected={countedField.value.includes(name)}
-                onPress={() => toggleCounted(name)}
+                onPress={() => countedField.onChange(toggleItem(countedField.value, name))}
               />
             ))}
           </ChipRow>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useGymMembership } from '../../api/memberships';
+import { useIsGymAdmin } from '../../api/memberships';
 import type { ScheduleWeek } from '../../hooks/useScheduleWeek';
 import { Button } from '../ui';
 
@@ -14,7 +14,7 @@ interface AddSessionButtonProps {
 export function AddSessionButton({ gymId, week }: AddSessionButtonProps) {
   const { t } = useTranslation('templates');
   const navigation = useNavigation();
-  const isAdmin = useGymMembership(gymId)?.role === 'admin';
+  const isAdmin = useIsGymAdmin(gymId);
   if (!isAdmin || !week.query.data || week.selectedDate < week.today) return null;
 
   return (

@@ -1,17 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Member, Session } from '../../api/generated';
-import { useMembers } from '../../api/members';
 import { getPaginationProps } from '../../api/pagination';
 import { useBookMember, useSessionBookings } from '../../api/sessionManagement';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useMemberSearch } from '../../hooks/useMemberSearch';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { showSuccessToast } from '../../services/feedback';
 import { QueryState } from '../query/QueryState';
-import { Avatar, Banner, Button, EmptyState, List, ListRow, SearchField, StatusPill } from '../ui';
-
-const MAX_SEARCH_LENGTH = 100;
+import { Banner, Button, EmptyState, List, PersonRow, SearchField, StatusPill } from '../ui';
 
 interface BookableMemberListProps {
   session: Session;
@@ -21,9 +17,7 @@ interface BookableMemberListProps {
 /** Searches the gym's members and books one into session. */
 export function BookableMemberList({ session, onBooked }: BookableMemberListProps) {
   const { t } = useTranslation(['templates', 'schedule']);
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
-  const query = useMembers(session.gym_id, { search });
+  const { search, query, searchFieldProps } = useMemberSearch(session.gym_id);
   const { data: bookings = [] } = useSessionBookings(session.id);
   const bookMutation = useBookMember(session.id);
 
@@ -42,9 +36,8 @@ export function BookableMemberList({ session, onBooked }: BookableMemberListProp
       ({ user_id, state }) => user_id === userId && state === 'booked',
     );
     return (
-      <ListRow
-        title={name}
-        leading={<Avatar name={name} photoUrl={member.photo_url} />}
+      <PersonRow
+        person={member}
         inlineActions
         actions={
           isBooked ? (
@@ -67,12 +60,7 @@ export function BookableMemberList({ session, onBooked }: BookableMemberListProp
 
   return (
     <>
-      <SearchField
-        placeholder={t('bookMember.search')}
-        maxLength={MAX_SEARCH_LENGTH}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
+      <SearchField placeholder={t('bookMember.search')} {...searchFieldProps} />
       {bookMutation.error && <Banner tone="danger" message={getErrorMessage(bookMutation.error)} />}
       <QueryState query={query}>
         {(members) => (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SessionBooking } from '../../api/generated';
 import { GuardianName } from '../family/GuardianName';
-import { Avatar, IconButton, ListRow } from '../ui';
+import { IconButton, PersonRow } from '../ui';
 
 interface SessionBookingRowProps {
   booking: SessionBooking;
@@ -14,11 +14,10 @@ export function SessionBookingRow({ booking, onRemove }: SessionBookingRowProps)
   const { t } = useTranslation(['templates', 'schedule']);
   const { display_name: name, waitlist_number: waitlistNumber } = booking;
   return (
-    <ListRow
-      title={name}
+    <PersonRow
+      person={booking}
       subtitle={waitlistNumber ? t('schedule:status.waitlisted', { waitlistNumber }) : undefined}
       subtitleColor="warning"
-      leading={<Avatar name={name} photoUrl={booking.photo_url} />}
       inlineActions
       actions={
         onRemove && (
@@ -32,6 +31,6 @@ export function SessionBookingRow({ booking, onRemove }: SessionBookingRowProps)
       }
     >
       <GuardianName name={booking.guardian_name} />
-    </ListRow>
+    </PersonRow>
   );
 }

@@ -7,6 +7,7 @@ import { useGymMembership } from '../../api/memberships';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useSessionFormatters } from '../../hooks/useSessionFormatters';
 import { joinDetails } from '../../utils/joinDetails';
+import { isStaffMembership } from '../../utils/memberships';
 import { isOpenForBooking } from '../../utils/sessions';
 import { SendAnnouncementRow } from '../announcements/SendAnnouncementRow';
 import { IconTile, ListRow, RowGroup, SectionHeader } from '../ui';
@@ -23,7 +24,7 @@ export function SessionStaffActions({ session }: { session: Session }) {
   const [openSheet, setOpenSheet] = useState<'instructor' | 'cancellation'>();
   const closeSheet = () => setOpenSheet(undefined);
 
-  if (!membership || membership.role === 'student') return null;
+  if (!membership || !isStaffMembership(membership)) return null;
   const isAdmin = membership.role === 'admin';
   const hasActions =
     session.state !== 'cancelled' && (isAdmin || membership.user_id === session.instructor_id);

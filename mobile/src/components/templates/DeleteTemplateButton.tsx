@@ -1,9 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClassTemplate } from '../../api/generated';
-import { ConfirmActionSheet } from '../form/ConfirmActionSheet';
-import { IconButton } from '../ui';
+import { DeleteIconButton } from '../form/DeleteIconButton';
 import { CancellationBanner } from './CancellationBanner';
 
 interface DeleteTemplateButtonProps {
@@ -13,31 +11,20 @@ interface DeleteTemplateButtonProps {
 
 export function DeleteTemplateButton({ template, onConfirm }: DeleteTemplateButtonProps) {
   const { t } = useTranslation('templates');
-  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
-    <>
-      <IconButton
-        icon="trash-outline"
-        color="danger"
-        label={t('delete.action')}
-        onPress={() => setIsConfirming(true)}
+    <DeleteIconButton
+      label={t('delete.action')}
+      title={t('delete.title')}
+      message={t('delete.message')}
+      confirmLabel={t('delete.confirm')}
+      cancelLabel={t('delete.keep')}
+      onConfirm={onConfirm}
+    >
+      <CancellationBanner
+        sessionCount={template.upcoming_session_count}
+        userCount={template.upcoming_user_count}
       />
-      <ConfirmActionSheet
-        destructive
-        visible={isConfirming}
-        title={t('delete.title')}
-        message={t('delete.message')}
-        confirmLabel={t('delete.confirm')}
-        cancelLabel={t('delete.keep')}
-        onConfirm={onConfirm}
-        onClose={() => setIsConfirming(false)}
-      >
-        <CancellationBanner
-          sessionCount={template.upcoming_session_count}
-          userCount={template.upcoming_user_count}
-        />
-      </ConfirmActionSheet>
-    </>
+    </DeleteIconButton>
   );
 }

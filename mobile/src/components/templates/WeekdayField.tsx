@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { toggleItem } from '../../utils/toggleItem';
 import { Chip, Field, Row, useIsNarrowLayout } from '../ui';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -18,11 +19,6 @@ export function WeekdayField({ value, onChange, error, isMultiple }: WeekdayFiel
   const isNarrow = useIsNarrowLayout();
   const label = isMultiple ? t('fields.weekdays') : t('fields.weekday');
 
-  function toggleWeekday(weekday: number): void {
-    const otherWeekdays = value.filter((selected) => selected !== weekday);
-    onChange(value.includes(weekday) ? otherWeekdays : [...value, weekday].sort());
-  }
-
   return (
     <Field label={label} error={error && t('fields.weekdayRequired')}>
       <Row
@@ -38,7 +34,7 @@ export function WeekdayField({ value, onChange, error, isMultiple }: WeekdayFiel
             label={formatWeekday(weekday, 'weekdayNarrow')}
             aria-label={formatWeekday(weekday)}
             selected={value.includes(weekday)}
-            onPress={() => (isMultiple ? toggleWeekday(weekday) : onChange([weekday]))}
+            onPress={() => onChange(isMultiple ? toggleItem(value, weekday).sort() : [weekday])}
           />
         ))}
       </Row>

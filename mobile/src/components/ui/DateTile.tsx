@@ -1,19 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatters } from '../../hooks/useFormatters';
 import { radius, spacing, type Tone, useTheme } from '../../theme';
+import type { LocalDate, Timestamp } from '../../utils/dates';
 import { Text } from './Text';
 
 const MAX_FONT_SCALE = 1.3;
 
 interface DateTileProps {
-  /** An abbreviated weekday or month. */
-  label: string;
-  day: string | number;
+  date: LocalDate | Timestamp;
+  /** The format of the text above the day number. */
+  labelFormat?: 'month' | 'weekdayShort';
   tone?: Tone;
 }
 
-export function DateTile({ label, day, tone = 'primary' }: DateTileProps) {
+export function DateTile({ date, labelFormat = 'month', tone = 'primary' }: DateTileProps) {
   const { getTint } = useTheme();
+  const { formatDate } = useFormatters();
   return (
     <View style={[styles.tile, { backgroundColor: getTint(tone) }]}>
       <Text
@@ -22,10 +25,10 @@ export function DateTile({ label, day, tone = 'primary' }: DateTileProps) {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.label}
       >
-        {label}
+        {formatDate(date, labelFormat)}
       </Text>
       <Text variant="section" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.day}>
-        {day}
+        {formatDate(date, 'day')}
       </Text>
     </View>
   );

@@ -15,6 +15,7 @@ export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { List } from './List';
 export { ListRow } from './ListRow';
+export { PersonRow } from './PersonRow';
 export { PickerField } from './PickerField';
 export { PillDropdown } from './PillDropdown';
 export { ProgressBar } from './ProgressBar';

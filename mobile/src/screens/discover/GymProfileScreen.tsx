@@ -11,7 +11,7 @@ import { GymOpenEvents } from '../../components/events/GymOpenEvents';
 import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
 import { getAccessibleData, QueryState } from '../../components/query/QueryState';
 import { ReadOnlySchedule } from '../../components/schedule/ReadOnlySchedule';
-import { DetailSkeleton } from '../../components/session/DetailSkeleton';
+import { DetailSkeleton } from '../../components/query/DetailSkeleton';
 import { Screen, SectionHeader } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 import { getMonogramTone } from '../../theme';

@@ -4,7 +4,7 @@ import { useEvent, useEventAttendees } from '../../api/events';
 import { getPaginationProps } from '../../api/pagination';
 import { GuardianName } from '../../components/family/GuardianName';
 import { QueryState } from '../../components/query/QueryState';
-import { Avatar, EmptyState, List, ListRow, Screen, StatusPill } from '../../components/ui';
+import { EmptyState, List, PersonRow, Screen, StatusPill } from '../../components/ui';
 import { useEventFormatters } from '../../hooks/useEventFormatters';
 import type { RootScreenProps } from '../../navigation/types';
 import { joinDetails } from '../../utils/joinDetails';
@@ -29,14 +29,13 @@ export function EventAttendeesScreen({ route }: RootScreenProps<'EventAttendees'
             data={attendees}
             keyExtractor={({ user_id }) => user_id}
             renderItem={({ item }) => (
-              <ListRow
+              <PersonRow
                 accessible
-                title={item.display_name}
-                leading={<Avatar name={item.display_name} photoUrl={item.photo_url} />}
+                person={item}
                 trailing={item.is_guest && <StatusPill tone="teal" label={t('attendees.guest')} />}
               >
                 <GuardianName name={item.guardian_name} />
-              </ListRow>
+              </PersonRow>
             )}
             empty={
               <EmptyState

@@ -12,7 +12,7 @@ import { EventStatusPill } from '../../components/events/EventStatusPill';
 import { EventTypeLabel } from '../../components/events/EventTypeLabel';
 import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
 import { getAccessibleData, QueryState } from '../../components/query/QueryState';
-import { DetailSkeleton } from '../../components/session/DetailSkeleton';
+import { DetailSkeleton } from '../../components/query/DetailSkeleton';
 import { Banner, Card, Column, Row, RowGroup, Screen, Text } from '../../components/ui';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { RootScreenProps } from '../../navigation/types';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isActiveMembership } from '../../utils/memberships';
 import { useMyMemberships } from '../../api/memberships';
 import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
 import { MembershipCard } from '../../components/gyms/MembershipCard';
@@ -20,7 +21,7 @@ export function MyGymsScreen(): ReactNode {
       <ActingProfileMenu purpose="viewing" />
       <QueryState query={query}>
         {(memberships) => {
-          const activeMemberships = memberships.filter(({ state }) => state === 'active');
+          const activeMemberships = memberships.filter(isActiveMembership);
           if (activeMemberships.length === 0) return <NoGymState />;
           return (
             <>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGymOverview } from '../../api/gyms';
 import { invalidateGym, useSelectedGym } from '../../api/memberships';
-import { GymMenu, PeopleMenu, TrainingMenu } from '../../components/manage/ManageMenu';
+import { ManageMenu } from '../../components/manage/ManageMenu';
 import { SetupChecklist } from '../../components/manage/SetupChecklist';
 import { StaleDataBanner } from '../../components/query/StaleDataBanner';
 import { Avatar, Banner, ListRow, RowGroup, Screen } from '../../components/ui';
@@ -38,9 +38,7 @@ export function ManageScreen({ navigation }: TabScreenProps<'Manage'>): ReactNod
         />
       </RowGroup>
       {overview && <SetupChecklist gym={gym} overview={overview} />}
-      <PeopleMenu gymId={gym.id} overview={overview} />
-      <TrainingMenu gymId={gym.id} overview={overview} />
-      <GymMenu gymId={gym.id} />
+      <ManageMenu gymId={gym.id} overview={overview} />
     </Screen>
   );
 }

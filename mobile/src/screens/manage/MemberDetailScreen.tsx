@@ -9,7 +9,7 @@ import { RoleSection } from '../../components/members/RoleSection';
 import { MemberAttendanceSection } from '../../components/progress/MemberAttendanceSection';
 import { getAccessibleData, QueryState } from '../../components/query/QueryState';
 import { MemberRanksSection } from '../../components/ranks/MemberRanksSection';
-import { DetailSkeleton } from '../../components/session/DetailSkeleton';
+import { DetailSkeleton } from '../../components/query/DetailSkeleton';
 import { Screen } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 import { getMonogramTone } from '../../theme';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGymOverview } from '../../api/gyms';
-import { useGymMembership } from '../../api/memberships';
+import { useIsGymAdmin } from '../../api/memberships';
 import { MemberSearchList } from '../../components/members/MemberSearchList';
 import { IconButton, Screen } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
@@ -10,7 +10,7 @@ import type { RootScreenProps } from '../../navigation/types';
 export function MembersScreen({ route, navigation }: RootScreenProps<'Members'>): ReactNode {
   const { gymId } = route.params;
   const { t } = useTranslation('manage');
-  const isAdmin = useGymMembership(gymId)?.role === 'admin';
+  const isAdmin = useIsGymAdmin(gymId);
   const { data: overview } = useGymOverview(isAdmin ? gymId : undefined);
 
   return (

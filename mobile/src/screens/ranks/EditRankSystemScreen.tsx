@@ -1,12 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGym } from '../../api/gyms';
 import { useDeleteRankSystem, useRankSystems } from '../../api/ranks';
-import { ConfirmActionSheet } from '../../components/form/ConfirmActionSheet';
+import { DeleteIconButton } from '../../components/form/DeleteIconButton';
 import { QueryState } from '../../components/query/QueryState';
 import { RankSystemForm } from '../../components/ranks/RankSystemForm';
-import { EmptyState, IconButton, Screen } from '../../components/ui';
+import { EmptyState, Screen } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function EditRankSystemScreen({
@@ -18,7 +18,6 @@ export function EditRankSystemScreen({
   const { data: gym } = useGym(gymId);
   const systemsQuery = useRankSystems(gymId);
   const { mutateAsync: deleteSystem } = useDeleteRankSystem();
-  const [isConfirming, setIsConfirming] = useState(false);
   const system = systemsQuery.data?.items.find(({ id }) => id === systemId);
 
   if (!gym || !system) {
@@ -37,29 +36,19 @@ export function EditRankSystemScreen({
     );
   }
   return (
-    <>
-      <RankSystemForm
-        gym={gym}
-        system={system}
-        initialValues={system}
-        actions={
-          <IconButton
-            icon="trash-outline"
-            color="danger"
-            label={t('delete.label')}
-            onPress={() => setIsConfirming(true)}
-          />
-        }
-      />
-      <ConfirmActionSheet
-        destructive
-        visible={isConfirming}
-        title={t('delete.title')}
-        message={t('delete.message')}
-        confirmLabel={t('delete.confirm')}
-        onConfirm={() => deleteSystem(systemId).then(navigation.goBack)}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <RankSystemForm
+      gym={gym}
+      system={system}
+      initialValues={system}
+      actions={
+        <DeleteIconButton
+          label={t('delete.label')}
+          title={t('delete.title')}
+          message={t('delete.message')}
+          confirmLabel={t('delete.confirm')}
+          onConfirm={() => deleteSystem(systemId).then(navigation.goBack)}
+        />
+      }
+    />
   );
 }

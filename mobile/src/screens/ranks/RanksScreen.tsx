@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RankSystemList } from '../../api/generated';
-import { useGymMembership } from '../../api/memberships';
+import { useIsGymAdmin } from '../../api/memberships';
 import { getPaginationProps } from '../../api/pagination';
 import { useGradingCandidates, useRankSystems } from '../../api/ranks';
 import { QueryState } from '../../components/query/QueryState';
@@ -15,7 +15,7 @@ import type { RootScreenProps } from '../../navigation/types';
 export function RanksScreen({ route, navigation }: RootScreenProps<'Ranks'>): ReactNode {
   const { gymId } = route.params;
   const { t } = useTranslation('ranks');
-  const isAdmin = useGymMembership(gymId)?.role === 'admin';
+  const isAdmin = useIsGymAdmin(gymId);
   const systemsQuery = useRankSystems(gymId);
   const candidatesQuery = useGradingCandidates(gymId);
   const openMembers = () => navigation.navigate('Members', { gymId });

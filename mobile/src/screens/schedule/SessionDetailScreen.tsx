@@ -9,7 +9,7 @@ import { ActingProfileNote } from '../../components/family/ActingProfileNote';
 import { FamilyBookings } from '../../components/family/FamilyBookings';
 import { getAccessibleData, QueryState } from '../../components/query/QueryState';
 import { BookingFooter } from '../../components/session/BookingFooter';
-import { DetailSkeleton } from '../../components/session/DetailSkeleton';
+import { DetailSkeleton } from '../../components/query/DetailSkeleton';
 import { OverlapNotes } from '../../components/session/OverlapNotes';
 import { SessionCapacity } from '../../components/session/SessionCapacity';
 import { SessionFacts } from '../../components/session/SessionFacts';
@@ -21,6 +21,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { RootScreenProps } from '../../navigation/types';
 import { getDisciplineTone, spacing } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';
+import { hasActiveMembership } from '../../utils/memberships';
 import { isOpenForBooking } from '../../utils/sessions';
 
 export function SessionDetailScreen({ navigation, route }: RootScreenProps<'SessionDetail'>) {
@@ -32,9 +33,7 @@ export function SessionDetailScreen({ navigation, route }: RootScreenProps<'Sess
   const session = getAccessibleData(query);
   const isOpen = session !== undefined && isOpenForBooking(session, currentTime);
   // Until the memberships load, the server decides whether the user can book.
-  const isMember =
-    memberships?.some(({ gym_id, state }) => gym_id === session?.gym_id && state === 'active') ??
-    true;
+  const isMember = !memberships || hasActiveMembership(memberships, session?.gym_id);
 
   function renderFooter() {
     if (!isOpen) return undefined;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useGymMembership } from '../../api/memberships';
+import { useIsGymAdmin } from '../../api/memberships';
 import { useSessionBookings } from '../../api/sessionManagement';
 import { useSession } from '../../api/sessions';
 import { getAccessibleData, QueryState } from '../../components/query/QueryState';
@@ -23,7 +23,7 @@ export function SessionBookingsScreen({ route }: RootScreenProps<'SessionBooking
   const { data: session } = useSession(sessionId);
   const query = useSessionBookings(sessionId);
 
-  const isAdmin = useGymMembership(session?.gym_id)?.role === 'admin';
+  const isAdmin = useIsGymAdmin(session?.gym_id);
   const canEdit = isAdmin && session !== undefined && isOpenForBooking(session, currentTime);
   const subtitle =
     session &&

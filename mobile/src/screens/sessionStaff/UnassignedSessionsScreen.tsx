@@ -69,13 +69,7 @@ function UnassignedSessionRow({ session, onPress }: { session: Session; onPress:
     <ListRow
       title={formatSessionName(session)}
       subtitle={`${formatDate(session.starts_at, 'weekday')} ${formatSessionTimeRange(session)}`}
-      leading={
-        <DateTile
-          label={formatDate(session.starts_at, 'month')}
-          day={formatDate(session.starts_at, 'day')}
-          tone={getDisciplineTone(session.discipline)}
-        />
-      }
+      leading={<DateTile date={session.starts_at} tone={getDisciplineTone(session.discipline)} />}
       onPress={onPress}
     />
   );
