@@ -4,9 +4,11 @@ import type { PlaywrightTestConfig } from '@playwright/test';
 
 import { findExecutable } from '../../executables';
 
+/** The headless shell comes first because it opens a page about twice as fast. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? findExecutable('chromium', 'chromium-browser', 'google-chrome');
+  const executablePath = process.env.CHROMIUM_PATH ?? findExecutable(...CHROMIUM_NAMES);
   if (!executablePath) {
     throw new Error('chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
   }

@@ -35,7 +35,7 @@ export function exportPreview(): void {
   const sourceHash = hashSources();
   if (existsSync(SOURCE_HASH_FILE) && readFileSync(SOURCE_HASH_FILE, 'utf8') === sourceHash) return;
 
-  execSync(`npx expo export --no-minify --output-dir "${PREVIEW_EXPORT_DIRECTORY}"`, {
+  execSync(`npx expo export --output-dir "${PREVIEW_EXPORT_DIRECTORY}"`, {
     cwd: PREVIEW_DIRECTORY,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
