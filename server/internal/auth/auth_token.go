@@ -11,7 +11,8 @@ import (
 )
 
 const (
-	authTokenLifetime = 90 * 24 * time.Hour
+	// TokenLifetime is how long an auth token is valid after its creation or renewal.
+	TokenLifetime = 90 * 24 * time.Hour
 	// tokenLookupTimeout bounds a request's first query, so that an unresponsive
 	// or overloaded database is reported early and before any write.
 	tokenLookupTimeout = 5 * time.Second
@@ -31,7 +32,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Principal, er
 	return principal, nil
 }
 
-// RenewAuthToken extends the auth token of principal to authTokenLifetime from now.
+// RenewAuthToken extends the auth token of principal to TokenLifetime from now.
 func (s *Service) RenewAuthToken(ctx context.Context, principal Principal) (api.AuthResult, error) {
 	return postgres.RunInTxWithResult(ctx, s.pool, func(tx *postgres.Tx) (api.AuthResult, error) {
 		account, err := lockSignedInAccount(ctx, tx, principal)
@@ -54,7 +55,7 @@ func (s *Service) LogOut(ctx context.Context, principal Principal) error {
 // issueAuthToken creates token, or extends it when it exists.
 func (s *Service) issueAuthToken(ctx context.Context, tx *postgres.Tx, user api.User, token authToken) (api.AuthResult, error) {
 	now := s.clock.Now()
-	expiresAt := now.Add(authTokenLifetime)
+	expiresAt := now.Add(TokenLifetime)
 	if err := upsertAuthToken(ctx, tx, user.ID, token, now, expiresAt); err != nil {
 		return api.AuthResult{}, err
 	}

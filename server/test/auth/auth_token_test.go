@@ -39,7 +39,7 @@ func replaceSignature(user *testserver.User, method jwt.SigningMethod, key any) 
 func TestAuthTokenExpiresAfter90Days(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	user := server.CreateUser()
+	user := server.LogIn(server.CreateUser().Email, testserver.Password)
 
 	server.Clock.Advance(90*day - time.Second)
 	user.TryGetAccount().RequireSuccess()

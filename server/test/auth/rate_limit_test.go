@@ -144,8 +144,8 @@ func TestSignUpsAreLimitedPerIP(t *testing.T) {
 	server := testserver.NewWithOptions(t, testserver.Options{
 		Configure: func(settings *config.Config) { settings.MaxHourlyAttemptsPerIP = 2 },
 	})
-	server.CreateUser()
-	server.CreateUser()
+	server.TrySignUp(newSignUpRequest("first@example.com")).RequireSuccess()
+	server.TrySignUp(newSignUpRequest("second@example.com")).RequireSuccess()
 
 	response := server.TrySignUp(newSignUpRequest(newEmail))
 

@@ -4,9 +4,9 @@ import "matspot/server/api"
 
 var announcementRows = rows{
 	"listAnnouncements":       {allowed: adminOnly, buildRequest: buildGymRequest},
-	"sendGymAnnouncement":     {allowed: adminOnly, buildRequest: withBody(buildGymRequest, announcement)},
-	"sendEventAnnouncement":   {allowed: adminOnly, buildRequest: withBody(buildEventRequest, announcement)},
-	"sendSessionAnnouncement": {allowed: instructorOrAdmin, buildRequest: withBody(buildSessionRequest, announcement)},
+	"sendGymAnnouncement":     {allowed: adminOnly, buildRequest: withBody(buildGymRequest, announcementRequest)},
+	"sendEventAnnouncement":   {allowed: adminOnly, buildRequest: withBody(buildEventRequest, announcementRequest)},
+	"sendSessionAnnouncement": {allowed: instructorOrAdmin, buildRequest: withBody(buildSessionRequest, announcementRequest)},
 }
 
-var announcement = api.AnnouncementRequest{Text: "Bring shin guards."}
+var announcementRequest = api.AnnouncementRequest{Text: "Bring shin guards."}

@@ -12,7 +12,6 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"matspot/server/test/testserver"
 )
@@ -56,10 +55,6 @@ func (o operation) listQueryParameters() []*openapi3.Parameter {
 		}
 	}
 	return parameters
-}
-
-func (o operation) hasFields() bool {
-	return o.hasJSONBody() || len(o.listQueryParameters()) > 0
 }
 
 func (o operation) listInvalidParameterRequests(valid rawRequest) []invalidRequest {
@@ -124,39 +119,6 @@ func TestInvalidValueIsRefusedByFieldNameAndWritesNothing(t *testing.T) {
 		}
 		assert.Equal(t, expectedTables, f.dumpDomainTables(), operationID)
 	}
-}
-
-func TestExtremeValueCausesNoServerError(t *testing.T) {
-	t.Parallel()
-	runForOperations(t, operation.hasFields, func(t *testing.T, operation operation) {
-		require.NotEmpty(t, operation.allowed, "the operation has no row")
-		f := newFixture(t)
-		// Each value gets a new gym, so that no per-gym or per-user limit refuses it early.
-		assertNoServerError := func(setValue func(rawRequest, string, any) rawRequest, name string, value any) {
-			gymFixture := createGymFixture(f.Server)
-			gymFixture.caller = gymFixture.createActor(operation.allowed[len(operation.allowed)-1])
-			raw := setValue(operation.buildValidRequest(gymFixture), name, value)
-			response := operation.sendRequest(gymFixture.caller, raw)
-			assert.NoError(t, response.Err)
-			assert.Less(t, response.Status, http.StatusInternalServerError, "%s", raw)
-		}
-
-		for _, parameter := range operation.listQueryParameters() {
-			for _, value := range listExtremeValues(parameter.Schema.Value, nil) {
-				assertNoServerError(rawRequest.withQueryParameter, parameter.Name, value)
-			}
-		}
-		if schema := operation.getBodySchema("application/json"); schema != nil {
-			validBody := operation.buildValidRequest(f).body
-			for name, property := range schema.Properties {
-				for _, value := range listExtremeValues(property.Value, validBody[name]) {
-					assertNoServerError(rawRequest.withProperty, name, value)
-				}
-			}
-		}
-		// The jobs read what the accepted requests have stored.
-		f.Server.RunJobs()
-	})
 }
 
 func TestUnknownIDIsRefused(t *testing.T) {

@@ -39,16 +39,31 @@ type fixture struct {
 	caller     *testserver.User
 }
 
+// newServer starts no workers, so that only a request can change the database.
+func newServer(t *testing.T) *testserver.Server {
+	t.Helper()
+	return testserver.NewWithOptions(t, testserver.Options{DisableWorkers: true})
+}
+
 func newFixture(t *testing.T) *fixture {
 	t.Helper()
-	// Without workers, only a request can change the database.
-	return createGymFixture(testserver.NewWithOptions(t, testserver.Options{DisableWorkers: true}))
+	return createGymFixture(newServer(t))
 }
 
 func createGymFixture(server *testserver.Server) *fixture {
 	server.T.Helper()
-	gym := server.CreateGym()
-	return &fixture{Gym: gym, instructor: gym.AddTrainer(), caller: gym.Admin}
+	f := &fixture{Gym: server.CreateGym()}
+	f.instructor, f.caller = f.insertMember(api.RoleTrainer, api.MembershipStateActive), f.Admin
+	return f
+}
+
+// insertMember replaces the several requests that joining takes with one statement.
+func (f *fixture) insertMember(role api.Role, state api.MembershipState) *testserver.User {
+	f.T.Helper()
+	user := f.Server.CreateUser()
+	f.Server.ExecSQL(`INSERT INTO memberships (gym_id, user_id, role, state, joined_at) VALUES ($1, $2, $3, $4, $5)`,
+		f.ID, user.ID, role, state, f.Server.Clock.Now())
+	return user
 }
 
 func (f *fixture) createActor(kind actor) *testserver.User {
@@ -58,30 +73,22 @@ func (f *fixture) createActor(kind actor) *testserver.User {
 	case visitor:
 		return f.Server.CreateUser()
 	case pendingMember:
-		return f.createPendingMember()
+		return f.insertMember(api.RoleStudent, api.MembershipStatePending)
 	case removedAdmin:
-		user := f.AddAdmin()
+		user := f.insertMember(api.RoleAdmin, api.MembershipStateActive)
 		f.RemoveMember(user)
 		return user
 	case otherGymAdmin:
 		return f.Server.CreateGym().Admin
 	case student:
-		return f.AddStudent()
+		return f.insertMember(api.RoleStudent, api.MembershipStateActive)
 	case otherTrainer:
-		return f.AddTrainer()
+		return f.insertMember(api.RoleTrainer, api.MembershipStateActive)
 	case instructor:
 		return f.instructor
 	default:
 		return f.Admin
 	}
-}
-
-func (f *fixture) createPendingMember() *testserver.User {
-	user := f.Server.CreateUser()
-	f.Update(api.UpdateGymRequest{IsListed: new(true)})
-	user.CreateJoinRequest(f.ID)
-	f.Update(api.UpdateGymRequest{IsListed: new(false)})
-	return user
 }
 
 // dumpDomainTables omits rate_limits, which counts refused requests too.

@@ -9,6 +9,7 @@ import (
 	"net/url"
 	"slices"
 	"strings"
+	"sync"
 	"testing"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -23,9 +24,19 @@ import (
 // rows maps an operationId to its row.
 type rows map[string]row
 
-var rowsByResource = []rows{
-	authRows, accountRows, notificationRows, gymRows, membershipRows, scheduleRows, bookingRows, attendanceRows, eventRows,
-	familyRows, rankRows, announcementRows,
+var rowsByResource = map[string]rows{
+	"account":      accountRows,
+	"announcement": announcementRows,
+	"attendance":   attendanceRows,
+	"auth":         authRows,
+	"booking":      bookingRows,
+	"event":        eventRows,
+	"family":       familyRows,
+	"gym":          gymRows,
+	"membership":   membershipRows,
+	"notification": notificationRows,
+	"rank":         rankRows,
+	"schedule":     scheduleRows,
 }
 
 // row says who may call an operation, and how to build a valid request for it.
@@ -66,9 +77,13 @@ func collectRows() rows {
 	return allRows
 }
 
+var loadContract = sync.OnceValues(func() (*openapi3.T, error) {
+	return openapi3.NewLoader().LoadFromData(api.Contract)
+})
+
 func loadOperations(t *testing.T) map[string]operation {
 	t.Helper()
-	contract, err := openapi3.NewLoader().LoadFromData(api.Contract)
+	contract, err := loadContract()
 	require.NoError(t, err)
 	allRows := collectRows()
 	operations := map[string]operation{}
@@ -80,17 +95,27 @@ func loadOperations(t *testing.T) map[string]operation {
 	return operations
 }
 
-// runForOperations runs test as a parallel subtest for each operation that satisfies isIncluded.
-func runForOperations(t *testing.T, isIncluded func(operation) bool, test func(*testing.T, operation)) {
+// runForEachResource runs test as one parallel subtest per resource, with its operations in name
+// order. They share one server, because creating a database costs more than testing an operation.
+func runForEachResource(t *testing.T, test func(server *testserver.Server, operations []operation)) {
 	t.Helper()
-	for operationID, operation := range loadOperations(t) {
-		if isIncluded(operation) {
-			t.Run(operationID, func(t *testing.T) {
-				t.Parallel()
-				test(t, operation)
-			})
-		}
+	operationsByID := loadOperations(t)
+	for resource, resourceRows := range rowsByResource {
+		t.Run(resource, func(t *testing.T) {
+			t.Parallel()
+			var operations []operation
+			for _, operationID := range slices.Sorted(maps.Keys(resourceRows)) {
+				operation, exists := operationsByID[operationID]
+				require.True(t, exists, "the contract has no operation %s", operationID)
+				operations = append(operations, operation)
+			}
+			test(newServer(t), operations)
+		})
 	}
+}
+
+func (o operation) String() string {
+	return o.definition.OperationID
 }
 
 func (o operation) getBodySchema(mediaType string) *openapi3.Schema {

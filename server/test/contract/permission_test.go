@@ -24,32 +24,46 @@ func (o operation) listRefusalStatuses(caller actor) []int {
 
 func TestPermissionMatrix(t *testing.T) {
 	t.Parallel()
-	includeAll := func(operation) bool { return true }
-
-	runForOperations(t, includeAll, func(t *testing.T, operation operation) {
-		f := newFixture(t)
-		for _, caller := range everyone {
-			f.caller = f.createActor(caller)
-			validRequest := operation.buildValidRequest(f)
-			if slices.Contains(operation.allowed, caller) {
-				response := operation.sendRequest(f.caller, validRequest)
-				assert.True(t, response.IsSuccess(), "%s must be allowed: %s", caller, response.Body)
-				continue
-			}
-
-			expectedTables := f.dumpDomainTables()
-			response := operation.sendRequest(f.caller, validRequest)
-			assert.Contains(t, operation.listRefusalStatuses(caller), response.Status, "%s must be refused: %s", caller, response.Body)
-			assert.Equal(t, expectedTables, f.dumpDomainTables(), "the refused request of %s changed the database", caller)
+	runForEachResource(t, func(server *testserver.Server, operations []operation) {
+		for _, operation := range operations {
+			f := createGymFixture(server)
+			operation.assertOtherActorsAreRefused(f)
+			operation.assertAllowedActorsSucceed(f)
 		}
 	})
+}
+
+// assertOtherActorsAreRefused sends the same valid request as each actor, which must leave the database unchanged.
+func (o operation) assertOtherActorsAreRefused(f *fixture) {
+	callersByActor := map[actor]*testserver.User{}
+	for _, actor := range everyone {
+		if !slices.Contains(o.allowed, actor) {
+			callersByActor[actor] = f.createActor(actor)
+		}
+	}
+	validRequest := o.buildValidRequest(f)
+	expectedTables := f.dumpDomainTables()
+
+	for actor, caller := range callersByActor {
+		response := o.sendRequest(caller, validRequest)
+		assert.Contains(f.T, o.listRefusalStatuses(actor), response.Status, "%s must refuse %s: %s", o, actor, response.Body)
+	}
+	assert.Equal(f.T, expectedTables, f.dumpDomainTables(), "a refused %s request changed the database", o)
+}
+
+func (o operation) assertAllowedActorsSucceed(f *fixture) {
+	for _, actor := range o.allowed {
+		f.caller = f.createActor(actor)
+		response := o.sendRequest(f.caller, o.buildValidRequest(f))
+		assert.True(f.T, response.IsSuccess(), "%s must allow %s: %s", o, actor, response.Body)
+	}
 }
 
 func TestNoOperationActsForAnotherUsersProfile(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	stranger := f.createActor(visitor)
-	callers := []*testserver.User{stranger.WithProfileID(f.Admin.ID), stranger.WithProfileID(buildChildRequest(f).id)}
+	otherUser := f.createActor(visitor)
+	callers := []*testserver.User{otherUser.WithProfileID(f.Admin.ID), otherUser.WithProfileID(buildChildRequest(f).id)}
 
 	for operationID, operation := range loadOperations(t) {
 		if slices.Contains(operation.allowed, anonymous) {

@@ -9,9 +9,9 @@ import (
 
 var scheduleRows = rows{
 	"listClassTemplates":         {allowed: adminOnly, buildRequest: buildGymRequest},
-	"createClassTemplate":        {allowed: adminOnly, buildRequest: withBody(buildGymRequest, newTemplate)},
-	"updateClassTemplate":        {allowed: adminOnly, buildRequest: withBody(buildTemplateRequest, templateUpdate)},
-	"previewClassTemplateUpdate": {allowed: adminOnly, buildRequest: withBody(buildTemplateRequest, templateUpdate)},
+	"createClassTemplate":        {allowed: adminOnly, buildRequest: withBody(buildGymRequest, createTemplateRequest)},
+	"updateClassTemplate":        {allowed: adminOnly, buildRequest: withBody(buildTemplateRequest, updateTemplateRequest)},
+	"previewClassTemplateUpdate": {allowed: adminOnly, buildRequest: withBody(buildTemplateRequest, updateTemplateRequest)},
 	"deleteClassTemplate":        {allowed: adminOnly, buildRequest: buildTemplateRequest},
 
 	"getSchedule": {allowed: members, buildRequest: func(f *fixture) request {
@@ -46,7 +46,7 @@ var scheduleRows = rows{
 }
 
 var (
-	newTemplate    = testserver.NewCreateClassTemplateRequest(testserver.TemplateOptions{})
-	templateUpdate = api.UpdateClassTemplateRequest{Room: new("Mat 2")}
-	closureDate    = testserver.MustParseDate("2027-01-25")
+	createTemplateRequest = testserver.NewCreateClassTemplateRequest(testserver.TemplateOptions{})
+	updateTemplateRequest = api.UpdateClassTemplateRequest{Room: new("Mat 2")}
+	closureDate           = testserver.MustParseDate("2027-01-25")
 )

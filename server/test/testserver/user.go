@@ -2,11 +2,9 @@ package testserver
 
 import (
 	"bytes"
-	"cmp"
 	"context"
 	"encoding/json"
 	"errors"
-	"fmt"
 	"io"
 	"maps"
 	"net/http"
@@ -17,9 +15,6 @@ import (
 	"matspot/server/api"
 	"matspot/server/test/apiclient"
 )
-
-// Password is the password of every user that CreateUser returns.
-const Password = "correct horse battery"
 
 // User sends requests with one auth token, or anonymously when Token is empty.
 type User struct {
@@ -32,36 +27,6 @@ type User struct {
 	Token       string
 
 	header http.Header
-}
-
-// UserOptions overrides the defaults of CreateUser.
-type UserOptions struct {
-	Email        string
-	DisplayName  string
-	Language     api.Language
-	IsUnverified bool
-}
-
-// CreateUser signs up a user whose email is verified. It sends no email.
-func (s *Server) CreateUser() *User {
-	s.T.Helper()
-	return s.CreateUserWithOptions(UserOptions{})
-}
-
-// CreateUserWithOptions is CreateUser with options.
-func (s *Server) CreateUserWithOptions(options UserOptions) *User {
-	s.T.Helper()
-	userNumber := s.userCount.Add(1)
-	user := s.NewUser(Decode[api.AuthResult](s.TrySignUp(api.SignUpRequest{
-		Email:       cmp.Or(options.Email, fmt.Sprintf("user%04d@example.com", userNumber)),
-		Password:    Password,
-		DisplayName: cmp.Or(options.DisplayName, fmt.Sprintf("User %04d", userNumber)),
-		Language:    new(cmp.Or(options.Language, api.LanguageEn)),
-	})))
-	if !options.IsUnverified {
-		s.ExecSQL(`UPDATE users SET email_verified_at = created_at WHERE id = $1`, user.ID)
-	}
-	return user
 }
 
 // NewAnonymousUser returns a User without an auth token.
