@@ -38,15 +38,11 @@ type profileExport struct {
 	ChildProfiles []profileExport   `json:"child_profiles"`
 }
 
-func tryExportData(user *testserver.User) *testserver.Response {
-	return user.ReadResponse(user.Client.ExportAccountData(user.T.Context()))
-}
-
 func TestExportHasSectionForEveryUserReference(t *testing.T) {
 	t.Parallel()
 	user := createActiveUser(t)
 
-	export := testserver.Decode[api.AccountExport](tryExportData(user.User))
+	export := testserver.Decode[api.AccountExport](user.TryExportAccountData())
 
 	for _, reference := range listUserReferences(user.Server) {
 		assert.NotEmpty(t, export[exportSectionByReference[reference]], "no export section covers %v", reference)
@@ -57,7 +53,7 @@ func TestExportListsEachProfileWithItsOwnAttendance(t *testing.T) {
 	t.Parallel()
 	user := createActiveUser(t)
 
-	export := testserver.Decode[profileExport](tryExportData(user.User))
+	export := testserver.Decode[profileExport](user.TryExportAccountData())
 
 	assert.Equal(t, user.Email, export.Profile.Email)
 	assert.Len(t, export.Attendance, 1)
@@ -71,7 +67,7 @@ func TestExportHoldsNoPasswordHashOrOtherUsersEmail(t *testing.T) {
 	const bcryptPrefix = "$2a$"
 	user := createActiveUser(t)
 
-	response := tryExportData(user.User)
+	response := user.TryExportAccountData()
 
 	response.RequireSuccess()
 	assert.NotContains(t, string(response.Body), bcryptPrefix)

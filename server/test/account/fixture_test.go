@@ -1,7 +1,6 @@
 package account_test
 
 import (
-	"os"
 	"testing"
 	"time"
 
@@ -80,13 +79,6 @@ func listUserReferences(server *testserver.Server) []userReference {
 	require.NoError(server.T, err)
 	require.NotEmpty(server.T, references)
 	return references
-}
-
-func listUploadedFiles(server *testserver.Server) []os.DirEntry {
-	server.T.Helper()
-	files, err := os.ReadDir(server.Config.UploadDirectory)
-	require.NoError(server.T, err)
-	return files
 }
 
 func runPurge(server *testserver.Server) {

@@ -76,6 +76,6 @@ func TestConcurrentPhotoUploadsLeaveOneFile(t *testing.T) {
 
 	testserver.RunConcurrently(8, func(int) *testserver.Response { return user.TryUploadSamplePhoto("/me/photo") })
 
-	assert.Len(t, listUploadedFiles(server), 1)
+	assert.Len(t, server.ListPhotoFiles(), 1)
 	assert.Equal(t, http.StatusOK, getPhotoStatus(user, *user.GetAccount().PhotoURL))
 }

@@ -58,7 +58,7 @@ func TestPurgeDeletesOnlyTheFamilysPhotoFiles(t *testing.T) {
 	user.DeleteAccount()
 	runPurge(user.Server)
 
-	if files := listUploadedFiles(user.Server); assert.Len(t, files, 1) {
+	if files := user.Server.ListPhotoFiles(); assert.Len(t, files, 1) {
 		assert.Contains(t, retainedURL, files[0].Name())
 	}
 }
@@ -100,6 +100,6 @@ func TestPurgeRetriesAPhotoFileThatItCouldNotDelete(t *testing.T) {
 
 	runPurge(server)
 
-	assert.Empty(t, listUploadedFiles(server))
+	assert.Empty(t, server.ListPhotoFiles())
 	assert.Zero(t, server.CountRows("users"))
 }

@@ -1,7 +1,6 @@
 package auth_test
 
 import (
-	"net/http"
 	"testing"
 	"time"
 
@@ -9,21 +8,10 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"matspot/server/api"
 	"matspot/server/test/testserver"
 )
 
 const day = 24 * time.Hour
-
-func assertSignedOut(user *testserver.User) {
-	user.T.Helper()
-	user.TryGetAccount().AssertProblem(http.StatusUnauthorized, api.ErrorCodeUnauthenticated)
-}
-
-func renewAuthToken(user *testserver.User) *testserver.User {
-	user.T.Helper()
-	return user.Server.NewUser(testserver.Decode[api.AuthResult](user.ReadResponse(user.Client.RenewAuthToken(user.T.Context()))))
-}
 
 // replaceSignature returns user with a token that has the same claims and another signature.
 func replaceSignature(user *testserver.User, method jwt.SigningMethod, key any) *testserver.User {

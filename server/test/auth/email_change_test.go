@@ -25,7 +25,7 @@ func tryConfirmEmailChange(user *testserver.User, code string) *testserver.Respo
 
 func TestEmailChangeSetsVerifiedNewAddress(t *testing.T) {
 	t.Parallel()
-	user := testserver.New(t).CreateUserWithOptions(unverified)
+	user := testserver.New(t).CreateUserWithOptions(unverifiedUserOptions)
 
 	account := testserver.Decode[api.User](tryConfirmEmailChange(user, requestEmailChange(user)))
 
@@ -59,7 +59,7 @@ func TestEmailStaysUnchangedAfterWrongCode(t *testing.T) {
 	user := testserver.New(t).CreateUser()
 	requestEmailChange(user)
 
-	assertInvalidCode(t, tryConfirmEmailChange(user, wrongCode))
+	assertInvalidCode(t, tryConfirmEmailChange(user, incorrectCode))
 
 	assert.Equal(t, user.Email, user.GetAccount().Email)
 }

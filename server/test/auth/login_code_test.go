@@ -15,14 +15,9 @@ import (
 
 const (
 	newEmail = "new@example.com"
-	// wrongCode cannot equal a generated code, which has only digits.
-	wrongCode = "00000x"
+	// incorrectCode cannot equal a generated code, which has only digits.
+	incorrectCode = "00000x"
 )
-
-func assertInvalidCode(t *testing.T, response *testserver.Response) {
-	t.Helper()
-	response.AssertProblem(http.StatusUnprocessableEntity, api.ErrorCodeInvalidLoginCode)
-}
 
 func requestGermanLoginCode(user *testserver.User) {
 	user.T.Helper()
@@ -111,7 +106,7 @@ func TestLoginCodeWorksOnFifthAttempt(t *testing.T) {
 	anonymous := testserver.New(t).NewAnonymousUser()
 	code := anonymous.RequestLoginCode(newEmail)
 	for range 4 {
-		assertInvalidCode(t, anonymous.TryVerifyLoginCode(newEmail, wrongCode))
+		assertInvalidCode(t, anonymous.TryVerifyLoginCode(newEmail, incorrectCode))
 	}
 
 	assert.Equal(t, http.StatusOK, anonymous.TryVerifyLoginCode(newEmail, code).Status)
@@ -122,7 +117,7 @@ func TestLoginCodeIsRefusedAfterFiveWrongAttempts(t *testing.T) {
 	anonymous := testserver.New(t).NewAnonymousUser()
 	code := anonymous.RequestLoginCode(newEmail)
 
-	testserver.RunConcurrently(5, func(int) *testserver.Response { return anonymous.TryVerifyLoginCode(newEmail, wrongCode) })
+	testserver.RunConcurrently(5, func(int) *testserver.Response { return anonymous.TryVerifyLoginCode(newEmail, incorrectCode) })
 
 	assertInvalidCode(t, anonymous.TryVerifyLoginCode(newEmail, code))
 }

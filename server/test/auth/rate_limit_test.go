@@ -71,9 +71,9 @@ func TestSuccessfulLogInsAreNotLimited(t *testing.T) {
 func TestOneIPCannotLockOutAnEmail(t *testing.T) {
 	t.Parallel()
 	server := newServerBehindProxy(t)
-	user, stranger := server.CreateUser(), newForwardedUser(server, "192.0.2.1")
+	user, otherCaller := server.CreateUser(), newForwardedUser(server, "192.0.2.1")
 
-	testserver.RunConcurrently(60, func(int) *testserver.Response { return stranger.TryLogIn(user.Email, "wrong password") })
+	testserver.RunConcurrently(60, func(int) *testserver.Response { return otherCaller.TryLogIn(user.Email, "wrong password") })
 
 	assert.Equal(t, http.StatusOK, newForwardedUser(server, "192.0.2.2").TryLogIn(user.Email, testserver.Password).Status)
 }
@@ -124,7 +124,7 @@ func TestFailedCodesAreLimitedAcrossReplacedCodes(t *testing.T) {
 	t.Parallel()
 	anonymous := testserver.New(t).NewAnonymousUser()
 	for range 10 {
-		assertInvalidCode(t, anonymous.TryVerifyLoginCode(newEmail, wrongCode))
+		assertInvalidCode(t, anonymous.TryVerifyLoginCode(newEmail, incorrectCode))
 	}
 
 	assertRateLimited(t, anonymous.TryVerifyLoginCode(newEmail, anonymous.RequestLoginCode(newEmail)))

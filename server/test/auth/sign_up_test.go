@@ -11,10 +11,6 @@ import (
 	"matspot/server/test/testserver"
 )
 
-func newSignUpRequest(email string) api.SignUpRequest {
-	return api.SignUpRequest{Email: email, Password: testserver.Password, DisplayName: "Ana Souza"}
-}
-
 func TestSignUpCreatesUnverifiedSignedInAccount(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)

@@ -11,12 +11,10 @@ import (
 	"matspot/server/test/testserver"
 )
 
-var unverified = testserver.UserOptions{IsUnverified: true}
-
 func TestVerificationWithOwnTokenKeepsPasswordAndOtherDevices(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	user := server.CreateUserWithOptions(unverified)
+	user := server.CreateUserWithOptions(unverifiedUserOptions)
 	otherDevice := server.LogIn(user.Email, testserver.Password)
 
 	user.SignInWithCode(user.Email)
@@ -29,7 +27,7 @@ func TestVerificationWithOwnTokenKeepsPasswordAndOtherDevices(t *testing.T) {
 func TestVerificationWithoutOwnTokenLocksOutPreviousRegistrant(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	registrant := server.CreateUserWithOptions(unverified)
+	registrant := server.CreateUserWithOptions(unverifiedUserOptions)
 
 	result := server.NewAnonymousUser().SignInWithCode(registrant.Email)
 
@@ -41,7 +39,7 @@ func TestVerificationWithoutOwnTokenLocksOutPreviousRegistrant(t *testing.T) {
 func TestVerificationWithAnotherAccountsTokenLocksOutPreviousRegistrant(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	registrant := server.CreateUserWithOptions(unverified)
+	registrant := server.CreateUserWithOptions(unverifiedUserOptions)
 
 	server.CreateUser().SignInWithCode(registrant.Email)
 
@@ -51,7 +49,7 @@ func TestVerificationWithAnotherAccountsTokenLocksOutPreviousRegistrant(t *testi
 func TestLogInWithPasswordThatVerificationIsClearingIsRefused(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	registrant, anonymous := server.CreateUserWithOptions(unverified), server.NewAnonymousUser()
+	registrant, anonymous := server.CreateUserWithOptions(unverifiedUserOptions), server.NewAnonymousUser()
 	code := anonymous.RequestLoginCode(registrant.Email)
 	verification, logIn := make(chan *testserver.Response, 1), make(chan *testserver.Response, 1)
 

@@ -47,7 +47,7 @@ func createSystemUnderTest(server *testserver.Server) *systemUnderTest {
 
 // runConcurrently sends commands at the same time. A deadlock would surface as a 5xx status.
 func (s *systemUnderTest) runConcurrently(t *rapid.T, commands []command) []outcome {
-	responses := s.sendOverlapping(commands)
+	responses := s.sendOverlappingCommands(commands)
 	outcomes := make([]outcome, len(responses))
 	for index, response := range responses {
 		require.NoError(t, response.Err)
@@ -64,8 +64,8 @@ func (s *systemUnderTest) runConcurrently(t *rapid.T, commands []command) []outc
 	return outcomes
 }
 
-// sendOverlapping holds the first command's session lock until every request has either finished or waits for a lock.
-func (s *systemUnderTest) sendOverlapping(commands []command) []*testserver.Response {
+// sendOverlappingCommands holds the first command's session lock until every request has either finished or waits for a lock.
+func (s *systemUnderTest) sendOverlappingCommands(commands []command) []*testserver.Response {
 	server := s.gym.Server
 	var finishedCount atomic.Int64
 	responses := make(chan []*testserver.Response, 1)

@@ -102,7 +102,7 @@ func TestDeletingChildPromotesWaitlistedUser(t *testing.T) {
 	assert.Equal(t, "booked", waitlistedUser.GetBookingStatus(session.ID))
 }
 
-func TestDeletingGuardianFreesSpotsOfBookedAndWaitlistedSiblings(t *testing.T) {
+func TestDeletingGuardianCancelsBookingsOfAllChildren(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	session := f.gym.CreateSession(testserver.SessionOptions{Capacity: 1})

@@ -111,7 +111,7 @@ func TestExportIncludesChildren(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	response := f.guardian.ReadResponse(f.guardian.Client.ExportAccountData(t.Context()))
+	response := f.guardian.TryExportAccountData()
 
 	assert.Contains(t, string(response.Body), childName)
 }

@@ -2,24 +2,15 @@ package gym_test
 
 import (
 	"net/http"
-	"os"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"matspot/server/test/testserver"
 )
 
 func getPhotoPath(gym *testserver.Gym) string {
 	return "/gyms/" + gym.ID.String() + "/photo"
-}
-
-func countPhotoFiles(server *testserver.Server) int {
-	server.T.Helper()
-	entries, err := os.ReadDir(server.Config.UploadDirectory)
-	require.NoError(server.T, err)
-	return len(entries)
 }
 
 func TestUploadedPhotoIsServedAsJPEG(t *testing.T) {
@@ -38,7 +29,7 @@ func TestConcurrentReplacementsLeaveOnlyTheCurrentFile(t *testing.T) {
 
 	testserver.RunConcurrently(6, func(int) *testserver.Response { return gym.Admin.TryUploadSamplePhoto(getPhotoPath(gym)) })
 
-	assert.Equal(t, 1, countPhotoFiles(gym.Server))
+	assert.Len(t, gym.Server.ListPhotoFiles(), 1)
 	gym.Admin.SendRequest(http.MethodGet, *gym.Admin.GetMembership(gym.ID).Gym.PhotoURL, nil).RequireSuccess()
 }
 
@@ -50,7 +41,7 @@ func TestDeletingThePhotoDeletesItsFile(t *testing.T) {
 	gym.Admin.SendRequest(http.MethodDelete, getPhotoPath(gym), nil).RequireSuccess()
 
 	assert.Nil(t, gym.Admin.GetMembership(gym.ID).Gym.PhotoURL)
-	assert.Zero(t, countPhotoFiles(gym.Server))
+	assert.Empty(t, gym.Server.ListPhotoFiles())
 }
 
 func TestClosingDeletesThePhotoFile(t *testing.T) {
@@ -60,5 +51,5 @@ func TestClosingDeletesThePhotoFile(t *testing.T) {
 
 	gym.Close()
 
-	assert.Zero(t, countPhotoFiles(gym.Server))
+	assert.Empty(t, gym.Server.ListPhotoFiles())
 }

@@ -1,8 +1,6 @@
 package insights_test
 
 import (
-	"time"
-
 	"matspot/server/api"
 	"matspot/server/test/testserver"
 )
@@ -14,18 +12,8 @@ type roster struct {
 	booked, waitlisted, present, absent users
 }
 
-func addStudent(gym *testserver.Gym, displayName string) *testserver.User {
-	gym.T.Helper()
-	return gym.AddMember(gym.Server.CreateUserWithOptions(testserver.UserOptions{DisplayName: displayName}), api.RoleStudent)
-}
-
-// getJanuaryTime returns a wall-clock time of gym in January 2027.
-func getJanuaryTime(gym *testserver.Gym, day, hour, minute int) time.Time {
-	return time.Date(2027, time.January, day, hour, minute, 0, 0, gym.Location)
-}
-
-// runSession books the session, moves the clock to its start and marks attendance.
-func runSession(gym *testserver.Gym, session api.Session, roster roster) {
+// bookAndMarkSession books the session, moves the clock to its start and marks attendance.
+func bookAndMarkSession(gym *testserver.Gym, session api.Session, roster roster) {
 	gym.T.Helper()
 	for _, user := range roster.booked {
 		user.BookSession(session.ID)
@@ -59,7 +47,7 @@ func insertPastMarks(gym *testserver.Gym, user *testserver.User, status api.Atte
 
 func addStudentWithVisits(gym *testserver.Gym, displayName string, daysAgo ...int) *testserver.User {
 	gym.T.Helper()
-	student := addStudent(gym, displayName)
+	student := gym.AddNamedMember(displayName, api.RoleStudent)
 	insertPastMarks(gym, student, api.AttendanceStatusPresent, daysAgo...)
 	return student
 }

@@ -15,7 +15,7 @@ func listInactiveMembers(gym *testserver.Gym, params api.ListInactiveMembersPara
 	return testserver.Decode[api.InactiveMemberPage](response)
 }
 
-func getNames(page api.InactiveMemberPage) []string {
+func listDisplayNames(page api.InactiveMemberPage) []string {
 	var names []string
 	for _, member := range page.Items {
 		names = append(names, member.DisplayName)
@@ -25,7 +25,7 @@ func getNames(page api.InactiveMemberPage) []string {
 
 func listInactiveNames(gym *testserver.Gym) []string {
 	gym.T.Helper()
-	return getNames(listInactiveMembers(gym, api.ListInactiveMembersParams{}))
+	return listDisplayNames(listInactiveMembers(gym, api.ListInactiveMembersParams{}))
 }
 
 func TestInactiveMemberHasDaysSinceLastVisitAndFormerFrequency(t *testing.T) {
@@ -86,6 +86,6 @@ func TestEveryPageOfInactiveMembersHasTheTotalCount(t *testing.T) {
 	firstPage := listInactiveMembers(gym, api.ListInactiveMembersParams{Limit: new(1)})
 	secondPage := listInactiveMembers(gym, api.ListInactiveMembersParams{Cursor: firstPage.NextCursor})
 
-	assert.ElementsMatch(t, []string{"Jonas", "Mia"}, append(getNames(firstPage), getNames(secondPage)...))
+	assert.ElementsMatch(t, []string{"Jonas", "Mia"}, append(listDisplayNames(firstPage), listDisplayNames(secondPage)...))
 	assert.Equal(t, []int{2, 2}, []int{firstPage.TotalCount, secondPage.TotalCount})
 }

@@ -11,18 +11,6 @@ import (
 	"matspot/server/test/testserver"
 )
 
-func createListedGym(t *testing.T) *testserver.Gym {
-	t.Helper()
-	return testserver.New(t).CreateGymWithOptions(testserver.GymOptions{IsListed: true})
-}
-
-func addApplicant(gym *testserver.Gym) *testserver.User {
-	gym.T.Helper()
-	applicant := gym.Server.CreateUser()
-	applicant.CreateJoinRequest(gym.ID)
-	return applicant
-}
-
 func TestJoinRequestNotifiesOnlyAdmins(t *testing.T) {
 	t.Parallel()
 	gym := createListedGym(t)

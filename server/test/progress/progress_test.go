@@ -2,43 +2,12 @@ package progress_test
 
 import (
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"matspot/server/api"
 	"matspot/server/test/testserver"
 )
-
-// createGymWithStudent starts a server on 2026-12-01, with a gym in Berlin.
-func createGymWithStudent(t *testing.T) (*testserver.Gym, *testserver.User) {
-	t.Helper()
-	gym := testserver.NewWithOptions(t, testserver.Options{StartTime: testserver.MustParseDate("2026-12-01").Time}).CreateGym()
-	return gym, gym.AddStudent()
-}
-
-func joinGymInAuckland(student *testserver.User) *testserver.Gym {
-	gym := student.Server.CreateGymWithOptions(testserver.GymOptions{Name: "Auckland MMA", Timezone: "Pacific/Auckland"})
-	gym.AddMember(student, api.RoleStudent)
-	return gym
-}
-
-func parseGymTime(gym *testserver.Gym, wallClockTime string) time.Time {
-	instant, err := time.ParseInLocation("2006-01-02 15:04", wallClockTime, gym.Location)
-	require.NoError(gym.T, err)
-	return instant
-}
-
-func setGymTime(gym *testserver.Gym, wallClockTime string) {
-	gym.Server.Clock.SetTime(parseGymTime(gym, wallClockTime))
-}
-
-func attendSessions(gym *testserver.Gym, student *testserver.User, startTimes ...string) {
-	for _, startTime := range startTimes {
-		gym.CreateAttendedSession(testserver.SessionOptions{StartsAt: parseGymTime(gym, startTime)}, student)
-	}
-}
 
 func TestProgressWithoutAttendanceIsZero(t *testing.T) {
 	t.Parallel()
@@ -119,42 +88,4 @@ func TestReachedMilestoneIsReplacedByNext(t *testing.T) {
 	}
 
 	assert.Equal(t, new(25), student.GetProgress().NextMilestone)
-}
-
-func markPresentBeforeStart(gym *testserver.Gym, student *testserver.User, startTime string) api.Session {
-	session := gym.CreateSession(testserver.SessionOptions{StartsAt: parseGymTime(gym, startTime)})
-	gym.Server.Clock.SetTime(session.StartsAt.Add(-10 * time.Minute))
-	gym.Admin.MarkAttendance(session.ID, student, api.AttendanceStatusPresent)
-	return session
-}
-
-func TestSessionCancelledAfterMarkDoesNotCount(t *testing.T) {
-	t.Parallel()
-	gym, student := createGymWithStudent(t)
-	session := markPresentBeforeStart(gym, student, "2026-12-02 18:00")
-
-	gym.CancelSession(session.ID)
-
-	assert.Zero(t, student.GetProgress().TotalAttendanceCount)
-}
-
-func TestSessionMovedAfterMarkCountsOnItsNewDate(t *testing.T) {
-	t.Parallel()
-	gym, student := createGymWithStudent(t)
-	session := markPresentBeforeStart(gym, student, "2026-12-02 23:45")
-	newDate := testserver.MustParseDate("2026-12-03")
-
-	gym.UpdateSession(session.ID, api.UpdateSessionRequest{StartDate: &newDate, StartTime: new("00:15")})
-
-	assert.Equal(t, []api.DailyAttendance{{Date: newDate, AttendanceCount: 1}}, student.GetProgress().RecentDays)
-}
-
-func TestSessionPostponedByADayAfterMarkDoesNotCount(t *testing.T) {
-	t.Parallel()
-	gym, student := createGymWithStudent(t)
-	session := markPresentBeforeStart(gym, student, "2026-12-02 18:00")
-
-	gym.UpdateSession(session.ID, api.UpdateSessionRequest{StartDate: new(testserver.MustParseDate("2026-12-03"))})
-
-	assert.Zero(t, student.GetProgress().TotalAttendanceCount)
 }

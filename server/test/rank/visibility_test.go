@@ -88,7 +88,7 @@ func TestExportIncludesAwards(t *testing.T) {
 	f := newFixture(t)
 	f.awardStudent(f.white, 2)
 
-	export := testserver.Decode[api.AccountExport](f.student.ReadResponse(f.student.Client.ExportAccountData(t.Context())))
+	export := testserver.Decode[api.AccountExport](f.student.TryExportAccountData())
 
 	require.Len(t, export["rank_awards"], 1)
 	assert.Subset(t, export["rank_awards"].([]any)[0], map[string]any{"rank_name": "White belt", "stripe_count": 2.0})

@@ -3,7 +3,6 @@ package schedule_test
 import (
 	"sync"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -11,8 +10,6 @@ import (
 	"matspot/server/internal/postgres"
 	"matspot/server/test/testserver"
 )
-
-const week = 7 * 24 * time.Hour
 
 func TestNewTemplateHasFourWeeksOfSessions(t *testing.T) {
 	t.Parallel()

@@ -12,14 +12,6 @@ import (
 	"matspot/server/test/testserver"
 )
 
-// createSessionAt creates a session at a gym-local time such as "2027-01-05 18:00".
-func createSessionAt(gym *testserver.Gym, localStart string) api.Session {
-	gym.T.Helper()
-	startsAt, err := time.ParseInLocation("2006-01-02 15:04", localStart, gym.Location)
-	assert.NoError(gym.T, err)
-	return gym.CreateSession(testserver.SessionOptions{StartsAt: startsAt})
-}
-
 func TestScheduleUsesInclusiveGymLocalDates(t *testing.T) {
 	t.Parallel()
 	gym := testserver.New(t).CreateGymWithOptions(testserver.GymOptions{Timezone: "Pacific/Auckland"})

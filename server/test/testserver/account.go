@@ -29,3 +29,8 @@ func (u *User) DeleteAccount() {
 	u.T.Helper()
 	u.TryDeleteAccount().RequireSuccess()
 }
+
+// TryExportAccountData sends GET /me/export.
+func (u *User) TryExportAccountData() *Response {
+	return u.ReadResponse(u.Client.ExportAccountData(u.T.Context()))
+}

@@ -17,30 +17,20 @@ func (u *User) TrySendGymAnnouncement(gymID uuid.UUID, text string) *Response {
 	return u.ReadResponse(u.Client.SendGymAnnouncement(u.T.Context(), gymID, api.AnnouncementRequest{Text: text}))
 }
 
-// SendGymAnnouncement sends text to the people of gymID.
+// SendGymAnnouncement sends text to the members of gymID.
 func (u *User) SendGymAnnouncement(gymID uuid.UUID, text string) api.Announcement {
 	u.T.Helper()
 	return Decode[api.Announcement](u.TrySendGymAnnouncement(gymID, text))
 }
 
-// TrySendEventAnnouncement sends POST /events/{id}/announcements.
-func (u *User) TrySendEventAnnouncement(eventID uuid.UUID, text string) *Response {
-	return u.ReadResponse(u.Client.SendEventAnnouncement(u.T.Context(), eventID, api.AnnouncementRequest{Text: text}))
-}
-
-// SendEventAnnouncement sends text to the people of eventID.
+// SendEventAnnouncement sends text to the attendees of eventID.
 func (u *User) SendEventAnnouncement(eventID uuid.UUID, text string) api.Announcement {
 	u.T.Helper()
-	return Decode[api.Announcement](u.TrySendEventAnnouncement(eventID, text))
+	return Decode[api.Announcement](u.ReadResponse(u.Client.SendEventAnnouncement(u.T.Context(), eventID, api.AnnouncementRequest{Text: text})))
 }
 
-// TrySendSessionAnnouncement sends POST /sessions/{id}/announcements.
-func (u *User) TrySendSessionAnnouncement(sessionID uuid.UUID, text string) *Response {
-	return u.ReadResponse(u.Client.SendSessionAnnouncement(u.T.Context(), sessionID, api.AnnouncementRequest{Text: text}))
-}
-
-// SendSessionAnnouncement sends text to the people of sessionID.
+// SendSessionAnnouncement sends text to the participants of sessionID.
 func (u *User) SendSessionAnnouncement(sessionID uuid.UUID, text string) api.Announcement {
 	u.T.Helper()
-	return Decode[api.Announcement](u.TrySendSessionAnnouncement(sessionID, text))
+	return Decode[api.Announcement](u.ReadResponse(u.Client.SendSessionAnnouncement(u.T.Context(), sessionID, api.AnnouncementRequest{Text: text})))
 }

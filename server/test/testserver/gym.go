@@ -84,6 +84,14 @@ func (g *Gym) GetOverview() api.GymOverview {
 	return Decode[api.GymOverview](g.Admin.ReadResponse(g.Admin.Client.GetGymOverview(g.T.Context(), g.ID)))
 }
 
+// ParseLocalTime parses a wall-clock time of the gym, such as "2027-01-05 18:00".
+func (g *Gym) ParseLocalTime(text string) time.Time {
+	g.T.Helper()
+	instant, err := time.ParseInLocation("2006-01-02 15:04", text, g.Location)
+	require.NoError(g.T, err)
+	return instant
+}
+
 func (g *Gym) setProfile(response *Response) {
 	g.T.Helper()
 	g.Gym = Decode[api.Gym](response)

@@ -37,6 +37,12 @@ func (g *Gym) AddAdmin() *User {
 	return g.AddMember(g.Server.CreateUser(), api.RoleAdmin)
 }
 
+// AddNamedMember creates a user with displayName who has role at the gym.
+func (g *Gym) AddNamedMember(displayName string, role api.Role) *User {
+	g.T.Helper()
+	return g.AddMember(g.Server.CreateUserWithOptions(UserOptions{DisplayName: displayName}), role)
+}
+
 // AddMember makes user an active member with role, through a new invite code, and returns user.
 func (g *Gym) AddMember(user *User, role api.Role) *User {
 	g.T.Helper()

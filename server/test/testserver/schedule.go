@@ -116,11 +116,6 @@ func ListSessionIDs(sessions []api.Session) []uuid.UUID {
 	return MapSessions(sessions, func(session api.Session) uuid.UUID { return session.ID })
 }
 
-// ListSessionStates returns the state of each of sessions.
-func ListSessionStates(sessions []api.Session) []api.SessionState {
-	return MapSessions(sessions, func(session api.Session) api.SessionState { return session.State })
-}
-
 // FormatSessionStarts returns the starts_at of each of sessions as the server sent it.
 func FormatSessionStarts(sessions []api.Session) []string {
 	return MapSessions(sessions, func(session api.Session) string { return session.StartsAt.Format(time.RFC3339) })

@@ -7,6 +7,9 @@ import (
 	"image/png"
 	"mime/multipart"
 	"net/http"
+	"os"
+
+	"github.com/stretchr/testify/require"
 
 	"matspot/server/api"
 )
@@ -31,4 +34,12 @@ func (u *User) TryUploadSamplePhoto(path string) *Response {
 func (u *User) UploadSamplePhoto(path string) string {
 	u.T.Helper()
 	return Decode[api.Photo](u.TryUploadSamplePhoto(path)).PhotoURL
+}
+
+// ListPhotoFiles returns the entries of the upload directory.
+func (s *Server) ListPhotoFiles() []os.DirEntry {
+	s.T.Helper()
+	files, err := os.ReadDir(s.Config.UploadDirectory)
+	require.NoError(s.T, err)
+	return files
 }
