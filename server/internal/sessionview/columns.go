@@ -56,12 +56,10 @@ func (s *sessionScanner) scanSession(row pgx.Row) (api.Session, error) {
 	if err := row.Scan(s.targets...); err != nil {
 		return api.Session{}, err
 	}
-	location, err := localtime.LoadLocation(s.timezone)
-	if err != nil {
+	session := s.session
+	if err := localtime.ConvertToTimezone(s.timezone, &session.StartsAt, &session.EndsAt); err != nil {
 		return api.Session{}, err
 	}
-	session := s.session
-	session.StartsAt, session.EndsAt = session.StartsAt.In(location), session.EndsAt.In(location)
 	if s.bookingID != nil {
 		session.MyBooking = &api.Booking{ID: *s.bookingID, State: api.BookingState(*s.bookingState), WaitlistNumber: s.waitlistNumber}
 	}

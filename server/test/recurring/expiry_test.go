@@ -15,11 +15,11 @@ const (
 )
 
 // markSessions marks the student in the first sessions, and leaves the clock at the start of the last marked one.
-func (s subscription) markSessions(statuses ...api.AttendanceStatus) {
-	s.Gym.T.Helper()
+func (f fixture) markSessions(statuses ...api.AttendanceStatus) {
+	f.Gym.T.Helper()
 	for index, status := range statuses {
-		s.Gym.Server.Clock.SetTime(s.Sessions[index].StartsAt)
-		s.Gym.Admin.MarkAttendance(s.Sessions[index].ID, s.Student, status)
+		f.Gym.Server.Clock.SetTime(f.Sessions[index].StartsAt)
+		f.Gym.Admin.MarkAttendance(f.Sessions[index].ID, f.Student, status)
 	}
 }
 
@@ -32,118 +32,118 @@ func assertEnded(student *testserver.User, expectedExplanation string) {
 
 func TestThreeConsecutiveAbsencesEndTheRecurringBooking(t *testing.T) {
 	t.Parallel()
-	subscription := createSubscription(t, testserver.TemplateOptions{})
+	f := newFixture(t, testserver.TemplateOptions{})
 
-	subscription.markSessions(absent, absent, absent)
-	subscription.runJobsAfter(week)
+	f.markSessions(absent, absent, absent)
+	f.runJobsAfter(week)
 
-	assertEnded(subscription.Student, "You missed it three times in a row. Dates that are already booked stay booked, so cancel any you can't make.")
+	assertEnded(f.Student, "You missed it three times in a row. Dates that are already booked stay booked, so cancel any you can't make.")
 }
 
 func TestPresentMarkResetsTheAbsenceCount(t *testing.T) {
 	t.Parallel()
-	subscription := createSubscription(t, testserver.TemplateOptions{})
+	f := newFixture(t, testserver.TemplateOptions{})
 
-	subscription.markSessions(absent, present, absent, absent)
-	subscription.runJobsAfter(week)
+	f.markSessions(absent, present, absent, absent)
+	f.runJobsAfter(week)
 
-	assert.Len(t, subscription.Student.ListRecurringBookings(), 1)
+	assert.Len(t, f.Student.ListRecurringBookings(), 1)
 }
 
 func TestAbsenceInARunningSessionDoesNotCountYet(t *testing.T) {
 	t.Parallel()
-	subscription := createSubscription(t, testserver.TemplateOptions{})
+	f := newFixture(t, testserver.TemplateOptions{})
 
-	subscription.markSessions(absent, absent, absent)
-	subscription.Gym.Server.RunJobs()
+	f.markSessions(absent, absent, absent)
+	f.Gym.Server.RunJobs()
 
-	assert.Len(t, subscription.Student.ListRecurringBookings(), 1)
+	assert.Len(t, f.Student.ListRecurringBookings(), 1)
 }
 
 func TestAbsencesBeforeSubscribingDoNotCount(t *testing.T) {
 	t.Parallel()
-	subscription := createSubscription(t, testserver.TemplateOptions{})
-	subscription.markSessions(absent, absent, absent)
-	subscription.runJobsAfter(week)
+	f := newFixture(t, testserver.TemplateOptions{})
+	f.markSessions(absent, absent, absent)
+	f.runJobsAfter(week)
 
-	subscription.Student.CreateRecurringBooking(subscription.Template.ID)
-	subscription.Gym.Server.RunJobs()
+	f.Student.CreateRecurringBooking(f.Template.ID)
+	f.Gym.Server.RunJobs()
 
-	assert.Len(t, subscription.Student.ListRecurringBookings(), 1)
+	assert.Len(t, f.Student.ListRecurringBookings(), 1)
 }
 
 func TestRecurringBookingEndsWithTheMembership(t *testing.T) {
 	t.Parallel()
-	subscription := createSubscription(t, testserver.TemplateOptions{})
+	f := newFixture(t, testserver.TemplateOptions{})
 
-	subscription.Gym.RemoveMember(subscription.Student)
+	f.Gym.RemoveMember(f.Student)
 
-	assertEnded(subscription.Student, "You're no longer a member of this gym.")
+	assertEnded(f.Student, "You're no longer a member of this gym.")
 }
 
 func TestRecurringBookingEndsWhenTheTemplateIsDeleted(t *testing.T) {
 	t.Parallel()
-	subscription := createSubscription(t, testserver.TemplateOptions{})
+	f := newFixture(t, testserver.TemplateOptions{})
 
-	subscription.Gym.DeleteClassTemplate(subscription.Template.ID)
+	f.Gym.DeleteClassTemplate(f.Template.ID)
 
-	assertEnded(subscription.Student, "The class was taken off the schedule, and its upcoming dates are cancelled.")
+	assertEnded(f.Student, "The class was taken off the schedule, and its upcoming dates are cancelled.")
 }
 
 func TestRecurringBookingEndsAfterTheTemplatesLastDate(t *testing.T) {
 	t.Parallel()
-	subscription := createSubscription(t, testserver.TemplateOptions{LastDate: "2027-01-12"})
-	subscription.runJobsAfter(week)
-	assert.Len(t, subscription.Student.ListRecurringBookings(), 1)
+	f := newFixture(t, testserver.TemplateOptions{LastDate: "2027-01-12"})
+	f.runJobsAfter(week)
+	assert.Len(t, f.Student.ListRecurringBookings(), 1)
 
-	subscription.runJobsAfter(week)
+	f.runJobsAfter(week)
 
-	assertEnded(subscription.Student, "The class has had its last date.")
+	assertEnded(f.Student, "The class has had its last date.")
 }
 
-func TestLoweringTheShareEndsTheLatestSubscriptions(t *testing.T) {
+func TestLoweringTheShareEndsTheLatestRecurringBookings(t *testing.T) {
 	t.Parallel()
-	subscription := createSubscription(t, testserver.TemplateOptions{Capacity: 10})
-	laterSubscriber := subscription.Gym.AddStudent()
-	laterSubscriber.CreateRecurringBooking(subscription.Template.ID)
+	f := newFixture(t, testserver.TemplateOptions{Capacity: 10})
+	laterSubscriber := f.Gym.AddStudent()
+	laterSubscriber.CreateRecurringBooking(f.Template.ID)
 
-	subscription.Gym.Update(api.UpdateGymRequest{RecurringBookingSharePercent: new(10)})
+	f.Gym.Update(api.UpdateGymRequest{RecurringBookingSharePercent: new(10)})
 
-	assert.Len(t, subscription.Student.ListRecurringBookings(), 1)
+	assert.Len(t, f.Student.ListRecurringBookings(), 1)
 	assertEnded(laterSubscriber, "Your gym now keeps fewer spots for weekly bookings. Dates that are already booked stay booked.")
 }
 
-func TestShareOfZeroEndsAllSubscriptionsWithOneNotification(t *testing.T) {
+func TestShareOfZeroEndsAllRecurringBookingsWithOneNotification(t *testing.T) {
 	t.Parallel()
-	subscription := createSubscription(t, testserver.TemplateOptions{})
-	subscription.Student.CreateRecurringBooking(subscription.Gym.CreateClassTemplate(testserver.TemplateOptions{}).ID)
+	f := newFixture(t, testserver.TemplateOptions{})
+	f.Student.CreateRecurringBooking(f.Gym.CreateClassTemplate(testserver.TemplateOptions{}).ID)
 
-	subscription.Gym.Update(api.UpdateGymRequest{RecurringBookingSharePercent: new(0)})
+	f.Gym.Update(api.UpdateGymRequest{RecurringBookingSharePercent: new(0)})
 
-	assertEnded(subscription.Student,
+	assertEnded(f.Student,
 		"Your gym turned weekly bookings off. Dates that are already booked stay booked. 1 more of your weekly bookings has ended too.")
 }
 
-func TestClosingTheGymEndsSubscriptionsWithoutASecondNotification(t *testing.T) {
+func TestClosingTheGymEndsRecurringBookingsWithoutASecondNotification(t *testing.T) {
 	t.Parallel()
-	subscription := createSubscription(t, testserver.TemplateOptions{})
+	f := newFixture(t, testserver.TemplateOptions{})
 
-	subscription.Gym.Close()
+	f.Gym.Close()
 
-	assert.Empty(t, subscription.Student.ListRecurringBookings())
-	assert.Len(t, subscription.Student.ListNotifications(), 1)
+	assert.Empty(t, f.Student.ListRecurringBookings())
+	assert.Len(t, f.Student.ListNotifications(), 1)
 }
 
 func TestEndNotificationIsTranslated(t *testing.T) {
 	t.Parallel()
-	subscription := createSubscription(t, testserver.TemplateOptions{})
-	subscription.Gym.RemoveMember(subscription.Student)
+	f := newFixture(t, testserver.TemplateOptions{})
+	f.Gym.RemoveMember(f.Student)
 
 	for language, expectedBody := range map[api.Language]string{
 		api.LanguageDe:   "Deine wöchentliche Buchung für Muay Thai dienstags um 18:00 ist beendet. Du bist nicht mehr Mitglied in diesem Gym.",
 		api.LanguagePtBR: "Sua reserva semanal de Muay Thai às terças, às 18:00, foi encerrada. Você não é mais membro desta academia.",
 	} {
-		subscription.Student.UpdateAccount(api.UpdateAccountRequest{Language: &language})
-		assert.Equal(t, []string{expectedBody}, subscription.Student.ListNotificationBodies())
+		f.Student.UpdateAccount(api.UpdateAccountRequest{Language: &language})
+		assert.Equal(t, []string{expectedBody}, f.Student.ListNotificationBodies())
 	}
 }

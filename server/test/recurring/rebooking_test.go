@@ -12,13 +12,13 @@ import (
 
 func TestRestorationTellsASubscriberThatTheRecurringBookingApplies(t *testing.T) {
 	t.Parallel()
-	subscription := createSubscription(t, testserver.TemplateOptions{})
-	closure := subscription.Gym.CreateClosure("2027-01-05", "2027-01-12")
+	f := newFixture(t, testserver.TemplateOptions{})
+	closure := f.Gym.CreateClosure("2027-01-05", "2027-01-12")
 
-	subscription.Gym.DeleteClosure(closure.ID)
+	f.Gym.DeleteClosure(closure.ID)
 
 	assert.Equal(t, []string{"Muay Thai 18:00 is back on, and your weekly booking applies again. 1 more of your classes is back too."},
-		subscription.Student.ListNotificationBodies(api.NotificationTypeSessionRestored))
+		f.Student.ListNotificationBodies(api.NotificationTypeSessionRestored))
 }
 
 func TestDateThatASubscriberBookedManuallyAndCancelledIsNotRebooked(t *testing.T) {
