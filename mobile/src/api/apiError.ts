@@ -22,10 +22,16 @@ export class ApiError extends Error {
   }
 }
 
-function getTransportErrorCode({ code, response }: AxiosError): ApiErrorCode {
+function hasTimeoutElapsed(config: AxiosError['config']): boolean {
+  if (!config?.sentAtMs || !config.timeout) return false;
+  return Date.now() - config.sentAtMs >= config.timeout;
+}
+
+function getTransportErrorCode({ code, config, response }: AxiosError): ApiErrorCode {
   // A response without problem details comes from a proxy in front of the server.
   if (response) return 'service_unavailable';
-  return code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline';
+  // React Native on Android reports a timeout as a network error.
+  return code === AxiosError.ETIMEDOUT || hasTimeoutElapsed(config) ? 'timeout' : 'offline';
 }
 
 /** Returns the code of an ApiError, or undefined for any other value. */
