@@ -72,6 +72,8 @@ export function useBookingMutation(
 ): UseMutationResult<Session, Error, BookingAction> {
   const queryClient = useQueryClient();
   return useMutation({
+    // Without the key, a profile switch would pass a pending result to the new profile's onSuccess.
+    mutationKey: ['booking', profileId, session.id],
     mutationFn: (action) =>
       sendVerifiedWrite({
         sendWrite: () => sendBookingAction(profileId, session, action),

@@ -134,6 +134,8 @@ function useEventMutation<Variables>(
   const queryClient = useQueryClient();
   const profileId = useProfileId();
   return useMutation({
+    // The key keeps a pending result with the profile that sent the request.
+    mutationKey: [...eventKeys.all, profileId],
     mutationFn: sendRequest,
     onSuccess: (event) => queryClient.setQueryData(eventKeys.detail(profileId, event.id), event),
     onSettled: () => void queryClient.invalidateQueries({ queryKey: eventKeys.all }),
@@ -142,12 +144,12 @@ function useEventMutation<Variables>(
 
 /** Signs the acting profile up when called with true, and withdraws it when called with false. */
 export function useEventSignup(eventId: string): UseMutationResult<Event, Error, boolean> {
-  const path = { id: eventId };
+  const options = { path: { id: eventId }, headers: getProfileHeaders(useProfileId()) };
   return useEventMutation((isSignedUp) =>
     sendVerifiedWrite({
       sendWrite: async () =>
-        (await (isSignedUp ? signUpForEvent : withdrawFromEvent)({ path })).data,
-      fetchCurrent: async (timeout) => (await getEvent({ path, timeout })).data,
+        (await (isSignedUp ? signUpForEvent : withdrawFromEvent)(options)).data,
+      fetchCurrent: async (timeout) => (await getEvent({ ...options, timeout })).data,
       isApplied: (event) => event.is_signed_up === isSignedUp,
     }),
   );
