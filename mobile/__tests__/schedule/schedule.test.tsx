@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { addBookedMember, addWaitlistedMember } from '../../../dev/testing/api/bookings';
+import { setServerTime } from '../../../dev/testing/api/clock';
 import { createGym } from '../../../dev/testing/api/gyms';
 import { addMember } from '../../../dev/testing/api/members';
 import { cancelSession, createSession } from '../../../dev/testing/api/sessions';
@@ -9,7 +10,7 @@ import { openTab, pressButton } from '../support/interactions';
 import { setUpIsolatedServer } from '../support/isolatedServer';
 import { delayRequests, failRequests, setOnline } from '../support/network';
 import { selectOption } from '../support/pickers';
-import { renderApp, waitUntilCached } from '../support/renderApp';
+import { renderApp, setAppState, waitUntilCached } from '../support/renderApp';
 
 const SCHEDULE_REQUEST = /^GET \/gyms\/.*\/sessions/;
 const server = setUpIsolatedServer();
@@ -188,4 +189,17 @@ describe('states', () => {
     expect(await screen.findByText('Ring room')).toBeOnTheScreen();
     expect(screen.getByText(/^You're offline · Last updated/)).toBeOnTheScreen();
   });
+});
+
+test('returns from a selected date to today when the app resumes days later', async () => {
+  await renderSchedule(await addMember(await createGym(server)));
+  await openTab('Wednesday 13 January');
+  setAppState('background');
+  await setServerTime(server, '2027-01-15T12:00:00Z');
+
+  setAppState('active');
+
+  expect(
+    await screen.findByRole('tab', { name: 'Friday 15 January', selected: true }),
+  ).toBeOnTheScreen();
 });

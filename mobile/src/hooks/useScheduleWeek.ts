@@ -16,16 +16,16 @@ export interface ScheduleWeek {
   query: UseQueryResult<Schedule>;
 }
 
-/** Holds the selected date, which follows today until the user picks another, and loads its week. */
+/** Holds the selected date, which returns to today on each new day, and loads its week. */
 export function useScheduleWeek(gym: Gym): ScheduleWeek {
   const today = getDateAtOffset(useCurrentTime(), gym.utc_offset_min);
-  const [pickedDate, setPickedDate] = useState<LocalDate>();
-  const selectedDate = pickedDate ?? today;
+  const [selection, setSelection] = useState<{ date: LocalDate; selectedOn: LocalDate }>();
+  const selectedDate = selection?.selectedOn === today ? selection.date : today;
   const startDate = getWeekStartDate(selectedDate);
 
   const query = useWeekSchedule(gym.id, startDate);
   usePrefetchQuery(getWeekQueryOptions(useProfileId(), gym.id, addDaysToDate(startDate, 7)));
 
-  const selectDate = (date: LocalDate) => setPickedDate(date === today ? undefined : date);
+  const selectDate = (date: LocalDate) => setSelection({ date, selectedOn: today });
   return { today, startDate, selectedDate, selectDate, query };
 }
