@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   addBookedMember,
@@ -141,7 +142,11 @@ describe('booking', () => {
     await addBookedMember(gym, session.id);
     sendRequests();
 
-    expect(await screen.findByText('Class is full — join waitlist?')).toBeOnTheScreen();
+    const message = 'Class is full — join waitlist?';
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message),
+    );
     expect(screen.getByRole('button', { name: 'Join waitlist' })).toBeEnabled();
   });
 

@@ -42,7 +42,7 @@ test('starts the chart at the first week of the chosen period', async () => {
 
 test('lets a screen reader step through the weeks', async () => {
   await renderInsights();
-  const chart = await screen.findByRole('slider', { value: { text: 'This week · 1' } });
+  const chart = await screen.findByRole('adjustable', { value: { text: 'This week · 1' } });
 
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 

@@ -46,7 +46,8 @@ export function WeeklyVisitsChart({ weeks }: { weeks: WeeklyVisits[] }): ReactNo
     <Column gap="sm">
       <View
         accessible
-        role="slider"
+        // iOS gives role="slider" no adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={t('chart.title')}
         aria-valuemin={0}
         aria-valuemax={lastIndex}

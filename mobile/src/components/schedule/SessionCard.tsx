@@ -44,7 +44,7 @@ export function SessionCard({ session, showsDay, onSubmit }: SessionCardProps) {
       </View>
       {booking.failure && (
         <View style={styles.below}>
-          <Banner {...booking.failure} />
+          <Banner isAlert {...booking.failure} />
         </View>
       )}
     </Card>

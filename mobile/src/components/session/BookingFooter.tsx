@@ -11,7 +11,7 @@ export function BookingFooter({ session }: BookingFooterProps) {
   const booking = useBookingController(session);
   return (
     <>
-      {booking.failure && <Banner {...booking.failure} />}
+      {booking.failure && <Banner isAlert {...booking.failure} />}
       <BookingButton session={session} booking={booking} />
     </>
   );

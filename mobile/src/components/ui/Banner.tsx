@@ -23,8 +23,9 @@ export type BannerTone = keyof typeof DEFAULT_ICONS;
 interface BannerProps {
   title?: string;
   message: string;
-  /** A `danger` banner is announced by screen readers. */
   tone?: BannerTone;
+  /** Has screen readers announce `message`. Defaults to true for the `danger` tone. */
+  isAlert?: boolean;
   icon?: IconName;
   numberOfLines?: number;
   /** Makes the message a button that opens the banner's subject. */
@@ -37,6 +38,7 @@ export function Banner({
   title,
   message,
   tone = 'primary',
+  isAlert = tone === 'danger',
   icon = DEFAULT_ICONS[tone],
   numberOfLines,
   onPress,
@@ -45,7 +47,6 @@ export function Banner({
 }: BannerProps) {
   const { t } = useTranslation('ui');
   const { getOpaqueTint } = useTheme();
-  const isAlert = tone === 'danger';
   useScreenReaderAnnouncement(isAlert ? message : undefined);
 
   const bodyStyle = [styles.body, action && styles.bodyAboveAction, onDismiss && styles.bodyBeside];

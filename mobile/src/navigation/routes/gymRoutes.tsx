@@ -36,7 +36,12 @@ export const gymRoutes = (
     <Stack.Screen name="Members" component={MembersScreen} />
     <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
     <Stack.Screen name="InviteCodes" component={InviteCodesScreen} />
-    <Stack.Screen name="Insights" component={InsightsScreen} />
+    {/* From iOS 26, a drag across the chart would otherwise start the back gesture. */}
+    <Stack.Screen
+      name="Insights"
+      component={InsightsScreen}
+      options={{ fullScreenGestureEnabled: false }}
+    />
     <Stack.Screen name="InactiveMembers" component={InactiveMembersScreen} />
   </Stack.Group>
 );
