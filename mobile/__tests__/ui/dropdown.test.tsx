@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, StatusBar, StyleSheet } from 'react-native';
+import { Dropdown as ElementDropdown } from 'react-native-element-dropdown';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SelectField, ThemeProvider } from '../../src/components/ui';
@@ -40,4 +41,13 @@ test('lists the options in a sheet while VoiceOver is on', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Instructor' })).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Nina Berg' })).toBeChecked();
+});
+
+test("cancels the library's offset for Android's status bar", () => {
+  jest.replaceProperty(StatusBar, 'currentHeight', 40);
+
+  renderSelectField();
+
+  const { containerStyle } = screen.UNSAFE_getByType(ElementDropdown).props;
+  expect(StyleSheet.flatten(containerStyle).marginTop).toBe(-40);
 });

@@ -1,5 +1,5 @@
-import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -43,4 +43,18 @@ test('closes on the hardware back button instead of leaving the screen', async (
 
   expect(onClose).toHaveBeenCalled();
   expect(isHandled).toBe(true);
+});
+
+test('scrolls the focused input into the space that the keyboard leaves', async () => {
+  await renderSheet();
+  const input: Pick<TextInput, 'measureLayout'> = {
+    measureLayout: (_content, onSuccess) => onSuccess(0, 400, 358, 52),
+  };
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(input as TextInput);
+  const scrollView = screen.UNSAFE_getByType(ScrollView);
+  fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 300 } } });
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+
+  expect(scrollView.instance.scrollTo).toHaveBeenCalledWith({ y: 184 });
 });

@@ -1,9 +1,9 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { SignedInEffects } from '../components/app/SignedInEffects';
+import { SheetHost } from '../components/ui';
 import { useAuthStatus } from '../store/authStore';
 import { useTheme } from '../theme';
 import { announcementRoutes } from './routes/announcementRoutes';
@@ -57,12 +57,12 @@ export function RootNavigator(): ReactNode {
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme.navigation} onReady={hideSplashScreen}>
-      <Portal.Host>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {routesByAuthStatus[authStatus]}
         </Stack.Navigator>
         {authStatus === 'signedIn' && <SignedInEffects />}
-      </Portal.Host>
+      </SheetHost>
     </NavigationContainer>
   );
 }

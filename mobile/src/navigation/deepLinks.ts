@@ -1,9 +1,4 @@
-import {
-  getActionFromState,
-  getStateFromPath,
-  type NavigationAction,
-  type PathConfigMap,
-} from '@react-navigation/native';
+import { getActionFromState, getStateFromPath, type PathConfigMap } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 
 import type { RootStackParamList } from './types';
@@ -31,7 +26,7 @@ export function getLinkProfileId(url: string): string | undefined {
 }
 
 /** Returns the navigation action for url, or undefined when url names no screen. */
-export function getLinkAction(url: string): NavigationAction | undefined {
+export function getLinkAction(url: string): ReturnType<typeof getActionFromState> {
   // createURL gives the prefix of the running host, such as exp://…/--/ in Expo Go.
   const prefix = [APP_SCHEME_PREFIX, createURL('/')].find((value) => url.startsWith(value));
   if (prefix === undefined) return undefined;

@@ -1,4 +1,4 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
+import { type NavigationContainerRef, StackActions } from '@react-navigation/native';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
 
@@ -34,6 +34,14 @@ export function usePendingLinkNavigation(
     const action = getLinkAction(pendingUrl);
     if (!action) return;
     selectProfile(getLinkProfileId(pendingUrl));
-    navigation.dispatch(action);
+    // Navigating to the open screen would keep its state, such as a sheet for another session.
+    const route = navigation.getCurrentRoute();
+    const changesOnlyParams =
+      action.type === 'NAVIGATE' &&
+      action.payload.name === route?.name &&
+      JSON.stringify(action.payload.params) !== JSON.stringify(route.params ?? {});
+    navigation.dispatch(
+      changesOnlyParams ? StackActions.replace(route.name, action.payload.params) : action,
+    );
   }, [isEnabled, navigation, pendingUrl]);
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import {
   type GestureResponderEvent,
+  StatusBar,
   type StyleProp,
   useWindowDimensions,
   type ViewStyle,
@@ -13,7 +14,7 @@ import { Icon, type IconName } from './Icon';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useIsVoiceOverEnabled } from './useIsVoiceOverEnabled';
+import { useScreenReader } from './useScreenReader';
 
 const MENU_WIDTH = 288;
 const MENU_MAX_HEIGHT = 380;
@@ -74,7 +75,7 @@ export function Dropdown<Value extends string | number | null>({
   const dropdownRef = useRef<IDropdownRef>(null);
   const [opensUpward, setOpensUpward] = useState(false);
   // VoiceOver treats the library's menu as a single element, so it gets the items in a sheet.
-  const usesSheet = useIsVoiceOverEnabled();
+  const usesSheet = useScreenReader() === 'VoiceOver';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const items: MenuItem[] = [
@@ -107,9 +108,11 @@ export function Dropdown<Value extends string | number | null>({
     return <MenuRow key={item.key} item={item} onPress={() => selectItem(item)} />;
   }
 
+  // The library adds Android's status bar to a position that edge-to-edge already includes it in.
+  const statusBarHeight = StatusBar.currentHeight ?? 0;
   const safeMargin = opensUpward
-    ? { marginTop: insets.top + spacing.sm, marginBottom: spacing.xs }
-    : { marginBottom: insets.bottom + spacing.sm };
+    ? { marginTop: insets.top + spacing.sm, marginBottom: spacing.xs + statusBarHeight }
+    : { marginTop: -statusBarHeight, marginBottom: insets.bottom + spacing.sm };
   const alignedFrame = {
     width: MENU_WIDTH,
     left: align === 'left' ? sizes.screenMargin : window.width - sizes.screenMargin - MENU_WIDTH,

@@ -1,6 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
@@ -9,8 +10,10 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
+import { useSheetRegistration } from './SheetHost';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
-import { useScreenReaderAnnouncement } from './useScreenReaderAnnouncement';
+import { useScreenReader } from './useScreenReader';
 
 const SLIDE_DISTANCE = 280;
 const SLIDE_TIMING = { duration: 220 };
@@ -19,7 +22,7 @@ const DISMISS_VELOCITY = 800;
 
 export interface SheetProps {
   visible: boolean;
-  /** Called for a downward drag, a press on the backdrop and Android's back button. */
+  /** Called for a downward drag, a backdrop press, Android's back button and its screen's blur. */
   onClose: () => void;
   title: string;
   message?: string;
@@ -37,7 +40,13 @@ export interface SheetProps {
 export function Sheet(props: SheetProps) {
   const { t } = useTranslation('ui');
   const styles = useStyles();
+  const navigation = useContext(NavigationContext);
   const { visible, onClose } = props;
+
+  // The sheet would otherwise stay above the screen that a notification or a link opens.
+  useEffect(() => {
+    if (visible) return navigation?.addListener('blur', () => onClose());
+  }, [navigation, onClose, visible]);
 
   // The keyboard of a field under the sheet would otherwise stay open.
   useEffect(() => {
@@ -69,7 +78,18 @@ function SheetPanel({ visible, onClose, title, message, layout, footer, children
   // `height` is negative while the keyboard is open.
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const offset = useSharedValue(SLIDE_DISTANCE);
-  useScreenReaderAnnouncement(title);
+  const headerRef = useRef<View>(null);
+  const hasScreenReader = useScreenReader() !== undefined;
+  const { isCovered } = useSheetRegistration(visible);
+
+  // A screen reader cannot focus the header until the sheet has faded in.
+  useEffect(() => {
+    if (!hasScreenReader || !visible || isCovered) return;
+    const timer = setTimeout(() => {
+      if (headerRef.current) AccessibilityInfo.sendAccessibilityEvent(headerRef.current, 'focus');
+    }, SLIDE_TIMING.duration);
+    return () => clearTimeout(timer);
+  }, [hasScreenReader, isCovered, visible]);
 
   useEffect(() => {
     offset.set(withTiming(visible ? 0 : offset.get() + SLIDE_DISTANCE, SLIDE_TIMING));
@@ -96,14 +116,13 @@ function SheetPanel({ visible, onClose, title, message, layout, footer, children
     <Animated.View
       role="dialog"
       aria-label={title}
+      aria-hidden={hasScreenReader && isCovered}
       style={[styles.panel, layout === 'list' ? { height: maxHeight } : { maxHeight }, position]}
     >
       <GestureDetector gesture={dragGesture}>
-        <View collapsable={false} style={styles.header}>
+        <View ref={headerRef} accessible role="heading" collapsable={false} style={styles.header}>
           <View style={styles.handle} />
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
+          <Text variant="heading">{title}</Text>
         </View>
       </GestureDetector>
       {layout === 'list' ? (
@@ -112,15 +131,10 @@ function SheetPanel({ visible, onClose, title, message, layout, footer, children
           {children}
         </View>
       ) : (
-        <ScrollView
-          tabIndex={0}
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <SheetScrollView style={styles.content}>
           {Boolean(message) && <Text color="textSecondary">{message}</Text>}
           {children}
-        </ScrollView>
+        </SheetScrollView>
       )}
       {Boolean(footer) && <View style={[styles.content, styles.footer]}>{footer}</View>}
     </Animated.View>

@@ -27,6 +27,7 @@ export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { SelectField, type SelectFieldProps } from './SelectField';
 export { Sheet } from './Sheet';
+export { SheetHost } from './SheetHost';
 export { Skeleton, SkeletonBlock, SkeletonCards, SkeletonRows } from './Skeleton';
 export { Column, Row } from './Stack';
 export { Stat } from './Stat';
