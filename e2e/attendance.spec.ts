@@ -50,7 +50,7 @@ test('three offline marks sync once, although a response is lost', async ({ serv
   });
 });
 
-test('two phones on one roster stay in step', async ({ server, openApp }) => {
+test('two phones on one roster stay in sync', async ({ server, openApp }) => {
   const { gym, trainer, link } = await createTaughtSession(server);
   const trainerPage = await openApp(trainer, { link });
   const adminPage = await openApp(gym.admin, { link });

@@ -4,6 +4,7 @@ import { addBookedMember, addWaitlistedMember } from '../dev/testing/api/booking
 import { createGym } from '../dev/testing/api/gyms';
 import { addMember } from '../dev/testing/api/members';
 import { registerPushToken, waitForPush } from '../dev/testing/api/pushes';
+import { addRegularMember } from '../dev/testing/api/regularMembers';
 import { createSession, getSession } from '../dev/testing/api/sessions';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { expect, test } from './fixtures';
@@ -101,4 +102,13 @@ test('exactly one of two students gets the last spot', async ({ server, openApp 
 
   expect(outcomes.sort()).toEqual(['Booked', 'Class is full — join waitlist?']);
   expect(await getSession(gym.admin, session.id)).toMatchObject({ booked_count: 1 });
+});
+
+test('a regular books their usual class with one tap', async ({ server, openApp }) => {
+  const page = await openApp(await addRegularMember(await createGym(server)));
+  await expect(page.getByRole('heading', { name: 'Your usual class' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Book', exact: true }).tap();
+
+  await expect(page.getByRole('button', { name: 'Next class' })).toContainText('Tue 26 Jan');
 });

@@ -1,14 +1,12 @@
-import path from 'node:path';
-
 import type { Page } from '@playwright/test';
 
-import { MOBILE_DIRECTORY } from '../dev/paths';
 import { waitForLoginCode } from '../dev/testing/api/emails';
 import { createGym } from '../dev/testing/api/gyms';
 import { createInviteCode } from '../dev/testing/api/members';
 import { createSession } from '../dev/testing/api/sessions';
 import { createUser } from '../dev/testing/api/users';
 import { getPickerField } from '../dev/testing/browser/forms';
+import { pickPhoto } from '../dev/testing/browser/interactions';
 import { listMyMemberships, revokeInviteCode } from '../mobile/src/api/generated';
 import { expect, test } from './fixtures';
 
@@ -109,9 +107,7 @@ test('an admin uploads and removes the gym photo', async ({ server, openApp }) =
   await page.getByRole('button', { name: 'Gym profile' }).click();
   const photos = page.locator('img[src*="/photos/"]');
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Add photo' }).click();
-  await (await fileChooser).setFiles(path.join(MOBILE_DIRECTORY, 'assets', 'icon.png'));
+  await pickPhoto(page, 'Add photo');
   await expect(photos.last()).toHaveJSProperty('naturalWidth', 1024);
 
   await page.getByRole('button', { name: 'Remove photo' }).click();

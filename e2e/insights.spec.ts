@@ -4,12 +4,8 @@ import type { Page } from '@playwright/test';
 
 import { createGymWithFullClass, createGymWithInactiveMembers } from '../dev/testing/api/insights';
 import { addMember } from '../dev/testing/api/members';
+import { openTabRow } from '../dev/testing/browser/interactions';
 import { expect, test } from './fixtures';
-
-async function openInsights(page: Page) {
-  await page.getByRole('tab', { name: 'Manage' }).click();
-  await page.getByRole('button', { name: 'Insights' }).click();
-}
 
 async function exportFile(page: Page, optionName: string) {
   await page.getByRole('button', { name: 'Export as CSV' }).click();
@@ -21,7 +17,7 @@ async function exportFile(page: Page, optionName: string) {
 test('an owner sees the figures of a class that was full', async ({ server, openApp }) => {
   const page = await openApp((await createGymWithFullClass(server)).admin);
 
-  await openInsights(page);
+  await openTabRow(page, 'Manage', 'Insights');
 
   await expect(page.getByLabel('Spots filled: 100%')).toBeVisible();
   await expect(page.getByLabel('No-shows: 50%')).toBeVisible();
@@ -30,7 +26,7 @@ test('an owner sees the figures of a class that was full', async ({ server, open
 
 test('a tap on the chart shows the visits of that week', async ({ server, openApp }) => {
   const page = await openApp((await createGymWithFullClass(server)).admin);
-  await openInsights(page);
+  await openTabRow(page, 'Manage', 'Insights');
   await expect(page.getByText('This week · 1')).toBeVisible();
 
   await page.getByRole('slider').click({ position: { x: 40, y: 50 } });
@@ -40,7 +36,7 @@ test('a tap on the chart shows the visits of that week', async ({ server, openAp
 
 test('an owner opens a regular who stopped coming', async ({ server, openApp }) => {
   const page = await openApp((await createGymWithInactiveMembers(server, ['Jonas Weber'])).admin);
-  await openInsights(page);
+  await openTabRow(page, 'Manage', 'Insights');
 
   await page.getByRole('button', { name: 'Jonas Weber 20 days ago' }).click();
 
@@ -49,7 +45,7 @@ test('an owner opens a regular who stopped coming', async ({ server, openApp }) 
 
 test('the attendance export keeps accents', async ({ server, openApp }) => {
   const page = await openApp((await createGymWithFullClass(server)).admin);
-  await openInsights(page);
+  await openTabRow(page, 'Manage', 'Insights');
 
   const content = await exportFile(page, 'Attendance, last 12 weeks');
 
@@ -64,7 +60,7 @@ test('the member export keeps a name that looks like a formula as text', async (
   const gym = await createGymWithFullClass(server);
   await addMember(gym, { display_name: '=1+1' });
   const page = await openApp(gym.admin);
-  await openInsights(page);
+  await openTabRow(page, 'Manage', 'Insights');
 
   expect(await exportFile(page, 'Member list')).toContain("\r\n'=1+1,");
 });

@@ -19,7 +19,7 @@ test('a user adds a photo and removes it', async ({ server, openApp }) => {
   await expect(photo).toBeHidden();
 });
 
-test('the chosen language outlasts a restart', async ({ server, openApp }) => {
+test('the chosen language persists after a restart', async ({ server, openApp }) => {
   const page = await openApp(await createUser(server), { link });
 
   await pressButton(page, /Language/);

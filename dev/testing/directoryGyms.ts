@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { DirectoryGym } from '../../mobile/src/api/generated';
+import { BUILT_IN_DISCIPLINES } from '../../mobile/src/utils/disciplines';
 
 const NAME_PREFIXES = [
   'Northside',
@@ -10,14 +11,6 @@ const NAME_PREFIXES = [
   'Eight Limbs',
   'Old Town',
   'Ipê',
-];
-const DISCIPLINES = [
-  'Brazilian Jiu-Jitsu',
-  'MMA',
-  'Muay Thai',
-  'Boxing',
-  'Kickboxing',
-  'Grappling',
 ];
 
 /** Returns gymCount gyms with names of a realistic length, scattered over Europe. */
@@ -29,6 +22,6 @@ export function createDirectoryGyms(gymCount: number): DirectoryGym[] {
     country_code: 'DE',
     lat: (360_000 + ((index * 7_919) % 240_000)) / 10_000,
     lng: (-90_000 + ((index * 104_729) % 380_000)) / 10_000,
-    disciplines: DISCIPLINES.slice(index % 4, (index % 4) + 3),
+    disciplines: BUILT_IN_DISCIPLINES.slice(index % 4, (index % 4) + 3),
   }));
 }

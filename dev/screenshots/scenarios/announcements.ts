@@ -1,19 +1,13 @@
-import type { Page } from '@playwright/test';
-
 import { createGym } from '../../testing/api/gyms';
+import { openTabRow } from '../../testing/browser/interactions';
 import { failRequests, goOffline, goOnline, stallRequests } from '../../testing/browser/network';
 import { captureScreen, expect, test } from '../fixtures';
 
 const MESSAGE = 'The front door is being repaired today. Please use the entrance in the courtyard.';
 
-async function openAnnouncements(page: Page, manageLabel: string, rowLabel: string): Promise<void> {
-  await page.getByRole('tab', { name: manageLabel }).click();
-  await page.getByRole('button', { name: rowLabel }).click();
-}
-
 test('sending an announcement', async ({ demo, openApp, t }) => {
   const page = await openApp(demo.admin);
-  await openAnnouncements(page, t('tabs.Manage'), t('announcements:title'));
+  await openTabRow(page, t('tabs.Manage'), t('announcements:title'));
   await captureScreen(page, 'list');
 
   await page.getByRole('button', { name: t('announcements:form.title') }).click();
@@ -40,7 +34,7 @@ for (const [name, interceptRequests] of [
   test(name, async ({ server, openApp, t }) => {
     const page = await openApp((await createGym(server)).admin);
     await interceptRequests?.(page, /^GET .*\/announcements$/);
-    await openAnnouncements(page, t('tabs.Manage'), t('announcements:title'));
+    await openTabRow(page, t('tabs.Manage'), t('announcements:title'));
     await captureScreen(page, name);
   });
 }

@@ -1,18 +1,12 @@
-import type { Page } from '@playwright/test';
-
 import { createGym } from '../../testing/api/gyms';
 import { createGymWithInactiveMembers } from '../../testing/api/insights';
+import { openTabRow } from '../../testing/browser/interactions';
 import { failRequests, goOffline, stallRequests } from '../../testing/browser/network';
 import { captureScreen, test } from '../fixtures';
 
-async function openInsights(page: Page, tabName: string, rowName: string) {
-  await page.getByRole('tab', { name: tabName }).click();
-  await page.getByRole('button', { name: rowName }).click();
-}
-
 test('insights', async ({ demo, openApp, t }) => {
   const page = await openApp(demo.admin);
-  await openInsights(page, t('tabs.Manage'), t('insights:title'));
+  await openTabRow(page, t('tabs.Manage'), t('insights:title'));
   await captureScreen(page, 'twelve-weeks', { isFullHeight: true });
 
   await page.getByRole('tab', { name: t('insights:period.year') }).click();
@@ -32,7 +26,7 @@ test('insights', async ({ demo, openApp, t }) => {
 
 test('new gym', async ({ server, openApp, t }) => {
   const page = await openApp((await createGym(server)).admin);
-  await openInsights(page, t('tabs.Manage'), t('insights:title'));
+  await openTabRow(page, t('tabs.Manage'), t('insights:title'));
   await captureScreen(page, 'empty');
 });
 
@@ -43,7 +37,7 @@ for (const [name, interceptRequests] of [
   test(name, async ({ demo, openApp, t }) => {
     const page = await openApp(demo.admin);
     await interceptRequests(page, /\/insights$/);
-    await openInsights(page, t('tabs.Manage'), t('insights:title'));
+    await openTabRow(page, t('tabs.Manage'), t('insights:title'));
     await captureScreen(page, name);
   });
 }
@@ -52,7 +46,7 @@ for (const [name, interceptRequests] of [
 test('inactive members', async ({ server, openApp, t }) => {
   const names = ['Felix Braun', 'Jonas Weber', 'Lea Martin', 'Mia Rossi'];
   const page = await openApp((await createGymWithInactiveMembers(server, names)).admin);
-  await openInsights(page, t('tabs.Manage'), t('insights:title'));
+  await openTabRow(page, t('tabs.Manage'), t('insights:title'));
   const name = t('insights:inactive.showAll', { totalCount: names.length });
   await page.getByRole('button', { name }).click();
   await captureScreen(page, 'inactive-members');

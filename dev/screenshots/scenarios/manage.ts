@@ -75,7 +75,7 @@ test('members', async ({ managePage: page, demo, t }) => {
   await page.getByRole('radio', { name: t('gyms:roles.admin') }).click();
   await captureScreen(page, 'member-role');
 
-  await page.getByRole('button', { name: t('actions.cancel') }).click();
+  await page.getByRole('button', { name: t('ui:cancel') }).click();
   await page.getByRole('button', { name: t('manage:remove.action') }).click();
   await captureScreen(page, 'member-remove');
 });

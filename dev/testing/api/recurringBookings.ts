@@ -4,7 +4,7 @@ import type { TestGym } from './gyms';
 import { listSessions } from './sessions';
 import type { TestUser } from './users';
 
-export interface WeeklyClass {
+export interface TemplateWithSessions {
   templateId: string;
   /** The template's generated sessions, earliest first. */
   sessions: [api.Session, api.Session, ...api.Session[]];
@@ -13,10 +13,10 @@ export interface WeeklyClass {
 }
 
 /** Creates a class template and returns it with its sessions. */
-export async function createWeeklyClass(
+export async function createTemplateWithSessions(
   gym: TestGym,
   fields?: Partial<api.CreateClassTemplateRequest>,
-): Promise<WeeklyClass> {
+): Promise<TemplateWithSessions> {
   const { id: templateId } = await createClassTemplate(gym, fields);
   const gymSessions = await listSessions(gym);
   const [first, second, ...rest] = gymSessions.filter(

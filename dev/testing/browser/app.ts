@@ -61,8 +61,8 @@ export async function launchApp(
   await context.route(({ pathname }) => PREVIEW_PATHNAME.test(pathname), servePreviewFile);
 
   const page = await context.newPage();
-  const session = await context.newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { ...safeAreaInsets } });
+  const cdpSession = await context.newCDPSession(page);
+  await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: { ...safeAreaInsets } });
   await beforeLaunch?.(page);
   await page.goto(link ? `/#${link}` : '/');
   return page;

@@ -25,3 +25,8 @@ export async function pickPhoto(page: Page, buttonName: string): Promise<void> {
   ]);
   await fileChooser.setFiles(SAMPLE_PHOTO_PATH);
 }
+
+export async function openTabRow(page: Page, tabName: string, rowName: string): Promise<void> {
+  await page.getByRole('tab', { name: tabName }).click();
+  await page.getByRole('button', { name: rowName }).click();
+}

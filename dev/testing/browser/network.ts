@@ -25,8 +25,8 @@ export async function restartOffline(page: Page): Promise<void> {
   await goOffline(page);
   await page.reload();
   // Chromium keeps blocking requests after a reload, but resets navigator.onLine.
-  const session = await page.context().newCDPSession(page);
-  await session.send('Network.overrideNetworkState', {
+  const cdpSession = await page.context().newCDPSession(page);
+  await cdpSession.send('Network.overrideNetworkState', {
     offline: true,
     latency: 0,
     downloadThroughput: -1,

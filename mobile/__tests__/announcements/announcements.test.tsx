@@ -7,9 +7,10 @@ import { addMember } from '../../../dev/testing/api/members';
 import { createSession } from '../../../dev/testing/api/sessions';
 import { createUser, type TestUser } from '../../../dev/testing/api/users';
 import { listNotifications } from '../../src/api/generated';
-import { fillFields, openTab, pressButton } from '../support/interactions';
+import { fillFields, pressButton } from '../support/interactions';
 import { dropResponses, failRequests, setOnline } from '../support/network';
 import { renderApp } from '../support/renderApp';
+import { renderManage } from '../support/screens';
 import { server } from '../support/server';
 
 const MESSAGE = 'Please use the side entrance today.';
@@ -17,9 +18,7 @@ const MESSAGE = 'Please use the side entrance today.';
 async function renderAnnouncements() {
   const gym = await createGym(server);
   const member = await addMember(gym);
-  await renderApp({ account: gym.admin });
-  await openTab('Manage');
-  await pressButton(/^Announcements/);
+  await renderManage(gym, /^Announcements/);
   return { member };
 }
 

@@ -14,7 +14,7 @@ import type { TestUser } from '../../../dev/testing/api/users';
 import { logOut } from '../../src/api/generated';
 import { getRetryDelayMs } from '../../src/utils/attendanceQueue';
 import { pressMark, renderAttendance } from '../support/attendance';
-import { fillFields, pressButton } from '../support/interactions';
+import { pressButton, signIn } from '../support/interactions';
 import { setUpIsolatedServer } from '../support/isolatedServer';
 import {
   delayRequests,
@@ -51,9 +51,8 @@ async function restartWithRevokedToken(trainer: TestUser, restartApp: () => Prom
   setOnline(true);
 }
 
-async function signIn({ email, password }: TestUser) {
-  await fillFields({ Email: email, Password: password });
-  await pressButton('Sign in');
+async function signInAsStaff(account: TestUser) {
+  await signIn(account);
   await screen.findByText('Teaching');
 }
 
@@ -132,7 +131,7 @@ test('marks survive a restart and an expired token', async () => {
   await screen.findByLabelText('Email');
   const releaseRequests = delayRequests(MARK_REQUEST);
 
-  await signIn(trainer);
+  await signInAsStaff(trainer);
   await screen.findByText(/^Will sync/);
   releaseRequests();
 
@@ -143,7 +142,7 @@ test('marks survive a restart and an expired token', async () => {
 test("does not send one user's marks as another user", async () => {
   const { gym, session, trainer, link, restartApp } = await renderWithThreeOfflineMarks();
   await restartWithRevokedToken(trainer, restartApp);
-  await signIn(gym.admin);
+  await signInAsStaff(gym.admin);
   await restartApp(link);
 
   await pressMark('Dana Silva: Absent');

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { waitForLoginCode } from '../../../dev/testing/api/emails';
 import { createUser, logIn } from '../../../dev/testing/api/users';
 import { device } from '../support/device';
-import { fillFields, pressButton } from '../support/interactions';
+import { fillFields, pressButton, signIn } from '../support/interactions';
 import { delayRequests, listRequests, setOnline, timeOutRequests } from '../support/network';
 import { renderApp } from '../support/renderApp';
 import { server } from '../support/server';
@@ -13,11 +13,6 @@ const PASSWORD = 'armbar from guard';
 
 function createEmail() {
   return `${randomUUID()}@example.com`;
-}
-
-async function submitPassword(email: string, password: string) {
-  await fillFields({ Email: email, Password: password });
-  await pressButton('Sign in');
 }
 
 async function requestCode(email: string) {
@@ -31,7 +26,7 @@ describe('password sign-in', () => {
     const { email, password } = await createUser(server);
     await renderApp();
 
-    await submitPassword(` ${email.toUpperCase()} `, password);
+    await signIn({ email: ` ${email.toUpperCase()} `, password });
 
     expect(await screen.findByText('Hi, Alex')).toBeOnTheScreen();
   });
@@ -40,7 +35,7 @@ describe('password sign-in', () => {
     const { email } = await createUser(server);
     await renderApp();
 
-    await submitPassword(email, 'wrong password');
+    await signIn({ email, password: 'wrong password' });
 
     expect(await screen.findByText("That email and password don't match.")).toBeOnTheScreen();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
@@ -49,7 +44,7 @@ describe('password sign-in', () => {
   test('rejects a malformed email without a request', async () => {
     await renderApp();
 
-    await submitPassword('alex@', PASSWORD);
+    await signIn({ email: 'alex@', password: PASSWORD });
 
     expect(await screen.findByText('Enter an email like name@example.com')).toBeOnTheScreen();
     expect(listRequests()).toEqual([]);
@@ -59,7 +54,7 @@ describe('password sign-in', () => {
     await renderApp();
     setOnline(false);
 
-    await submitPassword(createEmail(), PASSWORD);
+    await signIn({ email: createEmail(), password: PASSWORD });
 
     expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   });
@@ -68,7 +63,7 @@ describe('password sign-in', () => {
     await renderApp();
     timeOutRequests('POST /auth/login');
 
-    await submitPassword(createEmail(), PASSWORD);
+    await signIn({ email: createEmail(), password: PASSWORD });
 
     expect(await screen.findByText(/took too long/)).toBeOnTheScreen();
   });
@@ -76,7 +71,7 @@ describe('password sign-in', () => {
   test('ignores a second press while the request is pending', async () => {
     const { user } = await renderApp();
     delayRequests('POST /auth/login');
-    await submitPassword(createEmail(), PASSWORD);
+    await signIn({ email: createEmail(), password: PASSWORD });
 
     await user.press(await screen.findByRole('button', { name: 'Sign in', busy: true }));
 

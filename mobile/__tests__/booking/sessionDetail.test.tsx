@@ -15,10 +15,11 @@ import {
   getSession,
   type SessionOptions,
 } from '../../../dev/testing/api/sessions';
-import { createUser, type TestUser } from '../../../dev/testing/api/users';
+import { createUser } from '../../../dev/testing/api/users';
 import { pressButton } from '../support/interactions';
 import { delayRequests, listRequests, setOnline, timeOutRequests } from '../support/network';
 import { renderApp } from '../support/renderApp';
+import { renderSessionDetail } from '../support/screens';
 import { server } from '../support/server';
 
 const BOOK_REQUEST = /^POST .*\/bookings$/;
@@ -26,11 +27,6 @@ const BOOK_REQUEST = /^POST .*\/bookings$/;
 async function createSingleSpotSession(options: SessionOptions = {}) {
   const gym = await createGym(server);
   return { gym, session: await createSession(gym, { capacity: 1, ...options }) };
-}
-
-async function renderSessionDetail(account: TestUser, sessionId: string) {
-  await renderApp({ account, link: `matspot://sessions/${sessionId}` });
-  await screen.findByRole('heading', { name: 'Muay Thai' });
 }
 
 async function openCancelSheet() {

@@ -43,7 +43,7 @@ async function renderDiscover(
   const services = { location, map: { isAvailable: hasMapKey, MapView } };
   const app = await renderApp({ account: await createUser(server), services });
   await openTab('Discover');
-  return { ...app, location, MapView, getMapProps: () => MapView.mock.lastCall[0] };
+  return { ...app, location, MapView, getMapProps: () => MapView.mock.lastCall![0] };
 }
 
 async function expectListedGyms(expectedNames: string[]) {
@@ -80,7 +80,7 @@ describe('list', () => {
     ['denied', "Location isn't allowed"],
     ['disabled', 'Location is switched off'],
     ['unavailable', "Couldn't find your location"],
-  ])('names the cause when location is %s', async (failure, expectedTitle) => {
+  ] as const)('names the cause when location is %s', async (failure, expectedTitle) => {
     await renderDiscover({ failure });
 
     await pressButton('Use my location');
@@ -220,7 +220,7 @@ describe('map', () => {
     const { getMapProps } = await renderDiscover();
     await screen.findByText('Tatami West');
     await openTab('Map');
-    const [marker] = getMapProps().markers;
+    const marker = getMapProps().markers[0]!;
 
     act(() => getMapProps().onSelectMarker(marker.id));
 

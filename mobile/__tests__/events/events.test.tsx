@@ -251,7 +251,8 @@ describe('Event Detail', () => {
   });
 
   test('a student has no staff actions', async () => {
-    await renderEventDetail();
+    const { account } = await renderEventDetail();
+    await waitUntilCached(account.membershipId);
 
     expect(screen.queryByText('Staff')).not.toBeOnTheScreen();
   });

@@ -5,17 +5,16 @@ import { createGym, getGymTime } from '../../../dev/testing/api/gyms';
 import { addMember } from '../../../dev/testing/api/members';
 import { createUser } from '../../../dev/testing/api/users';
 import { listGymEvents, updateEvent } from '../../src/api/generated';
-import { fillFields, openTab, pressButton } from '../support/interactions';
+import { fillFields, pressButton } from '../support/interactions';
 import { failRequests } from '../support/network';
 import { pickDateTime, selectOption } from '../support/pickers';
 import { renderApp } from '../support/renderApp';
+import { renderManage } from '../support/screens';
 import { server } from '../support/server';
 
 async function renderNewEventForm() {
   const gym = await createGym(server);
-  const { user } = await renderApp({ account: gym.admin });
-  await openTab('Manage');
-  await pressButton(/^Events/);
+  const { user } = await renderManage(gym, /^Events/);
   await screen.findByText('No events planned');
   await pressButton('New event');
   await fillFields({ Title: 'Winter interclub' });

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { waitForLoginCode } from '../../../dev/testing/api/emails';
 import { createGym, type TestGym } from '../../../dev/testing/api/gyms';
@@ -8,7 +8,7 @@ import { fillFields, pressButton } from '../support/interactions';
 import { failRequests, listRequests } from '../support/network';
 import { renderApp } from '../support/renderApp';
 import { server } from '../support/server';
-import { renderManage } from './renderManage';
+import { renderManage } from '../support/screens';
 
 async function chooseCity(query: string, resultName: RegExp) {
   await pressButton(/^City: /);
@@ -181,9 +181,10 @@ describe('Gym profile', () => {
   });
 
   test('uploads nothing when the photo picker is cancelled', async () => {
-    await renderGymForm();
+    const { services } = await renderGymForm();
 
     await pressButton('Add photo');
+    await waitFor(() => expect(services.imagePicker.pickPhoto).toHaveBeenCalled());
 
     expect(listRequests('/photo')).toEqual([]);
   });

@@ -10,11 +10,17 @@ import { fillFields, openTab, pressButton } from '../support/interactions';
 import { failRequests, setOnline } from '../support/network';
 import { renderApp } from '../support/renderApp';
 import { server } from '../support/server';
-import { renderManage } from './renderManage';
+import { renderManage } from '../support/screens';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 describe('Manage', () => {
+  test('replaces Discover for an admin', async () => {
+    await renderManage(await createGym(server));
+
+    expect(screen.queryByRole('tab', { name: 'Discover' })).not.toBeOnTheScreen();
+  });
+
   test('is not offered to a trainer', async () => {
     await renderApp({ account: await addMember(await createGym(server), { role: 'trainer' }) });
 

@@ -5,7 +5,7 @@ import { addMember } from '../../../dev/testing/api/members';
 import { fillFields, pressButton } from '../support/interactions';
 import { delayRequests, failRequests } from '../support/network';
 import { server } from '../support/server';
-import { renderManage } from './renderManage';
+import { renderManage } from '../support/screens';
 
 const MEMBERS_REQUEST = /^GET \/gyms\/.+\/members/;
 

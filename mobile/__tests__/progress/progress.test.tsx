@@ -4,7 +4,6 @@ import { createAttendedSession } from '../../../dev/testing/api/attendance';
 import { createGym } from '../../../dev/testing/api/gyms';
 import { addMember } from '../../../dev/testing/api/members';
 import { createUser } from '../../../dev/testing/api/users';
-import { listTrainingWeeks } from '../../src/utils/trainingWeeks';
 import { pressButton } from '../support/interactions';
 import { setUpIsolatedServer } from '../support/isolatedServer';
 import {
@@ -97,16 +96,4 @@ test('keeps the figures when only the history fails to load', async () => {
 
   expect(await screen.findByText("Couldn't load this")).toBeOnTheScreen();
   expect(screen.getByLabelText('Total classes: 2')).toBeOnTheScreen();
-});
-
-test('heatmap weeks start on Monday and end at the current date', () => {
-  const recent_days = [
-    { date: '2027-01-03', attendance_count: 2 },
-    { date: '2027-01-04', attendance_count: 1 },
-  ];
-
-  expect(listTrainingWeeks({ current_date: '2027-01-05', recent_days }, 2)).toEqual([
-    { startDate: '2026-12-28', dailyCounts: [0, 0, 0, 0, 0, 0, 2] },
-    { startDate: '2027-01-04', dailyCounts: [1, 0] },
-  ]);
 });

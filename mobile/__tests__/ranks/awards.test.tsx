@@ -118,19 +118,19 @@ test('an admin undoes an award', async () => {
 describe('a grading event', () => {
   async function openGrading() {
     const { gym, trainer, student } = await createRankedStudent({ stripe_count: 1 });
-    const newcomer = await addMember(gym, { display_name: 'Dana Silva' });
+    const unrankedStudent = await addMember(gym, { display_name: 'Dana Silva' });
     const guest = await createUser(server, { display_name: 'Robin Fischer' });
     const event = await createEvent(gym, { type: 'grading', is_open: true });
-    for (const attendee of [student, newcomer, guest, trainer])
+    for (const attendee of [student, unrankedStudent, guest, trainer])
       await signUpForEvent(attendee, event.id);
     const { user } = await renderApp({ account: trainer, link: `matspot://events/${event.id}` });
     await pressButton('Award ranks');
     await screen.findByText('Alex Kim');
-    return { user, student, newcomer };
+    return { user, student, unrankedStudent };
   }
 
   test('awards a different step to each selected attendee', async () => {
-    const { user, student, newcomer } = await openGrading();
+    const { user, student, unrankedStudent } = await openGrading();
     await user.press(screen.getByRole('checkbox', { name: /Alex Kim/ }));
     await user.press(screen.getByRole('checkbox', { name: /Dana Silva/ }));
     await pressButton('Change the award for Dana Silva');
@@ -141,7 +141,9 @@ describe('a grading event', () => {
 
     await screen.findByText('2 awards recorded');
     expect(await listBelts(student)).toMatchObject([{ name: 'White belt', stripe_count: 2 }]);
-    expect(await listBelts(newcomer)).toMatchObject([{ name: 'Blue belt', stripe_count: 0 }]);
+    expect(await listBelts(unrankedStudent)).toMatchObject([
+      { name: 'Blue belt', stripe_count: 0 },
+    ]);
   });
 
   test('offers neither guests nor the trainer', async () => {

@@ -2,16 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createGym, type TestGym } from '../../../dev/testing/api/gyms';
 import { createRankSystem, listRankSystems, setExistingRank } from '../../../dev/testing/api/ranks';
-import { fillFields, openTab, pressButton } from '../support/interactions';
+import { fillFields, pressButton } from '../support/interactions';
 import { failRequests } from '../support/network';
-import { renderApp } from '../support/renderApp';
+import { renderManage } from '../support/screens';
 import { server } from '../support/server';
 
-async function openRanks(gym: TestGym) {
-  const app = await renderApp({ account: gym.admin });
-  await openTab('Manage');
-  await pressButton(/Belts and stripes/);
-  return app;
+function openRanks(gym: TestGym) {
+  return renderManage(gym, /Belts and stripes/);
 }
 
 async function openEditor({ awardedStripeCount }: { awardedStripeCount?: number } = {}) {

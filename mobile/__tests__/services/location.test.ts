@@ -1,4 +1,4 @@
-import * as Location from 'expo-location';
+import type * as Location from 'expo-location';
 
 import { LOCATION_TIMEOUT_MS, nativeLocation } from '../../src/services/native/location';
 
@@ -11,7 +11,7 @@ jest.mock('expo-location', () => ({
 }));
 
 const POSITION = { coords: { latitude: 52.5, longitude: 13.4 } };
-const mockedLocation = jest.mocked(Location);
+const mockedLocation = jest.requireMock<Record<keyof typeof Location, jest.Mock>>('expo-location');
 
 beforeEach(() => {
   mockedLocation.hasServicesEnabledAsync.mockResolvedValue(true);

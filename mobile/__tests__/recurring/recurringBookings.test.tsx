@@ -6,7 +6,7 @@ import { addMember } from '../../../dev/testing/api/members';
 import {
   countUpcomingBookings,
   createRecurringBooking,
-  createWeeklyClass,
+  createTemplateWithSessions,
 } from '../../../dev/testing/api/recurringBookings';
 import { cancelSession, createSession } from '../../../dev/testing/api/sessions';
 import { openTab, pressButton } from '../support/interactions';
@@ -20,18 +20,18 @@ async function pressWeeklySwitch({ checked }: { checked: boolean }) {
   );
 }
 
-async function createSubscriber() {
+async function createMemberWithRecurringBooking() {
   const gym = await createGym(server);
-  const weeklyClass = await createWeeklyClass(gym, { weekday: 4 });
+  const template = await createTemplateWithSessions(gym, { weekday: 4 });
   const account = await addMember(gym);
-  await createRecurringBooking(account, weeklyClass.templateId);
-  return { account, ...weeklyClass };
+  await createRecurringBooking(account, template.templateId);
+  return { account, ...template };
 }
 
 describe('starting', () => {
   test('reports the result for each date', async () => {
     const gym = await createGym(server);
-    const { sessions, link } = await createWeeklyClass(gym, { capacity: 2 });
+    const { sessions, link } = await createTemplateWithSessions(gym, { capacity: 2 });
     const [fullSession, cancelledSession, ...freeSessions] = sessions;
     await addBookedMember(gym, fullSession.id);
     await addBookedMember(gym, fullSession.id);
@@ -48,7 +48,7 @@ describe('starting', () => {
 
   test("stays off and explains when the gym's share is taken", async () => {
     const gym = await createGym(server);
-    const { templateId, link } = await createWeeklyClass(gym, { capacity: 2 });
+    const { templateId, link } = await createTemplateWithSessions(gym, { capacity: 2 });
     await createRecurringBooking(await addMember(gym), templateId);
     await renderApp({ account: await addMember(gym), link });
 
@@ -71,7 +71,7 @@ describe('starting', () => {
 
 describe('stopping', () => {
   test('keeps the booked dates on request', async () => {
-    const { account, sessions, link } = await createSubscriber();
+    const { account, sessions, link } = await createMemberWithRecurringBooking();
     await renderApp({ account, link });
     await pressWeeklySwitch({ checked: true });
 
@@ -82,7 +82,7 @@ describe('stopping', () => {
   });
 
   test('cancels the booked dates on request', async () => {
-    const { account, link } = await createSubscriber();
+    const { account, link } = await createMemberWithRecurringBooking();
     await renderApp({ account, link });
     await pressWeeklySwitch({ checked: true });
 
@@ -93,7 +93,7 @@ describe('stopping', () => {
   });
 
   test('shows a failure in the sheet', async () => {
-    const { account, link } = await createSubscriber();
+    const { account, link } = await createMemberWithRecurringBooking();
     await renderApp({ account, link });
     await pressWeeklySwitch({ checked: true });
     setOnline(false);
@@ -105,7 +105,7 @@ describe('stopping', () => {
 });
 
 test('lists recurring bookings under Bookings', async () => {
-  const { account } = await createSubscriber();
+  const { account } = await createMemberWithRecurringBooking();
 
   await renderApp({ account, link: 'matspot://bookings' });
 
@@ -133,7 +133,7 @@ describe("the gym's share", () => {
 
   test('hides the switch at zero', async () => {
     const gym = await createGym(server);
-    const { link } = await createWeeklyClass(gym);
+    const { link } = await createTemplateWithSessions(gym);
     await renderApp({ account: gym.admin });
     await lowerShare(6);
 

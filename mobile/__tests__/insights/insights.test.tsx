@@ -8,7 +8,7 @@ import {
 import { openTab, pressButton } from '../support/interactions';
 import { setUpIsolatedServer } from '../support/isolatedServer';
 import { delayRequests, failRequests, setOnline } from '../support/network';
-import { renderManage } from './renderManage';
+import { renderManage } from '../support/screens';
 
 const server = setUpIsolatedServer();
 

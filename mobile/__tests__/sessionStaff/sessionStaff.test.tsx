@@ -13,7 +13,8 @@ import type { TestUser } from '../../../dev/testing/api/users';
 import { fillFields, openTab, pressButton } from '../support/interactions';
 import { failRequests, setOnline } from '../support/network';
 import { pickDateTime, selectOption } from '../support/pickers';
-import { renderApp } from '../support/renderApp';
+import { renderApp, waitUntilCached } from '../support/renderApp';
+import { renderSessionDetail } from '../support/screens';
 import { server } from '../support/server';
 
 async function createGymWithSession(options?: SessionOptions) {
@@ -21,11 +22,6 @@ async function createGymWithSession(options?: SessionOptions) {
   const instructor = await addMember(gym, { role: 'trainer', display_name: 'Nina Berg' });
   const session = await createSession(gym, { instructor_id: instructor.id, ...options });
   return { gym, instructor, session };
-}
-
-async function renderSessionDetail(account: TestUser, sessionId: string) {
-  await renderApp({ account, link: `matspot://sessions/${sessionId}` });
-  await screen.findByRole('heading', { name: 'Muay Thai' });
 }
 
 async function chooseInstructor(name: string) {
@@ -37,7 +33,9 @@ describe('staff actions', () => {
   test('are hidden from a trainer who does not teach the session', async () => {
     const { gym, session } = await createGymWithSession();
 
-    await renderSessionDetail(await addMember(gym, { role: 'trainer' }), session.id);
+    const trainer = await addMember(gym, { role: 'trainer' });
+    await renderSessionDetail(trainer, session.id);
+    await waitUntilCached(trainer.membershipId);
 
     expect(screen.queryByRole('heading', { name: 'Staff' })).not.toBeOnTheScreen();
   });
