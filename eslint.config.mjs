@@ -88,6 +88,7 @@ export default defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: layerZones }],
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'max-lines': ['error', 350],
       'no-empty': 'error',
       'no-warning-comments': 'error',
@@ -100,6 +101,11 @@ export default defineConfig([
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
     },
+  },
+  {
+    files: ['{mobile,dev}/**/*.{ts,tsx}'],
+    ignores: ['mobile/__tests__/**', 'dev/screenshots/scenarios/**'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   {
     files: ['mobile/src/**', 'mobile/index.ts'],

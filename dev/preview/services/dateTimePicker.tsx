@@ -3,6 +3,7 @@ import type {
   DateTimePickerService,
 } from '@matspot/mobile/src/services/dateTimePicker';
 import { radius, spacing, useTheme } from '@matspot/mobile/src/theme';
+import type { ReactNode } from 'react';
 
 function BrowserPicker({
   mode,
@@ -11,7 +12,7 @@ function BrowserPicker({
   minimumDate,
   maximumDate,
   onChange,
-}: DateTimePickerProps) {
+}: DateTimePickerProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   return (
     <input

@@ -1,8 +1,8 @@
+import type { Page } from '@playwright/test';
 import { createClassTemplate } from '../../testing/api/classTemplates';
 import { createGym } from '../../testing/api/gyms';
 import { failRequests, goOffline, stallRequests } from '../../testing/browser/network';
 import { captureScreen, expect, test as base } from '../fixtures';
-import type { Page } from '@playwright/test';
 
 const MEMBERS_REQUEST = /^GET \/gyms\/.+\/members$/;
 

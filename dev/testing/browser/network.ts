@@ -43,7 +43,11 @@ export async function waitUntilStored(page: Page, text: string): Promise<void> {
 }
 
 /** `pattern` is tested against the method and path, such as "GET /gyms/123/sessions". */
-async function interceptRequests(page: Page, pattern: RegExp, handle: (route: Route) => unknown) {
+async function interceptRequests(
+  page: Page,
+  pattern: RegExp,
+  handle: (route: Route) => unknown,
+): Promise<void> {
   await page.route('**', (route, request) => {
     const requestLine = `${request.method()} ${new URL(request.url()).pathname}`;
     const isMatch = request.resourceType() === 'xhr' && pattern.test(requestLine);

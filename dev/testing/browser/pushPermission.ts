@@ -1,5 +1,5 @@
-import type { PushPermission } from '../../../mobile/src/services/notifications';
 import type { Page } from '@playwright/test';
+import type { PushPermission } from '../../../mobile/src/services/notifications';
 
 import { PUSH_PERMISSION_KEY } from '../../preview/services/notifications';
 

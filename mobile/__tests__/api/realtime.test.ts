@@ -1,7 +1,7 @@
-import { QueryObserver } from '@tanstack/react-query';
-import { waitFor } from '@testing-library/react-native';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { QueryObserver } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
 import { WebSocketServer } from 'ws';
 
 import type { RealtimeMessage } from '../../src/api/generated';

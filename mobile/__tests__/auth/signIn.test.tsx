@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { screen } from '@testing-library/react-native';
 
 import { waitForLoginCode } from '../../../dev/testing/api/emails';
 import { createUser, logIn } from '../../../dev/testing/api/users';

@@ -10,8 +10,8 @@ import { createGym } from '../../../dev/testing/api/gyms';
 import { addMember, joinGym } from '../../../dev/testing/api/members';
 import { createSession } from '../../../dev/testing/api/sessions';
 import { selectGym } from '../../src/store/selectedGymStore';
-import { setUpIsolatedServer } from '../support/isolatedServer';
 import { openTab, pressButton } from '../support/interactions';
+import { setUpIsolatedServer } from '../support/isolatedServer';
 import { failRequests } from '../support/network';
 import { renderApp } from '../support/renderApp';
 

@@ -1,5 +1,5 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import {

@@ -7,8 +7,8 @@ import { getGym, listMyMemberships, updateGym } from '../../src/api/generated';
 import { fillFields, pressButton } from '../support/interactions';
 import { failRequests, listRequests } from '../support/network';
 import { renderApp } from '../support/renderApp';
-import { server } from '../support/server';
 import { renderManage } from '../support/screens';
+import { server } from '../support/server';
 
 async function chooseCity(query: string, resultName: RegExp) {
   await pressButton(/^City: /);

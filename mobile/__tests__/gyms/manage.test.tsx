@@ -9,8 +9,8 @@ import { formatInviteCode } from '../../src/utils/inviteCodes';
 import { fillFields, openTab, pressButton } from '../support/interactions';
 import { failRequests, setOnline } from '../support/network';
 import { renderApp } from '../support/renderApp';
-import { server } from '../support/server';
 import { renderManage } from '../support/screens';
+import { server } from '../support/server';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 

@@ -4,8 +4,8 @@ import { createGym } from '../../../dev/testing/api/gyms';
 import { addMember } from '../../../dev/testing/api/members';
 import { fillFields, pressButton } from '../support/interactions';
 import { delayRequests, failRequests } from '../support/network';
-import { server } from '../support/server';
 import { renderManage } from '../support/screens';
+import { server } from '../support/server';
 
 const MEMBERS_REQUEST = /^GET \/gyms\/.+\/members/;
 

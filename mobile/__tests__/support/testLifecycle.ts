@@ -1,7 +1,7 @@
+import * as timers from 'node:timers';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
-import * as timers from 'node:timers';
 import { AppState, Dimensions, View } from 'react-native';
 
 import { i18n } from '../../src/i18n/i18n';

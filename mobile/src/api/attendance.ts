@@ -1,9 +1,9 @@
 import {
-  queryOptions,
   skipToken,
   useInfiniteQuery,
   useQuery,
   type QueryClient,
+  type UnusedSkipTokenOptions,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -90,8 +90,11 @@ async function fetchGymSessions(userId: string, gym: Gym): Promise<Schedule> {
   return data;
 }
 
-export function getRosterQueryOptions(userId: string, sessionId: string) {
-  return queryOptions({
+export function getRosterQueryOptions(
+  userId: string,
+  sessionId: string,
+): UnusedSkipTokenOptions<CachedRoster> {
+  return {
     queryKey: attendanceKeys.roster(sessionId),
     queryFn: async (): Promise<CachedRoster> =>
       (await getRoster({ path: { id: sessionId }, headers: getProfileHeaders(userId) })).data,
@@ -104,7 +107,7 @@ export function getRosterQueryOptions(userId: string, sessionId: string) {
         { type: 'rank_changed' },
       ],
     },
-  });
+  };
 }
 
 export function useRoster(sessionId: string): UseQueryResult<CachedRoster> {
@@ -112,12 +115,15 @@ export function useRoster(sessionId: string): UseQueryResult<CachedRoster> {
 }
 
 /** Every active member of gymId, so that the walk-in search works offline. */
-export function getMemberNamesQueryOptions(userId: string, gymId: string) {
-  return queryOptions({
+export function getMemberNamesQueryOptions(
+  userId: string,
+  gymId: string,
+): UnusedSkipTokenOptions<MemberName[]> {
+  return {
     queryKey: attendanceKeys.memberNames(gymId),
     queryFn: () => fetchMemberNames(userId, gymId),
     meta: { isPersisted: true, invalidatedBy: [{ type: 'membership_changed', gym_id: gymId }] },
-  });
+  };
 }
 
 export function useMemberNames(gymId: string): UseQueryResult<MemberName[]> {

@@ -1,10 +1,10 @@
 import {
   keepPreviousData,
-  queryOptions,
   useMutation,
-  type UseMutationResult,
   useQuery,
   useQueryClient,
+  type UnusedSkipTokenOptions,
+  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -52,8 +52,8 @@ export interface TemplatePreview {
 export function getTemplatePreviewQueryOptions(
   templateId: string,
   changes: UpdateClassTemplateRequest,
-) {
-  return queryOptions({
+): UnusedSkipTokenOptions<TemplatePreview> {
+  return {
     queryKey: classTemplateKeys.preview(templateId, changes),
     queryFn: async (): Promise<TemplatePreview> => {
       const { data } = await previewClassTemplateUpdate({
@@ -64,7 +64,7 @@ export function getTemplatePreviewQueryOptions(
     },
     staleTime: 0,
     gcTime: 0,
-  });
+  };
 }
 
 /** Returns the effect of unsaved changes. The previous preview stays while the next one loads. */

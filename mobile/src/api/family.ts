@@ -75,7 +75,11 @@ function removeChild(children: ChildProfile[], childId: string): ChildProfile[] 
   return children.filter(({ id }) => id !== childId);
 }
 
-export function useCreateChildProfile() {
+export function useCreateChildProfile(): UseMutationResult<
+  ChildProfile,
+  Error,
+  ChildProfileRequest
+> {
   return useFamilyMutation(
     async (body: ChildProfileRequest) => (await createChildProfile({ body })).data,
     // A realtime refetch may have added the child already.
@@ -83,7 +87,9 @@ export function useCreateChildProfile() {
   );
 }
 
-export function useRenameChildProfile(childId: string) {
+export function useRenameChildProfile(
+  childId: string,
+): UseMutationResult<ChildProfile, Error, ChildProfileRequest> {
   return useFamilyMutation(
     async (body: ChildProfileRequest) =>
       (await updateChildProfile({ path: { id: childId }, body })).data,
@@ -92,7 +98,9 @@ export function useRenameChildProfile(childId: string) {
 }
 
 /** Replaces the photo of child, or deletes it when the mutation receives null. */
-export function useSaveChildPhoto(child: ChildProfile) {
+export function useSaveChildPhoto(
+  child: ChildProfile,
+): UseMutationResult<ChildProfile, Error, PickedPhoto | null> {
   return useFamilyMutation(async (photo: PickedPhoto | null): Promise<ChildProfile> => {
     const path = { id: child.id };
     if (!photo) {
@@ -104,7 +112,7 @@ export function useSaveChildPhoto(child: ChildProfile) {
   }, replaceChild);
 }
 
-export function useDeleteChildProfile() {
+export function useDeleteChildProfile(): UseMutationResult<string, Error, string> {
   return useFamilyMutation(async (childId: string) => {
     await deleteChildProfile({ path: { id: childId } });
     deselectChildProfile(childId);

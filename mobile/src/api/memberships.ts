@@ -1,9 +1,9 @@
 import {
-  queryOptions,
   useMutation,
   useQuery,
   useQueryClient,
   type QueryClient,
+  type UnusedSkipTokenOptions,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -27,8 +27,10 @@ const membershipKeys = {
   list: (profileId: string) => [...membershipKeys.all, profileId] as const,
 };
 
-export function getMembershipsQueryOptions(profileId: string) {
-  return queryOptions({
+export function getMembershipsQueryOptions(
+  profileId: string,
+): UnusedSkipTokenOptions<Membership[]> {
+  return {
     queryKey: membershipKeys.list(profileId),
     queryFn: async () => {
       const { data } = await listMyMemberships({ headers: getProfileHeaders(profileId) });
@@ -38,7 +40,7 @@ export function getMembershipsQueryOptions(profileId: string) {
       isPersisted: true,
       invalidatedBy: [{ type: 'membership_changed' }, { type: 'gym_changed' }],
     },
-  });
+  };
 }
 
 /** Returns the acting profile's active and pending memberships. */

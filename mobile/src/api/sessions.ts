@@ -1,8 +1,8 @@
 import {
-  type QueryClient,
-  queryOptions,
   useQuery,
   useQueryClient,
+  type QueryClient,
+  type UnusedSkipTokenOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -28,8 +28,12 @@ export const sessionKeys = {
     [...sessionKeys.lists(profileId), 'week', gymId, weekStartDate] as const,
 };
 
-export function getWeekQueryOptions(profileId: string, gymId: string, weekStartDate: LocalDate) {
-  return queryOptions({
+export function getWeekQueryOptions(
+  profileId: string,
+  gymId: string,
+  weekStartDate: LocalDate,
+): UnusedSkipTokenOptions<Schedule> {
+  return {
     queryKey: sessionKeys.week(profileId, gymId, weekStartDate),
     queryFn: async () => {
       const { data } = await getSchedule({
@@ -47,7 +51,7 @@ export function getWeekQueryOptions(profileId: string, gymId: string, weekStartD
         { type: 'schedule_changed', gym_id: gymId },
       ],
     },
-  });
+  };
 }
 
 export function useWeekSchedule(gymId: string, weekStartDate: LocalDate): UseQueryResult<Schedule> {
@@ -81,8 +85,11 @@ export function useSuggestedSession({
   });
 }
 
-export function getSessionQueryOptions(profileId: string, sessionId: string) {
-  return queryOptions({
+export function getSessionQueryOptions(
+  profileId: string,
+  sessionId: string,
+): UnusedSkipTokenOptions<Session> {
+  return {
     queryKey: sessionKeys.detail(profileId, sessionId),
     queryFn: async () => {
       const { data } = await getSession({
@@ -98,7 +105,7 @@ export function getSessionQueryOptions(profileId: string, sessionId: string) {
         { type: 'membership_changed' },
       ],
     },
-  });
+  };
 }
 
 export function useSession(sessionId: string): UseQueryResult<Session> {

@@ -6,19 +6,28 @@ import { joinDetails } from '../utils/joinDetails';
 import { useFormatters } from './useFormatters';
 import { useSessionFormatters } from './useSessionFormatters';
 
-export function useEventFormatters() {
+interface EventFormatters {
+  /** "Sun 11:00", or "23–24 January" for an event of several days */
+  formatEventTime: (event: Event) => string;
+  /** "6 of 30 free" or "No limit" */
+  formatCapacity: (event: Event) => string;
+  /** "23 going" */
+  formatSignupCount: (event: Event) => string;
+  /** "6 of 30 free" or "No limit · 23 going" */
+  formatAvailability: (event: Event) => string;
+}
+
+export function useEventFormatters(): EventFormatters {
   const { t } = useTranslation('events');
   const { formatDate, formatDateRange, formatNumber } = useFormatters();
   const { formatStartTime } = useSessionFormatters();
 
-  /** "Sun 11:00", or "23–24 January" for an event of several days */
   function formatEventTime(event: Event): string {
     return isMultiDay(event)
       ? formatDateRange(event.starts_at, event.ends_at)
       : `${formatDate(event.starts_at, 'weekdayShort')} ${formatStartTime(event)}`;
   }
 
-  /** "6 of 30 free" or "No limit" */
   function formatCapacity(event: Event): string {
     const availableCount = getEventAvailableCount(event);
     if (event.capacity === undefined || availableCount === undefined) return t('spots.unlimited');
@@ -28,12 +37,10 @@ export function useEventFormatters() {
     });
   }
 
-  /** "23 going" */
   function formatSignupCount(event: Event): string {
     return t('spots.going', { count: event.signup_count });
   }
 
-  /** "6 of 30 free" or "No limit · 23 going" */
   function formatAvailability(event: Event): string {
     return joinDetails(
       formatCapacity(event),

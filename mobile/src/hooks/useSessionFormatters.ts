@@ -6,16 +6,30 @@ import { joinDetails } from '../utils/joinDetails';
 import { getAvailableCount } from '../utils/sessions';
 import { useFormatters } from './useFormatters';
 
-export function useSessionFormatters() {
+interface SessionFormatters {
+  /** "Muay Thai" or "Muay Thai · Sparring" */
+  formatSessionName: (session: Pick<Session, 'discipline' | 'title'>) => string;
+  /** "Muay Thai · Sparring · Tue 12 Jan 18:00" */
+  formatDatedSessionName: (session: Pick<Session, 'discipline' | 'title' | 'starts_at'>) => string;
+  formatInstructor: (session: Pick<Session, 'instructor_name'>) => string;
+  /** "9 of 16 free" or "Full · 3 waiting" */
+  formatAvailability: (session: Session) => string;
+  /** "18:00", or "18:00 gym time" when the phone is at another UTC offset */
+  formatStartTime: (session: Pick<Session, 'starts_at'>) => string;
+  /** "18:00–19:15", or "18:00–19:15 gym time" when the phone is at another UTC offset */
+  formatSessionTimeRange: (session: Pick<Session, 'starts_at' | 'ends_at'>) => string;
+  /** "today at 18:00", "tomorrow at 18:00" or "on Tuesday 12 January at 18:00" */
+  formatStartPhrase: (startsAt: Timestamp, currentTime: Date) => string;
+}
+
+export function useSessionFormatters(): SessionFormatters {
   const { t } = useTranslation('schedule');
   const { formatDate, formatDiscipline, formatTime, formatTimeRange } = useFormatters();
 
-  /** "Muay Thai" or "Muay Thai · Sparring" */
   function formatSessionName(session: Pick<Session, 'discipline' | 'title'>): string {
     return joinDetails(formatDiscipline(session.discipline), session.title);
   }
 
-  /** "Muay Thai · Sparring · Tue 12 Jan 18:00" */
   function formatDatedSessionName(
     session: Pick<Session, 'discipline' | 'title' | 'starts_at'>,
   ): string {
@@ -27,7 +41,6 @@ export function useSessionFormatters() {
     return session.instructor_name ?? t('session.noInstructor');
   }
 
-  /** "9 of 16 free" or "Full · 3 waiting" */
   function formatAvailability(session: Session): string {
     return session.waitlist_count > 0
       ? t('availability.full', { waitlistCount: session.waitlist_count })
@@ -41,12 +54,10 @@ export function useSessionFormatters() {
     return differsFromDeviceOffset(startsAt) ? t('gymTime.time', { time }) : time;
   }
 
-  /** "18:00", or "18:00 gym time" when the phone is at another UTC offset */
   function formatStartTime({ starts_at }: Pick<Session, 'starts_at'>): string {
     return appendGymTimeLabel(formatTime(starts_at), starts_at);
   }
 
-  /** "18:00–19:15", or "18:00–19:15 gym time" when the phone is at another UTC offset */
   function formatSessionTimeRange({
     starts_at,
     ends_at,
@@ -54,7 +65,6 @@ export function useSessionFormatters() {
     return appendGymTimeLabel(formatTimeRange(starts_at, ends_at), starts_at);
   }
 
-  /** "today at 18:00", "tomorrow at 18:00" or "on Tuesday 12 January at 18:00" */
   function formatStartPhrase(startsAt: Timestamp, currentTime: Date): string {
     const time = formatTime(startsAt);
     const dayCount = countDaysFromToday(startsAt, currentTime);

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 /** Returns a schema that trims typed text before schema checks it. */
-export function createTrimmedSchema<Output>(schema: z.ZodType<Output, string>) {
+export function createTrimmedSchema<Output>(
+  schema: z.ZodType<Output, string>,
+): z.ZodType<Output, string> {
   return z.string().trim().pipe(schema);
 }
 
@@ -15,12 +17,14 @@ function parseLocalizedNumber(text: string): number {
 }
 
 /** Returns a schema that converts typed text to a whole number before schema checks it. */
-export function createIntegerSchema(schema: z.ZodType<number, number>) {
+export function createIntegerSchema(schema: z.ZodType<number, number>): z.ZodType<number, string> {
   return z.string().trim().min(1).transform(parseLocalizedNumber).pipe(schema);
 }
 
 /** Like createIntegerSchema, but empty text becomes null. */
-export function createOptionalIntegerSchema(schema: z.ZodType<number | null, number | null>) {
+export function createOptionalIntegerSchema(
+  schema: z.ZodType<number | null, number | null>,
+): z.ZodType<number | null, string> {
   return z
     .string()
     .trim()

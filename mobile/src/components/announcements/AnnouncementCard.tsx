@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Announcement } from '../../api/generated';
@@ -8,7 +9,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import { Card, Text } from '../ui';
 import { AudienceHeader } from './AudienceHeader';
 
-export function AnnouncementCard({ announcement }: { announcement: Announcement }) {
+export function AnnouncementCard({ announcement }: { announcement: Announcement }): ReactNode {
   const { t } = useTranslation('announcements');
   const { formatRecentTime } = useFormatters();
   const { formatDatedSessionName } = useSessionFormatters();

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { AnnouncementAudience } from '../../api/announcements';
 import type { Tone } from '../../theme';
 import { Column, IconTile, Row, Text, type IconName } from '../ui';
@@ -12,7 +14,7 @@ interface AudienceHeaderProps extends Pick<AnnouncementAudience, 'type' | 'name'
   detail: string;
 }
 
-export function AudienceHeader({ type, name, detail }: AudienceHeaderProps) {
+export function AudienceHeader({ type, name, detail }: AudienceHeaderProps): ReactNode {
   return (
     <Row gap="md">
       <IconTile {...TILES[type]} />

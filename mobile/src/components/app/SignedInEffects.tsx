@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { useAccountSync } from '../../hooks/useAccountSync';
 import { useActingProfileCheck } from '../../hooks/useActingProfileCheck';
 import { useAttendancePrefetch } from '../../hooks/useAttendancePrefetch';
@@ -7,7 +9,7 @@ import { useRealtimeUpdates } from '../../hooks/useRealtimeUpdates';
 import { PushPermissionPrompt } from '../notifications/PushPermissionPrompt';
 
 /** Runs the background work of a signed-in user, whichever screen is open. */
-export function SignedInEffects() {
+export function SignedInEffects(): ReactNode {
   useAccountSync();
   useActingProfileCheck();
   useAttendancePrefetch();

@@ -8,9 +8,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRosterMarking } from '../../hooks/useRosterMarking';
 import { useSessionFormatters } from '../../hooks/useSessionFormatters';
 import type { QueuedMark } from '../../utils/attendanceQueue';
+import { joinDetails } from '../../utils/joinDetails';
 import { listUnmarkedMembers, type RosterMember } from '../../utils/roster';
 import { getMarkingState } from '../../utils/teachingSessions';
-import { joinDetails } from '../../utils/joinDetails';
 import { StaleDataBanner } from '../query/StaleDataBanner';
 import {
   Banner,

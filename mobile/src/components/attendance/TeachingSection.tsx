@@ -10,8 +10,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useSessionFormatters } from '../../hooks/useSessionFormatters';
 import { usePendingMarkCount } from '../../store/attendanceQueueStore';
 import { getDisciplineTone } from '../../theme';
-import { findFeaturedSession, getSessionPhase } from '../../utils/teachingSessions';
 import { joinDetails } from '../../utils/joinDetails';
+import { findFeaturedSession, getSessionPhase } from '../../utils/teachingSessions';
 import {
   Column,
   GradientCard,

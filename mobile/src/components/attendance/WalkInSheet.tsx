@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMemberNames } from '../../api/attendance';
@@ -56,7 +56,7 @@ function WalkInSearch({ gymId, rosterMembers, onMark }: WalkInSearchProps): Reac
     [namesQuery.data, searchText],
   );
 
-  function renderMember(member: MemberName) {
+  function renderMember(member: MemberName): ReactElement {
     const name = member.display_name;
     const rosterMember = rosterMembers.find(({ user_id }) => user_id === member.user_id);
 

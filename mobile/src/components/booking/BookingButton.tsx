@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../api/generated';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { BookingController } from '../../hooks/useBookingController';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useSessionFormatters } from '../../hooks/useSessionFormatters';
 import type { BookingAction } from '../../utils/sessions';
 import { Button, type ButtonVariant } from '../ui';
@@ -33,7 +33,7 @@ export function BookingButton({
   booking,
   compact = false,
   profileName,
-}: BookingButtonProps) {
+}: BookingButtonProps): ReactNode {
   const { t } = useTranslation('schedule');
   const { formatSessionName, formatStartPhrase } = useSessionFormatters();
   const currentTime = useCurrentTime();

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
 import type { Session } from '../../api/generated';
 import { useSelectedGym } from '../../api/memberships';
@@ -16,7 +17,7 @@ interface BookingRowProps {
   session: Session;
 }
 
-export function BookingRow({ session }: BookingRowProps) {
+export function BookingRow({ session }: BookingRowProps): ReactNode {
   const navigation = useNavigation();
   const { formatDate, formatDiscipline } = useFormatters();
   const { formatInstructor, formatStartTime } = useSessionFormatters();

@@ -1,9 +1,10 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChildProfile } from '../../api/family';
 import type { Session } from '../../api/generated';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { BookingController } from '../../hooks/useBookingController';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useSessionFormatters } from '../../hooks/useSessionFormatters';
 import { ConfirmSheet } from '../ui';
 
@@ -19,7 +20,7 @@ export function CancelBookingSheet({
   session,
   booking,
   onClose,
-}: CancelBookingSheetProps) {
+}: CancelBookingSheetProps): ReactNode {
   const { t } = useTranslation('schedule');
   const { formatSessionName, formatStartPhrase } = useSessionFormatters();
   const currentTime = useCurrentTime();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../api/generated';
@@ -19,7 +20,7 @@ interface SessionStatusPillProps {
 }
 
 /** Renders nothing for a future session without a booking. */
-export function SessionStatusPill({ session }: SessionStatusPillProps) {
+export function SessionStatusPill({ session }: SessionStatusPillProps): ReactNode {
   const { t } = useTranslation('schedule');
   const status = getSessionStatus(session, useCurrentTime());
   if (!status) return null;

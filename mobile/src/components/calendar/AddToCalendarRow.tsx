@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
@@ -14,7 +15,7 @@ interface AddToCalendarRowProps {
   subject: Record<'starts_at' | 'ends_at' | 'gym_name' | 'gym_address' | 'gym_city', string>;
 }
 
-export function AddToCalendarRow({ title, notes, subject }: AddToCalendarRowProps) {
+export function AddToCalendarRow({ title, notes, subject }: AddToCalendarRowProps): ReactNode {
   const { t } = useTranslation(['calendar', 'common']);
   const { calendar } = useDeviceServices();
   const entry: CalendarEntry = {

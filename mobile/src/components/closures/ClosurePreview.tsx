@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../api/apiError';
@@ -16,7 +17,7 @@ interface ClosurePreviewProps {
 }
 
 /** Says what closing the gym would cancel, once both dates are set. */
-export function ClosurePreview({ gymId, firstDate, lastDate }: ClosurePreviewProps) {
+export function ClosurePreview({ gymId, firstDate, lastDate }: ClosurePreviewProps): ReactNode {
   const { t } = useTranslation('closures');
   const dates = zPreviewGymClosureRequest.safeParse({ first_date: firstDate, last_date: lastDate });
   const { data: effect, error, refetch } = useClosurePreview(gymId, dates.data);

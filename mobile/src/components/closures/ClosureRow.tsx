@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GymClosure } from '../../api/generated';
@@ -14,7 +15,7 @@ interface ClosureRowProps {
   onDelete: () => void;
 }
 
-export function ClosureRow({ closure, today, onDelete }: ClosureRowProps) {
+export function ClosureRow({ closure, today, onDelete }: ClosureRowProps): ReactNode {
   const { t } = useTranslation('closures');
   const { formatDateRange } = useFormatters();
   const { first_date: firstDate, last_date: lastDate, reason } = closure;

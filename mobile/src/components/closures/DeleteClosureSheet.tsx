@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteGymClosure } from '../../api/closures';
@@ -12,7 +13,11 @@ interface DeleteClosureSheetProps {
   onClose: () => void;
 }
 
-export function DeleteClosureSheet({ closure, visible, onClose }: DeleteClosureSheetProps) {
+export function DeleteClosureSheet({
+  closure,
+  visible,
+  onClose,
+}: DeleteClosureSheetProps): ReactNode {
   const { t } = useTranslation('closures');
   const { formatDateRange } = useFormatters();
   const deleteMutation = useDeleteGymClosure();

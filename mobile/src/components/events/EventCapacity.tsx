@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Event } from '../../api/generated';
@@ -8,7 +9,7 @@ import { hasEnded, hasStarted } from '../../utils/sessions';
 import { CapacityCard } from '../session/CapacityCard';
 
 /** The spot counts, with the rule that applies to the user's next action. */
-export function EventCapacity({ event }: { event: Event }) {
+export function EventCapacity({ event }: { event: Event }): ReactNode {
   const { t } = useTranslation('events');
   const { formatCapacity, formatSignupCount } = useEventFormatters();
   const currentTime = useCurrentTime();

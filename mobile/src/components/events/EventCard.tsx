@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
 import type { Event } from '../../api/generated';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -18,7 +19,7 @@ interface EventCardProps {
   origin?: Coordinates;
 }
 
-export function EventCard({ event, origin }: EventCardProps) {
+export function EventCard({ event, origin }: EventCardProps): ReactNode {
   const navigation = useNavigation();
   const { formatDistance } = useFormatters();
   const { formatEventTime, formatAvailability } = useEventFormatters();

@@ -18,7 +18,13 @@ interface EventCardListProps {
   empty: ReactNode;
 }
 
-export function EventCardList({ query, events, origin, header, empty }: EventCardListProps) {
+export function EventCardList({
+  query,
+  events,
+  origin,
+  header,
+  empty,
+}: EventCardListProps): ReactNode {
   return (
     <QueryState query={query} skeleton={<EventCardsSkeleton />}>
       {() => (

@@ -1,8 +1,10 @@
+import type { ReactNode } from 'react';
+
 import { Card, Column, Divider, Row, Skeleton, SkeletonBlock } from '../ui';
 
 const CARD_COUNT = 3;
 
-export function EventCardsSkeleton() {
+export function EventCardsSkeleton(): ReactNode {
   return (
     <Skeleton>
       {Array.from({ length: CARD_COUNT }, (_, index) => (

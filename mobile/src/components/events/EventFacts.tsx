@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Event } from '../../api/generated';
@@ -10,7 +11,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import { IconTile, ListRow, RowGroup } from '../ui';
 
 /** When, where and at what price. */
-export function EventFacts({ event }: { event: Event }) {
+export function EventFacts({ event }: { event: Event }): ReactNode {
   const { t } = useTranslation('events');
   const { formatDate, formatDistance, formatTime } = useFormatters();
   const { formatSessionTimeRange, formatStartTime } = useSessionFormatters();

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CreateEventRequest, Event } from '../../api/generated';
@@ -24,7 +25,7 @@ interface EventFormProps {
   onSave: (request: CreateEventRequest) => Promise<unknown>;
 }
 
-export function EventForm({ event, onSave }: EventFormProps) {
+export function EventForm({ event, onSave }: EventFormProps): ReactNode {
   const { t } = useTranslation(['events', 'common']);
   const navigation = useNavigation();
   const form = useSchemaForm({

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
 import type { Event } from '../../api/generated';
 import { useEventFormatters } from '../../hooks/useEventFormatters';
@@ -15,7 +16,7 @@ interface EventRowProps {
   status?: EventStatus;
 }
 
-export function EventRow({ event, detail, status }: EventRowProps) {
+export function EventRow({ event, detail, status }: EventRowProps): ReactNode {
   const navigation = useNavigation();
   const { formatEventTime } = useEventFormatters();
   return (

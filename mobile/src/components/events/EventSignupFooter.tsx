@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
@@ -12,7 +13,7 @@ import { Banner, Button } from '../ui';
 
 const BUTTON_VARIANTS = { signUp: 'primary', withdraw: 'dangerTonal', full: 'outline' } as const;
 
-export function EventSignupFooter({ event }: { event: Event }) {
+export function EventSignupFooter({ event }: { event: Event }): ReactNode {
   const { t } = useTranslation('events');
   const { mutate: setSignedUp, error, isPending } = useEventSignup(event.id);
   const action = event.is_signed_up ? 'withdraw' : 'signUp';

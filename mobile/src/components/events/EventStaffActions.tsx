@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCancelEvent } from '../../api/events';
@@ -13,7 +13,7 @@ import { ConfirmActionSheet } from '../form/ConfirmActionSheet';
 import { IconTile, ListRow, RowGroup, SectionHeader } from '../ui';
 
 /** The attendee list for the staff of the event's gym, and editing for its admins. */
-export function EventStaffActions({ event }: { event: Event }) {
+export function EventStaffActions({ event }: { event: Event }): ReactNode {
   const { t } = useTranslation(['events', 'ranks']);
   const navigation = useNavigation();
   const membership = useGymMembership(event.gym_id);

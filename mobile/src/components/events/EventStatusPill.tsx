@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EventStatus } from '../../utils/events';
@@ -11,7 +12,7 @@ const APPEARANCES: Record<EventStatus, Omit<StatusPillProps, 'label'>> = {
   full: { tone: 'neutral' },
 };
 
-export function EventStatusPill({ status }: { status: EventStatus }) {
+export function EventStatusPill({ status }: { status: EventStatus }): ReactNode {
   const { t } = useTranslation('events');
   return <StatusPill {...APPEARANCES[status]} label={t(`status.${status}`)} />;
 }

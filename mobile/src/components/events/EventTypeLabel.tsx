@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EventType } from '../../api/generated';
@@ -11,7 +12,7 @@ export const EVENT_TYPE_ICONS: Record<EventType, IconName> = {
   competition: 'trophy',
 };
 
-export function EventTypeLabel({ type }: { type: EventType }) {
+export function EventTypeLabel({ type }: { type: EventType }): ReactNode {
   const { t } = useTranslation('events');
   return (
     <Row gap="xs">

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGymEvents } from '../../api/events';
@@ -17,7 +18,7 @@ interface GymEventListProps {
 }
 
 /** The events of the selected gym. */
-export function GymEventList(props: GymEventListProps) {
+export function GymEventList(props: GymEventListProps): ReactNode {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const membershipsQuery = useMyMemberships();
@@ -41,7 +42,11 @@ export function GymEventList(props: GymEventListProps) {
   );
 }
 
-function SelectedGymEvents({ gym, type, emptyAction }: GymEventListProps & { gym: Gym }) {
+function SelectedGymEvents({
+  gym,
+  type,
+  emptyAction,
+}: GymEventListProps & { gym: Gym }): ReactNode {
   const { t } = useTranslation('events');
   const query = useGymEvents(gym.id);
   return (

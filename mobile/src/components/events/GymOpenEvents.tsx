@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGymEvents } from '../../api/events';
@@ -10,7 +10,7 @@ import { EventRow } from './EventRow';
 const COLLAPSED_ROW_COUNT = 3;
 
 /** The upcoming open events of gymId. It renders nothing when there is none. */
-export function GymOpenEvents({ gymId }: { gymId: string }) {
+export function GymOpenEvents({ gymId }: { gymId: string }): ReactNode {
   const { t } = useTranslation('events');
   const { data: events = [] } = useGymEvents(gymId);
   const currentTime = useCurrentTime();

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMyEvents } from '../../api/events';
@@ -10,7 +11,7 @@ import { EventRow } from './EventRow';
 const MAX_ROW_COUNT = 3;
 
 /** The first events that the user has signed up for. */
-export function MyEventsSection() {
+export function MyEventsSection(): ReactNode {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const { data: events = [] } = useMyEvents();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenEvents } from '../../api/events';
@@ -18,7 +18,7 @@ interface OpenEventListProps {
 }
 
 /** The open events of all gyms. Distances are calculated and filtered on the device. */
-export function OpenEventList({ type, emptyAction }: OpenEventListProps) {
+export function OpenEventList({ type, emptyAction }: OpenEventListProps): ReactNode {
   const { t } = useTranslation('events');
   const { formatDistance } = useFormatters();
   const query = useOpenEvents();

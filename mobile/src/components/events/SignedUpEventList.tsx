@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMyEvents } from '../../api/events';
@@ -5,7 +6,7 @@ import { EmptyState, type ButtonProps } from '../ui';
 import { EventCardList } from './EventCardList';
 
 /** The user's own events, at any gym and any distance. */
-export function SignedUpEventList({ emptyAction }: { emptyAction: ButtonProps }) {
+export function SignedUpEventList({ emptyAction }: { emptyAction: ButtonProps }): ReactNode {
   const { t } = useTranslation('events');
   const query = useMyEvents();
   return (

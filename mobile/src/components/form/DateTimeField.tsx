@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
@@ -30,7 +30,7 @@ function getInitialValue({ mode, value, minimumDate, maximumDate }: DateTimeFiel
 }
 
 /** A field that opens the system's date or time picker. Its values carry no time zone. */
-export function DateTimeField(props: DateTimeFieldProps) {
+export function DateTimeField(props: DateTimeFieldProps): ReactNode {
   const { mode, value, minimumDate, maximumDate, onChange, onClear, style, ...fieldProps } = props;
   const { label } = props;
   const { t } = useTranslation('ui');

@@ -13,7 +13,10 @@ interface FieldRowProps {
 }
 
 /** Places fields side by side at equal widths, and stacks them when large text leaves no room. */
-export function FieldRow({ minFieldWidth = DEFAULT_MIN_FIELD_WIDTH, children }: FieldRowProps) {
+export function FieldRow({
+  minFieldWidth = DEFAULT_MIN_FIELD_WIDTH,
+  children,
+}: FieldRowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const cellStyle = { flexGrow: 1, flexShrink: 1, flexBasis: minFieldWidth * fontScale };
   return (

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Gym, Language } from '../../api/generated';
+import type { CreateGymRequest, Gym, Language } from '../../api/generated';
 import { zCreateGymRequest } from '../../api/generated/zod.gen';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { parseCoordinate, type Axis } from '../../utils/coordinates';
@@ -8,7 +8,10 @@ import { createTrimmedSchema } from '../../utils/formSchemas';
 
 const { shape } = zCreateGymRequest;
 
-function createCoordinateSchema(axis: Axis, language: Language) {
+type GymFormOutput = Required<CreateGymRequest> & { is_listed: boolean };
+type GymFormValues = Omit<GymFormOutput, Axis> & Record<Axis, string>;
+
+function createCoordinateSchema(axis: Axis, language: Language): z.ZodType<number, string> {
   return z
     .string()
     .trim()
@@ -17,7 +20,7 @@ function createCoordinateSchema(axis: Axis, language: Language) {
     .pipe(shape[axis]);
 }
 
-export function createGymFormSchema(language: Language) {
+export function createGymFormSchema(language: Language): z.ZodType<GymFormOutput, GymFormValues> {
   return zCreateGymRequest.required().extend({
     is_listed: z.boolean(),
     name: createTrimmedSchema(shape.name),
@@ -27,11 +30,8 @@ export function createGymFormSchema(language: Language) {
   });
 }
 
-type GymFormSchema = ReturnType<typeof createGymFormSchema>;
-type GymFormValues = z.input<GymFormSchema>;
-
 export interface GymFormProps {
-  form: SchemaForm<GymFormValues, z.output<GymFormSchema>>;
+  form: SchemaForm<GymFormValues, GymFormOutput>;
 }
 
 export const EMPTY_GYM_FORM_VALUES: GymFormValues = {

@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Gym, Session } from '../../api/generated';
@@ -19,7 +19,7 @@ interface BookableSessionsProps {
 }
 
 /** The user's usual session or, without one, the next unbooked sessions of `gym`. */
-export function BookableSessions({ gym }: BookableSessionsProps) {
+export function BookableSessions({ gym }: BookableSessionsProps): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const profileId = useProfileId();

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -27,7 +28,7 @@ interface GymSwitcherProps {
 }
 
 /** A tab's title, which opens the menu of the user's gyms and the ways to add one. */
-export function GymSwitcher({ gym, caption, title }: GymSwitcherProps) {
+export function GymSwitcher({ gym, caption, title }: GymSwitcherProps): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const isActingForChild = useIsActingForChild();

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -20,7 +21,7 @@ interface NextSessionCardProps {
   session: Session;
 }
 
-export function NextSessionCard({ session }: NextSessionCardProps) {
+export function NextSessionCard({ session }: NextSessionCardProps): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { formatDiscipline, formatDuration, formatRelativeDay } = useFormatters();
@@ -67,7 +68,7 @@ export function NextSessionCard({ session }: NextSessionCardProps) {
   );
 }
 
-function Fact({ icon, text }: { icon: IconName; text: string }) {
+function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <Row gap="xs" style={styles.fact}>
       <Icon name={icon} size={16} color="neutral" />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +7,7 @@ import { useCurrentUser } from '../../store/authStore';
 import { radius, sizes } from '../../theme';
 import { Avatar, Touchable } from '../ui';
 
-export function SettingsButton() {
+export function SettingsButton(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const user = useCurrentUser();

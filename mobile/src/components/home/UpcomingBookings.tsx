@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../api/generated';
@@ -16,7 +17,7 @@ interface UpcomingBookingsProps {
 }
 
 /** The next booked session, then the bookings and waitlist positions that come up. */
-export function UpcomingBookings({ sessions }: UpcomingBookingsProps) {
+export function UpcomingBookings({ sessions }: UpcomingBookingsProps): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const currentTime = useCurrentTime();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { NotificationCategory } from '../../api/generated';
@@ -14,7 +15,7 @@ const CATEGORY_TILES: Record<NotificationCategory, { icon: IconName; tone: Tone 
   memberships: { icon: 'people', tone: 'blue' },
 };
 
-export function CategorySwitches() {
+export function CategorySwitches(): ReactNode {
   const { t } = useTranslation('notifications');
   const { preferences, savePreferences } = useNotificationPreferences();
   const mutedCategories = preferences.muted_notification_categories;

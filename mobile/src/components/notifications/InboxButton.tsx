@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useInbox } from '../../api/notifications';
 import { IconButton } from '../ui';
 
-export function InboxButton() {
+export function InboxButton(): ReactNode {
   const { t } = useTranslation('notifications');
   const navigation = useNavigation();
   const unreadCount = useInbox().data?.unreadCount ?? 0;

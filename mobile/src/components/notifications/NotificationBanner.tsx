@@ -14,7 +14,7 @@ interface NotificationBannerProps {
 }
 
 /** The newest unread notification. */
-export function NotificationBanner({ fallback }: NotificationBannerProps) {
+export function NotificationBanner({ fallback }: NotificationBannerProps): ReactNode {
   const { data: inbox } = useInbox();
   const { mutate: markRead } = useMarkNotificationsRead();
   const openNotification = useOpenNotification();

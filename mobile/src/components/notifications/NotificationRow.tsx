@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,7 +14,11 @@ interface NotificationRowProps {
   onPress: (notification: Notification) => void;
 }
 
-export function NotificationRow({ notification, currentTime, onPress }: NotificationRowProps) {
+export function NotificationRow({
+  notification,
+  currentTime,
+  onPress,
+}: NotificationRowProps): ReactNode {
   const { t } = useTranslation('notifications');
   const { formatRecentTime } = useFormatters();
   const { type, title, body, is_read: isRead } = notification;

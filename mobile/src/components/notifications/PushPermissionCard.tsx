@@ -1,9 +1,10 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEnablePush, usePushPermission } from '../../hooks/usePushPermission';
 import { Button, Card, Column, IconTile, Row, Text } from '../ui';
 
-export function PushPermissionCard() {
+export function PushPermissionCard(): ReactNode {
   const { t } = useTranslation('notifications');
   const permission = usePushPermission();
   const enablePush = useEnablePush();

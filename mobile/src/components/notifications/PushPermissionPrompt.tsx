@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEnablePush, usePushPermission } from '../../hooks/usePushPermission';
@@ -11,7 +12,7 @@ function closePrompt(): void {
 }
 
 /** Explains notifications before the system dialog. It opens once, after offerPushPermission. */
-export function PushPermissionPrompt() {
+export function PushPermissionPrompt(): ReactNode {
   const { t } = useTranslation(['notifications', 'common']);
   const isOffered = usePushPromptStore((state) => state.isOffered);
   const hasAnswered = useSettingsStore((state) => state.hasAnsweredPushPrompt);

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReminderLeadMinutes } from '../../api/generated';
@@ -6,7 +7,7 @@ import { SelectField } from '../ui';
 
 const LEAD_MINUTES: ReminderLeadMinutes[] = [0, 60, 180, 1440];
 
-export function ReminderSetting() {
+export function ReminderSetting(): ReactNode {
   const { t } = useTranslation('notifications');
   const { preferences, savePreferences } = useNotificationPreferences();
   return (

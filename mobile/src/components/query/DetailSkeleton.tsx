@@ -1,8 +1,10 @@
+import type { ReactNode } from 'react';
+
 import { radius } from '../../theme';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../ui';
 
 /** The shape of a detail screen: a title, a subtitle, three facts and a card. */
-export function DetailSkeleton() {
+export function DetailSkeleton(): ReactNode {
   return (
     <Skeleton>
       <SkeletonBlock width="60%" height={40} />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,7 +28,7 @@ export function RecurringBookingRow({
   weekday,
   startTime,
   tone,
-}: RecurringBookingRowProps) {
+}: RecurringBookingRowProps): ReactNode {
   const { t } = useTranslation('recurring');
   const { formatTime, formatWeekday } = useFormatters();
   const recurringBookingsQuery = useRecurringBookings();

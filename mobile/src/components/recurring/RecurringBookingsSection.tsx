@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecurringBooking } from '../../api/generated';
@@ -10,7 +11,9 @@ interface RecurringBookingsSectionProps {
   recurringBookings: RecurringBooking[];
 }
 
-export function RecurringBookingsSection({ recurringBookings }: RecurringBookingsSectionProps) {
+export function RecurringBookingsSection({
+  recurringBookings,
+}: RecurringBookingsSectionProps): ReactNode {
   const { t } = useTranslation('recurring');
   const { formatSessionName } = useSessionFormatters();
   return (

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../api/generated';
@@ -13,7 +14,11 @@ interface RecurringResultSheetProps {
 }
 
 /** The outcome of a new recurring booking for each date. */
-export function RecurringResultSheet({ visible, sessions, onClose }: RecurringResultSheetProps) {
+export function RecurringResultSheet({
+  visible,
+  sessions,
+  onClose,
+}: RecurringResultSheetProps): ReactNode {
   const { t } = useTranslation('recurring');
   const { formatDate } = useFormatters();
   const { formatStartTime } = useSessionFormatters();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGymMembership } from '../../api/memberships';
@@ -11,7 +11,7 @@ interface RecurringShareRowProps {
 }
 
 /** The Manage row for the share of each session that recurring bookings may hold. */
-export function RecurringShareRow({ gymId }: RecurringShareRowProps) {
+export function RecurringShareRow({ gymId }: RecurringShareRowProps): ReactNode {
   const { t } = useTranslation('recurring');
   const { formatPercent } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Gym } from '../../api/generated';
@@ -17,7 +17,11 @@ interface RecurringShareSheetProps {
   onClose: () => void;
 }
 
-export function RecurringShareSheet({ visible, gym, onClose }: RecurringShareSheetProps) {
+export function RecurringShareSheet({
+  visible,
+  gym,
+  onClose,
+}: RecurringShareSheetProps): ReactNode {
   const { t } = useTranslation(['recurring', 'common']);
   const { formatPercent } = useFormatters();
   const { mutateAsync: updateGym } = useUpdateGym(gym.id);

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteRecurringBooking } from '../../api/recurringBookings';
@@ -19,7 +20,7 @@ export function StopRecurringSheet({
   templateId,
   bookingCount,
   onClose,
-}: StopRecurringSheetProps) {
+}: StopRecurringSheetProps): ReactNode {
   const { t } = useTranslation('recurring');
   const mutation = useDeleteRecurringBooking(templateId);
 

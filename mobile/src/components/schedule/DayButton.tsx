@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,7 +20,13 @@ interface DayButtonProps {
   onPress: () => void;
 }
 
-export function DayButton({ date, isToday, isSelected, marker, onPress }: DayButtonProps) {
+export function DayButton({
+  date,
+  isToday,
+  isSelected,
+  marker,
+  onPress,
+}: DayButtonProps): ReactNode {
   const { t } = useTranslation('schedule');
   const { formatDate } = useFormatters();
   const { colors } = useTheme();

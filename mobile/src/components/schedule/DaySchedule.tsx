@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { ScheduleWeek } from '../../hooks/useScheduleWeek';
 import {
   filterSessionsByDate,
@@ -20,7 +22,11 @@ interface DayScheduleProps {
 }
 
 /** The sessions of the selected day. */
-export function DaySchedule({ week, discipline = null, readOnly = false }: DayScheduleProps) {
+export function DaySchedule({
+  week,
+  discipline = null,
+  readOnly = false,
+}: DayScheduleProps): ReactNode {
   const skeleton = (
     <Skeleton>
       <SkeletonCards />

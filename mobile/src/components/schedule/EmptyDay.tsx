@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schedule } from '../../api/generated';
@@ -16,7 +17,7 @@ interface EmptyDayProps {
 }
 
 /** Says that the selected day has no session, and points to the next one. */
-export function EmptyDay({ week, schedule, discipline }: EmptyDayProps) {
+export function EmptyDay({ week, schedule, discipline }: EmptyDayProps): ReactNode {
   const { t } = useTranslation('schedule');
   const { formatDate, formatDiscipline } = useFormatters();
   const { formatStartPhrase } = useSessionFormatters();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +11,7 @@ interface GymTimeNoteProps {
 }
 
 /** Labels the times of one gym's `sessions` when the phone is at another UTC offset. */
-export function GymTimeNote({ sessions }: GymTimeNoteProps) {
+export function GymTimeNote({ sessions }: GymTimeNoteProps): ReactNode {
   const { t } = useTranslation('schedule');
   const session = sessions.find(({ starts_at }) => differsFromDeviceOffset(starts_at));
   if (!session) return null;

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { Gym } from '../../api/generated';
 import { useScheduleWeek } from '../../hooks/useScheduleWeek';
 import { Column } from '../ui';
@@ -9,7 +11,7 @@ interface ReadOnlyScheduleProps {
 }
 
 /** A gym's week strip and sessions without booking controls, for use inside a scrolling screen. */
-export function ReadOnlySchedule({ gym }: ReadOnlyScheduleProps) {
+export function ReadOnlySchedule({ gym }: ReadOnlyScheduleProps): ReactNode {
   const week = useScheduleWeek(gym);
   return (
     <Column gap="md">

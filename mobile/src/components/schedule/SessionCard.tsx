@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Session } from '../../api/generated';
@@ -17,7 +18,7 @@ interface SessionCardProps {
 }
 
 /** A member's schedule row. It opens Session Detail, and books or joins the waitlist in place. */
-export function SessionCard({ session, showsDay, onSubmit }: SessionCardProps) {
+export function SessionCard({ session, showsDay, onSubmit }: SessionCardProps): ReactNode {
   const navigation = useNavigation();
   const booking = useBookingController(session, { onSubmit });
   const isNarrow = useIsNarrowLayout();

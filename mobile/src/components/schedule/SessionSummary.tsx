@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Session } from '../../api/generated';
@@ -20,7 +21,7 @@ interface SessionSummaryProps {
 }
 
 /** The time, name, instructor and availability of a session. */
-export function SessionSummary({ session, showsDay = false }: SessionSummaryProps) {
+export function SessionSummary({ session, showsDay = false }: SessionSummaryProps): ReactNode {
   const { colors } = useTheme();
   const { formatDiscipline, formatMinutes, formatRelativeDay, formatTime } = useFormatters();
   const { formatAvailability, formatInstructor } = useSessionFormatters();

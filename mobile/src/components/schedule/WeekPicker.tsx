@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,7 +18,7 @@ interface WeekPickerProps {
 }
 
 /** The week's date range with its paging buttons, above the strip of seven days. */
-export function WeekPicker({ week }: WeekPickerProps) {
+export function WeekPicker({ week }: WeekPickerProps): ReactNode {
   const { t } = useTranslation(['schedule', 'common']);
   const { formatDateRange } = useFormatters();
   const currentTime = useCurrentTime();

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { Session } from '../../api/generated';
 import { useBookingController } from '../../hooks/useBookingController';
 import { BookingButton } from '../booking/BookingButton';
@@ -7,7 +9,7 @@ interface BookingFooterProps {
   session: Session;
 }
 
-export function BookingFooter({ session }: BookingFooterProps) {
+export function BookingFooter({ session }: BookingFooterProps): ReactNode {
   const booking = useBookingController(session);
   return (
     <>

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Card, ProgressBar, Row, Text } from '../ui';
 
 interface CapacityCardProps {
@@ -11,7 +13,13 @@ interface CapacityCardProps {
   note?: string;
 }
 
-export function CapacityCard({ title, detail, usedCount, capacity, note }: CapacityCardProps) {
+export function CapacityCard({
+  title,
+  detail,
+  usedCount,
+  capacity,
+  note,
+}: CapacityCardProps): ReactNode {
   return (
     <Card gap="md">
       <Row wrap justify="space-between">

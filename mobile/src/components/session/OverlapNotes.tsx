@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMyBookings } from '../../api/bookings';
@@ -11,7 +12,7 @@ interface OverlapNotesProps {
 }
 
 /** Names each of the user's bookings that overlaps `session`. */
-export function OverlapNotes({ session }: OverlapNotesProps) {
+export function OverlapNotes({ session }: OverlapNotesProps): ReactNode {
   const { t } = useTranslation('schedule');
   const { formatSessionName, formatSessionTimeRange } = useSessionFormatters();
   const { data: bookedSessions = [] } = useMyBookings('upcoming');

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../api/generated';
@@ -12,7 +13,7 @@ interface SessionCapacityProps {
 }
 
 /** The spot counts, with the rule that applies to the user's next action. */
-export function SessionCapacity({ session, isMember }: SessionCapacityProps) {
+export function SessionCapacity({ session, isMember }: SessionCapacityProps): ReactNode {
   const { t } = useTranslation('schedule');
   const { formatAvailability } = useSessionFormatters();
   const currentTime = useCurrentTime();

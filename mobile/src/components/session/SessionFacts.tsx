@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../api/generated';
@@ -12,7 +13,7 @@ interface SessionFactsProps {
 }
 
 /** When, with whom and where. */
-export function SessionFacts({ session }: SessionFactsProps) {
+export function SessionFacts({ session }: SessionFactsProps): ReactNode {
   const { t } = useTranslation('schedule');
   const { formatDate, formatRelativeDay } = useFormatters();
   const { formatInstructor, formatSessionTimeRange } = useSessionFormatters();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../api/generated';
@@ -14,7 +15,7 @@ interface SessionOptionsProps {
 }
 
 /** A member's secondary actions on a future session. */
-export function SessionOptions({ session }: SessionOptionsProps) {
+export function SessionOptions({ session }: SessionOptionsProps): ReactNode {
   const { t } = useTranslation('recurring');
   const { formatInstructor, formatSessionName } = useSessionFormatters();
   const sharePercent = useGymMembership(session.gym_id)?.gym.recurring_booking_share_percent ?? 0;

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsGymAdmin } from '../../api/memberships';
@@ -11,7 +12,7 @@ interface AddSessionButtonProps {
 }
 
 /** Lets an admin add a session on the selected date, unless that date has passed. */
-export function AddSessionButton({ gymId, week }: AddSessionButtonProps) {
+export function AddSessionButton({ gymId, week }: AddSessionButtonProps): ReactNode {
   const { t } = useTranslation('templates');
   const navigation = useNavigation();
   const isAdmin = useIsGymAdmin(gymId);

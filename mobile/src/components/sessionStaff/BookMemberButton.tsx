@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../api/generated';
@@ -8,7 +8,7 @@ import { Button, Sheet } from '../ui';
 import { BookableMemberList } from './BookableMemberList';
 
 /** Opens the member search, or the session's form when no spot is free. */
-export function BookMemberButton({ session }: { session: Session }) {
+export function BookMemberButton({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation('templates');
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);

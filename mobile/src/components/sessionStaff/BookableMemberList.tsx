@@ -1,3 +1,4 @@
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Member, Session } from '../../api/generated';
@@ -15,7 +16,7 @@ interface BookableMemberListProps {
 }
 
 /** Searches the gym's members and books one into session. */
-export function BookableMemberList({ session, onBooked }: BookableMemberListProps) {
+export function BookableMemberList({ session, onBooked }: BookableMemberListProps): ReactNode {
   const { t } = useTranslation(['templates', 'schedule']);
   const { search, query, searchFieldProps } = useMemberSearch(session.gym_id);
   const { data: bookings = [] } = useSessionBookings(session.id);
@@ -30,7 +31,7 @@ export function BookableMemberList({ session, onBooked }: BookableMemberListProp
     });
   }
 
-  function renderMember({ item: member }: { item: Member }) {
+  function renderMember({ item: member }: { item: Member }): ReactElement {
     const { user_id: userId, display_name: name } = member;
     const isBooked = bookings.some(
       ({ user_id, state }) => user_id === userId && state === 'booked',

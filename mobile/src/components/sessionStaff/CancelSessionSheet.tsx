@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -23,7 +24,11 @@ interface CancelSessionSheetProps {
   onClose: () => void;
 }
 
-export function CancelSessionSheet({ session, visible, onClose }: CancelSessionSheetProps) {
+export function CancelSessionSheet({
+  session,
+  visible,
+  onClose,
+}: CancelSessionSheetProps): ReactNode {
   const { t } = useTranslation('templates');
   const { formatSessionName, formatStartPhrase } = useSessionFormatters();
   const currentTime = useCurrentTime();

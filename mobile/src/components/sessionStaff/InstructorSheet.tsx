@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Instructor, Session } from '../../api/generated';
@@ -16,7 +16,7 @@ interface InstructorSheetProps {
 }
 
 /** Assigns one session to another trainer or admin of its gym. */
-export function InstructorSheet({ session, visible, onClose }: InstructorSheetProps) {
+export function InstructorSheet({ session, visible, onClose }: InstructorSheetProps): ReactNode {
   const { t } = useTranslation(['templates', 'common']);
   const updateMutation = useUpdateSession(session.id);
   const [selected, setSelected] = useState<Instructor>();
@@ -70,11 +70,11 @@ interface InstructorOptionsProps {
   onSelect: (instructor: Instructor) => void;
 }
 
-function InstructorOptions({ session, selected, onSelect }: InstructorOptionsProps) {
+function InstructorOptions({ session, selected, onSelect }: InstructorOptionsProps): ReactNode {
   const { t } = useTranslation('templates');
   const query = useInstructors(session.gym_id);
 
-  function renderOption(instructor: Instructor) {
+  function renderOption(instructor: Instructor): ReactElement {
     return (
       <RadioRow
         key={instructor.user_id}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SessionBooking } from '../../api/generated';
@@ -16,7 +17,11 @@ interface SessionBookingListProps {
 }
 
 /** The booked members of a session, then its waitlist. */
-export function SessionBookingList({ bookings, canRemove, onRefresh }: SessionBookingListProps) {
+export function SessionBookingList({
+  bookings,
+  canRemove,
+  onRefresh,
+}: SessionBookingListProps): ReactNode {
   const { t } = useTranslation('templates');
   const cancelMutation = useCancelMemberBooking();
   const { subject: selectedBooking, openSheet, sheetProps } = useSheetSubject<SessionBooking>();

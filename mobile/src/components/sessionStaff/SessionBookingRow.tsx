@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SessionBooking } from '../../api/generated';
@@ -10,7 +11,7 @@ interface SessionBookingRowProps {
   onRemove?: () => void;
 }
 
-export function SessionBookingRow({ booking, onRemove }: SessionBookingRowProps) {
+export function SessionBookingRow({ booking, onRemove }: SessionBookingRowProps): ReactNode {
   const { t } = useTranslation(['templates', 'schedule']);
   const { display_name: name, waitlist_number: waitlistNumber } = booking;
   return (

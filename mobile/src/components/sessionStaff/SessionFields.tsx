@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +14,7 @@ interface SessionFieldsProps {
   instructorName: string | undefined;
 }
 
-export function SessionFields({ form, gymId, instructorName }: SessionFieldsProps) {
+export function SessionFields({ form, gymId, instructorName }: SessionFieldsProps): ReactNode {
   const { t } = useTranslation('templates');
   const today = useGymDate(gymId);
   const dateField = (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../api/generated';
@@ -15,7 +15,7 @@ import { CancelSessionSheet } from './CancelSessionSheet';
 import { InstructorSheet } from './InstructorSheet';
 
 /** The actions of an admin or of the session's instructor. Other users see nothing. */
-export function SessionStaffActions({ session }: { session: Session }) {
+export function SessionStaffActions({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation(['templates', 'attendance']);
   const navigation = useNavigation();
   const { formatDatedSessionName } = useSessionFormatters();

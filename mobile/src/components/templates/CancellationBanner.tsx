@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../ui';
@@ -8,7 +9,10 @@ interface CancellationBannerProps {
 }
 
 /** Says how many sessions an action cancels, and how many people lose a booking. */
-export function CancellationBanner({ sessionCount, userCount }: CancellationBannerProps) {
+export function CancellationBanner({
+  sessionCount,
+  userCount,
+}: CancellationBannerProps): ReactNode {
   const { t } = useTranslation('templates');
   if (sessionCount === 0) return <Banner message={t('effect.none')} />;
 

@@ -22,7 +22,7 @@ interface ClassFieldsProps {
 }
 
 /** The fields that a class template and a session have in common. It needs a FormProvider. */
-export function ClassFields({ gymId, instructorName, dayField }: ClassFieldsProps) {
+export function ClassFields({ gymId, instructorName, dayField }: ClassFieldsProps): ReactNode {
   const { t } = useTranslation('templates');
   const { formatDiscipline } = useFormatters();
   const { control } = useFormContext<ClassFormValues>();

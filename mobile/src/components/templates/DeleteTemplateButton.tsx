@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClassTemplate } from '../../api/generated';
@@ -9,7 +10,10 @@ interface DeleteTemplateButtonProps {
   onConfirm: () => Promise<void>;
 }
 
-export function DeleteTemplateButton({ template, onConfirm }: DeleteTemplateButtonProps) {
+export function DeleteTemplateButton({
+  template,
+  onConfirm,
+}: DeleteTemplateButtonProps): ReactNode {
   const { t } = useTranslation('templates');
 
   return (

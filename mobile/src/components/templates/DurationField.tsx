@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
@@ -14,7 +14,7 @@ interface DurationFieldProps {
 }
 
 /** A menu of common durations that becomes a text field for any other one. */
-export function DurationField({ value, onChange, error }: DurationFieldProps) {
+export function DurationField({ value, onChange, error }: DurationFieldProps): ReactNode {
   const { t } = useTranslation('templates');
   const { formatMinutes } = useFormatters();
   const [isCustom, setIsCustom] = useState(!COMMON_DURATIONS_MIN.includes(Number(value)));

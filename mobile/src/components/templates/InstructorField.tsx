@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useInstructors } from '../../api/members';
@@ -12,7 +13,7 @@ interface InstructorFieldProps extends Pick<
 }
 
 /** Selects one of the gym's trainers and admins, or null for none. */
-export function InstructorField({ gymId, error, ...fieldProps }: InstructorFieldProps) {
+export function InstructorField({ gymId, error, ...fieldProps }: InstructorFieldProps): ReactNode {
   const { t } = useTranslation(['templates', 'common']);
   const query = useInstructors(gymId);
   const options = (query.data ?? []).map(({ user_id, display_name }) => ({

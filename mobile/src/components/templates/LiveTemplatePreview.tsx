@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useTemplatePreview } from '../../api/classTemplates';
@@ -14,7 +15,7 @@ interface LiveTemplatePreviewProps {
 }
 
 /** Shows the effect of the form's unsaved changes, once they are valid. */
-export function LiveTemplatePreview({ form, template }: LiveTemplatePreviewProps) {
+export function LiveTemplatePreview({ form, template }: LiveTemplatePreviewProps): ReactNode {
   const formValues = useDebouncedValue(useWatch({ control: form.control }));
   const { data: values } = templateFormSchema.safeParse(formValues);
   const changes = values ? getTemplateChanges(template, values) : {};
@@ -27,7 +28,7 @@ interface PreviewResultProps {
   changes: UpdateClassTemplateRequest;
 }
 
-function PreviewResult({ templateId, changes }: PreviewResultProps) {
+function PreviewResult({ templateId, changes }: PreviewResultProps): ReactNode {
   const { data: preview, error, refetch } = useTemplatePreview(templateId, changes);
   return preview ? (
     <TemplateEffectBanner {...preview} />

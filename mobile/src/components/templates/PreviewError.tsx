@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../api/apiError';
@@ -9,7 +10,7 @@ interface PreviewErrorProps {
 }
 
 /** Reports a failed preview, except for a validation error, which saving shows under its field. */
-export function PreviewError({ error, onRetry }: PreviewErrorProps) {
+export function PreviewError({ error, onRetry }: PreviewErrorProps): ReactNode {
   const { t } = useTranslation(['templates', 'common']);
   if (!error || hasErrorCode(error, 'validation_failed')) return null;
   return (

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TemplatePreview } from '../../api/classTemplates';
@@ -6,7 +7,7 @@ import { isNotifiedChange, requiresConfirmation } from '../../utils/classForms';
 import { Banner } from '../ui';
 
 /** Says how many sessions and people a template edit affects. */
-export function TemplateEffectBanner({ changes, effect }: TemplatePreview) {
+export function TemplateEffectBanner({ changes, effect }: TemplatePreview): ReactNode {
   const { t } = useTranslation('templates');
   const { formatTime, formatWeekday } = useFormatters();
 

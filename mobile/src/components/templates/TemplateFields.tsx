@@ -30,7 +30,7 @@ export function TemplateFields({
   instructorName,
   isNew = false,
   preview,
-}: TemplateFieldsProps) {
+}: TemplateFieldsProps): ReactNode {
   const weekdayField = useFormField(form.control, 'weekdays');
   return (
     <FormProvider {...form}>
@@ -49,7 +49,7 @@ export function TemplateFields({
 function DateRangeFields({
   form: { control },
   gymId,
-}: Pick<TemplateFieldsProps, 'form' | 'gymId'>) {
+}: Pick<TemplateFieldsProps, 'form' | 'gymId'>): ReactNode {
   const { t } = useTranslation('templates');
   const today = useGymDate(gymId);
   const [firstDate, lastDate] = useWatch({ control, name: ['first_date', 'last_date'] });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +16,7 @@ interface TemplateRowProps {
   today: LocalDate;
 }
 
-export function TemplateRow({ template, today }: TemplateRowProps) {
+export function TemplateRow({ template, today }: TemplateRowProps): ReactNode {
   const { t } = useTranslation('templates');
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -49,7 +50,7 @@ export function TemplateRow({ template, today }: TemplateRowProps) {
   );
 }
 
-function TemplatePills({ template, today }: TemplateRowProps) {
+function TemplatePills({ template, today }: TemplateRowProps): ReactNode {
   const { t } = useTranslation('templates');
   const { formatDate } = useFormatters();
   const { instructor_id, first_date, last_date } = template;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
@@ -13,7 +14,7 @@ interface WeekdayFieldProps {
   isMultiple: boolean;
 }
 
-export function WeekdayField({ value, onChange, error, isMultiple }: WeekdayFieldProps) {
+export function WeekdayField({ value, onChange, error, isMultiple }: WeekdayFieldProps): ReactNode {
   const { t } = useTranslation('templates');
   const { formatWeekday } = useFormatters();
   const isNarrow = useIsNarrowLayout();

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDeviceServices } from '../../services/deviceServices';
@@ -22,7 +23,7 @@ export function Avatar({
   size = 40,
   shape = 'circle',
   tone = getMonogramTone(name),
-}: AvatarProps) {
+}: AvatarProps): ReactNode {
   const { apiBaseUrl } = useDeviceServices();
   const { getTint } = useTheme();
   const frame = {

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -44,7 +45,7 @@ export function Banner({
   onPress,
   action,
   onDismiss,
-}: BannerProps) {
+}: BannerProps): ReactNode {
   const { t } = useTranslation('ui');
   const { getOpaqueTint } = useTheme();
   useScreenReaderAnnouncement(isAlert ? message : undefined);

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -42,7 +43,7 @@ export function Button({
   disabled = false,
   style,
   ...props
-}: ButtonProps) {
+}: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const color = disabled ? 'textSecondary' : LABEL_COLORS[variant];

@@ -27,7 +27,7 @@ interface CardProps extends AccessibilityProps {
   children: ReactNode;
 }
 
-export function Card({ onPress, gap, style, ...props }: CardProps) {
+export function Card({ onPress, gap, style, ...props }: CardProps): ReactNode {
   const styles = useStyles();
   const cardStyle = [styles.card, gap && { gap: spacing[gap] }, style];
   return onPress ? (
@@ -42,7 +42,7 @@ interface GradientCardProps extends CardProps {
 }
 
 /** The most important card of a screen. */
-export function GradientCard({ tone, style, children, ...props }: GradientCardProps) {
+export function GradientCard({ tone, style, children, ...props }: GradientCardProps): ReactNode {
   const theme = useTheme();
   const { colors, getGradient } = theme;
   // The regular secondary text colour has too little contrast on the gradient.

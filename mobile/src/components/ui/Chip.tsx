@@ -27,7 +27,7 @@ export function Chip({
   trailingIcon,
   shape = 'pill',
   ...props
-}: ChipProps) {
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const color = selected ? 'primary' : 'text';
   return (
@@ -65,7 +65,7 @@ interface ChipRowProps {
   children: ReactNode;
 }
 
-export function ChipRow({ wrap = false, children }: ChipRowProps) {
+export function ChipRow({ wrap = false, children }: ChipRowProps): ReactNode {
   const styles = useStyles();
   if (wrap) {
     return <View style={styles.wrappingRow}>{children}</View>;

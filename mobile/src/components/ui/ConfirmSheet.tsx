@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from './Banner';
@@ -23,7 +24,7 @@ export function ConfirmSheet({
   error,
   children,
   ...sheetProps
-}: ConfirmSheetProps) {
+}: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation('ui');
   return (
     <Sheet

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
@@ -14,7 +15,11 @@ interface DateTileProps {
   tone?: Tone;
 }
 
-export function DateTile({ date, labelFormat = 'month', tone = 'primary' }: DateTileProps) {
+export function DateTile({
+  date,
+  labelFormat = 'month',
+  tone = 'primary',
+}: DateTileProps): ReactNode {
   const { getTint } = useTheme();
   const { formatDate } = useFormatters();
   return (

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Divider as PaperDivider } from 'react-native-paper';
 
@@ -5,6 +6,6 @@ interface DividerProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Divider({ style }: DividerProps) {
+export function Divider({ style }: DividerProps): ReactNode {
   return <PaperDivider bold style={style} />;
 }

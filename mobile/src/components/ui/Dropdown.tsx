@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   type GestureResponderEvent,
   StatusBar,
@@ -67,7 +67,7 @@ export function Dropdown<Value extends string | number | null>({
   align = 'trigger',
   renderTrigger,
   style,
-}: DropdownProps<Value>) {
+}: DropdownProps<Value>): ReactNode {
   const { colors, getTint } = useTheme();
   const styles = useStyles();
   const window = useWindowDimensions();
@@ -92,19 +92,19 @@ export function Dropdown<Value extends string | number | null>({
     })),
   ];
 
-  function openMenu(event: GestureResponderEvent) {
+  function openMenu(event: GestureResponderEvent): void {
     setOpensUpward(event.nativeEvent.pageY > window.height * OPEN_UPWARD_THRESHOLD);
     if (usesSheet) setIsSheetOpen(true);
     else dropdownRef.current?.open();
   }
 
-  function selectItem(item: MenuItem) {
+  function selectItem(item: MenuItem): void {
     setIsSheetOpen(false);
     dropdownRef.current?.close();
     item.onPress();
   }
 
-  function renderItem(item: MenuItem) {
+  function renderItem(item: MenuItem): ReactElement {
     return <MenuRow key={item.key} item={item} onPress={() => selectItem(item)} />;
   }
 
@@ -150,7 +150,7 @@ export function Dropdown<Value extends string | number | null>({
   );
 }
 
-function MenuRow({ item, onPress }: { item: MenuItem; onPress: () => void }) {
+function MenuRow({ item, onPress }: { item: MenuItem; onPress: () => void }): ReactNode {
   const styles = useStyles();
   return (
     <Touchable

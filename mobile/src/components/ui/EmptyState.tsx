@@ -19,7 +19,14 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, tone, action, children }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  children,
+}: EmptyStateProps): ReactNode {
   return (
     <Column gap="xl" style={styles.container}>
       <Column gap="sm" align="center" style={styles.summary}>

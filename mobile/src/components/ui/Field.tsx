@@ -20,7 +20,7 @@ export function Field({
   hint,
   style,
   children,
-}: FieldProps & { children: ReactNode }) {
+}: FieldProps & { children: ReactNode }): ReactNode {
   const styles = useFieldStyles();
   useScreenReaderAnnouncement(error);
   return (

@@ -20,7 +20,7 @@ export function GroupedList<Item>({
   getGroupTitle,
   renderRow,
   ...listProps
-}: GroupedListProps<Item>) {
+}: GroupedListProps<Item>): ReactNode {
   const titles = listProps.data.map(getGroupTitle);
   return (
     <List

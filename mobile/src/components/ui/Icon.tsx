@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { type ColorName, useTheme } from '../../theme';
 
@@ -12,7 +12,7 @@ interface IconProps {
 }
 
 /** A decorative glyph. The enclosing control or the adjacent text provides the label. */
-export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps) {
+export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): ReactNode {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Badge } from 'react-native-paper';
 
@@ -28,7 +29,7 @@ export function IconButton({
   badgeCount = 0,
   pending = false,
   disabled = false,
-}: IconButtonProps) {
+}: IconButtonProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View>

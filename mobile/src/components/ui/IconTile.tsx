@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Tone, useTheme } from '../../theme';
@@ -9,7 +10,7 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon, tone = 'primary', size = 40 }: IconTileProps) {
+export function IconTile({ icon, tone = 'primary', size = 40 }: IconTileProps): ReactNode {
   const { getTint } = useTheme();
   const shape = { width: size, height: size, borderRadius: size * 0.3 };
   return (

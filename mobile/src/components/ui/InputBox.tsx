@@ -23,7 +23,7 @@ export function InputBox({
   onFocus,
   onBlur,
   ...inputProps
-}: InputBoxProps) {
+}: InputBoxProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();

@@ -38,7 +38,7 @@ export function List<Item>({
   isLoadingMore = false,
   onRefresh,
   ...listProps
-}: ListProps<Item>) {
+}: ListProps<Item>): ReactNode {
   const { t } = useTranslation('ui');
   const paddingBottom = useContext(BottomPaddingContext);
   const refreshControl = useRefreshControl(onRefresh);
@@ -80,7 +80,7 @@ export function List<Item>({
   );
 }
 
-function CardSeparator() {
+function CardSeparator(): ReactNode {
   return <View style={styles.separator} />;
 }
 

@@ -46,7 +46,7 @@ export function ListRow({
   chevron = Boolean(onPress) && !status && !trailing && !actions,
   children,
   ...accessibilityProps
-}: ListRowProps) {
+}: ListRowProps): ReactNode {
   const isNarrow = useIsNarrowLayout();
   const areActionsBeside = Boolean(actions) && (inlineActions || !isNarrow);
   const bodyStyle = [

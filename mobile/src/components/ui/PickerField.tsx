@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, Keyboard } from 'react-native';
 
@@ -16,7 +17,7 @@ interface PickerFieldProps extends FieldProps {
 }
 
 /** A field that opens a picker. Its accessible name is "label: value". */
-export function PickerField({ hint, style, ...props }: PickerFieldProps) {
+export function PickerField({ hint, style, ...props }: PickerFieldProps): ReactNode {
   return (
     <Field label={props.label} error={props.error} hint={hint} style={style}>
       <PickerBox {...props} />
@@ -33,7 +34,7 @@ export function PickerBox({
   disabled = false,
   onPress,
   style,
-}: Omit<PickerFieldProps, 'hint'>) {
+}: Omit<PickerFieldProps, 'hint'>): ReactNode {
   const { t } = useTranslation('ui');
   const styles = useFieldStyles();
   const isEmpty = value === undefined || value === '';

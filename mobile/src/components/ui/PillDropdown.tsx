@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Chip } from './Chip';
 import { Dropdown, type DropdownProps } from './Dropdown';
 import type { IconName } from './Icon';
@@ -14,7 +16,7 @@ export function PillDropdown<Value extends string | number | null>({
   active = false,
   align = 'right',
   ...dropdownProps
-}: PillDropdownProps<Value>) {
+}: PillDropdownProps<Value>): ReactNode {
   const { label, options, value } = dropdownProps;
   const selectedLabel = options.find((option) => option.value === value)?.label;
   return (

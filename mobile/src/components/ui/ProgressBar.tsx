@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, radius, type Tone, useTheme } from '../../theme';
@@ -10,7 +11,7 @@ interface ProgressBarProps {
   tone?: Tone;
 }
 
-export function ProgressBar({ progress, label, tone = 'primary' }: ProgressBarProps) {
+export function ProgressBar({ progress, label, tone = 'primary' }: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const percentage = Math.round(Math.min(Math.max(progress, 0), 1) * 100);

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -6,7 +8,7 @@ interface RadioRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leadi
   onPress: () => void;
 }
 
-export function RadioRow({ selected, ...rowProps }: RadioRowProps) {
+export function RadioRow({ selected, ...rowProps }: RadioRowProps): ReactNode {
   return (
     <ListRow
       {...rowProps}

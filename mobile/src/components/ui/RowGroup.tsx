@@ -14,7 +14,7 @@ interface RowGroupProps {
  * A card of rows with dividers between them. Each divider is clipped to its row, so a child that
  * renders nothing leaves no divider behind.
  */
-export function RowGroup({ style, children }: RowGroupProps) {
+export function RowGroup({ style, children }: RowGroupProps): ReactNode {
   const styles = useStyles();
   return (
     <Card style={[styles.group, style]}>
@@ -37,7 +37,7 @@ interface RowGroupItemProps {
 }
 
 /** One row of a virtualized list. Consecutive items look like a `RowGroup`. */
-export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps) {
+export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.item, isFirst && styles.firstItem, isLast && styles.lastItem]}>

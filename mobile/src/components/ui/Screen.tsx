@@ -45,7 +45,7 @@ export function Screen({
   footer,
   children,
   ...headerProps
-}: ScreenProps) {
+}: ScreenProps): ReactNode {
   const { getGradient } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -19,7 +19,12 @@ export interface ScreenHeaderProps {
   onBack?: () => void;
 }
 
-export function TabHeader({ title, subtitle, titleContent, actions }: ScreenHeaderProps) {
+export function TabHeader({
+  title,
+  subtitle,
+  titleContent,
+  actions,
+}: ScreenHeaderProps): ReactNode {
   return (
     <Row gap="md" style={styles.tabHeader}>
       <Column flex>
@@ -30,7 +35,13 @@ export function TabHeader({ title, subtitle, titleContent, actions }: ScreenHead
   );
 }
 
-export function StackHeader({ title, subtitle, titleContent, actions, onBack }: ScreenHeaderProps) {
+export function StackHeader({
+  title,
+  subtitle,
+  titleContent,
+  actions,
+  onBack,
+}: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation('ui');
   const defaultOnBack = useGoBack();
   const goBack = onBack ?? defaultOnBack;
@@ -49,7 +60,7 @@ interface HeaderTitleProps extends Pick<ScreenHeaderProps, 'title' | 'subtitle'>
   variant: 'title' | 'section';
 }
 
-function HeaderTitle({ variant, title, subtitle }: HeaderTitleProps) {
+function HeaderTitle({ variant, title, subtitle }: HeaderTitleProps): ReactNode {
   return (
     <>
       {Boolean(title) && (

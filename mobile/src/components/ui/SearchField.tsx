@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from './IconButton';
@@ -10,7 +11,7 @@ interface SearchFieldProps extends Omit<InputBoxProps, 'icon' | 'button' | 'inva
   onChangeText: (text: string) => void;
 }
 
-export function SearchField(props: SearchFieldProps) {
+export function SearchField(props: SearchFieldProps): ReactNode {
   const { t } = useTranslation('ui');
   return (
     <InputBox

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
@@ -12,7 +13,11 @@ interface SectionHeaderProps {
   action?: ButtonProps;
 }
 
-export function SectionHeader({ title, variant = 'section', action }: SectionHeaderProps) {
+export function SectionHeader({
+  title,
+  variant = 'section',
+  action,
+}: SectionHeaderProps): ReactNode {
   return (
     <Row gap="lg" style={styles[variant]}>
       <Text role="heading" variant={variant} style={styles.title}>

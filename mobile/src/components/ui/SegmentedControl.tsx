@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
@@ -19,7 +20,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   compact = false,
-}: SegmentedControlProps<Value>) {
+}: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.control}>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Dropdown, type DropdownProps } from './Dropdown';
@@ -18,7 +19,7 @@ export function SelectField<Value extends string | number | null>({
   placeholder,
   disabled,
   ...dropdownProps
-}: SelectFieldProps<Value>) {
+}: SelectFieldProps<Value>): ReactNode {
   const selectedOption = dropdownProps.options.find(({ value }) => value === dropdownProps.value);
   return (
     <Field label={label} error={error} hint={hint} style={style}>

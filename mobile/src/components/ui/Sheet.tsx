@@ -37,7 +37,7 @@ export interface SheetProps {
  * A bottom sheet above the tab bar. Its content mounts when it opens and renders in Paper's portal
  * host, so it cannot read a context that a screen provides.
  */
-export function Sheet(props: SheetProps) {
+export function Sheet(props: SheetProps): ReactNode {
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const navigation = useContext(NavigationContext);
@@ -70,7 +70,15 @@ export function Sheet(props: SheetProps) {
   );
 }
 
-function SheetPanel({ visible, onClose, title, message, layout, footer, children }: SheetProps) {
+function SheetPanel({
+  visible,
+  onClose,
+  title,
+  message,
+  layout,
+  footer,
+  children,
+}: SheetProps): ReactNode {
   const styles = useStyles();
   const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
   // On iOS, Paper's Modal does not pass flex sizing on to its content, so the height is explicit.

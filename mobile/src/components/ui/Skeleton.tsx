@@ -18,7 +18,7 @@ interface SkeletonProps {
 }
 
 /** Pulses the shapes in `children` and exposes them as one progress indicator. */
-export function Skeleton({ children }: SkeletonProps) {
+export function Skeleton({ children }: SkeletonProps): ReactNode {
   const { t } = useTranslation('ui');
   const opacity = useSharedValue(1);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -49,7 +49,7 @@ export function SkeletonBlock({
   width = '100%',
   height = 12,
   borderRadius = radius.control,
-}: SkeletonBlockProps) {
+}: SkeletonBlockProps): ReactNode {
   const { colors } = useTheme();
   return <View style={{ width, height, borderRadius, backgroundColor: colors.fill }} />;
 }
@@ -59,7 +59,7 @@ interface SkeletonListProps {
 }
 
 /** The shape of a `RowGroup`. Render it inside a `Skeleton`. */
-export function SkeletonRows({ count = 4 }: SkeletonListProps) {
+export function SkeletonRows({ count = 4 }: SkeletonListProps): ReactNode {
   return (
     <RowGroup>
       {Array.from({ length: count }, (_, index) => (
@@ -76,7 +76,7 @@ export function SkeletonRows({ count = 4 }: SkeletonListProps) {
 }
 
 /** The shape of a list of cards. Render it inside a `Skeleton`. */
-export function SkeletonCards({ count = 4 }: SkeletonListProps) {
+export function SkeletonCards({ count = 4 }: SkeletonListProps): ReactNode {
   return Array.from({ length: count }, (_, index) => (
     <Card key={index}>
       <Row gap="md">

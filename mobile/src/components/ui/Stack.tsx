@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing } from '../../theme';
@@ -10,7 +11,14 @@ interface StackProps extends ViewProps {
   flex?: boolean;
 }
 
-export function Column({ gap, align, justify, flex = false, style, ...props }: StackProps) {
+export function Column({
+  gap,
+  align,
+  justify,
+  flex = false,
+  style,
+  ...props
+}: StackProps): ReactNode {
   const layout: ViewStyle = {
     gap: gap && spacing[gap],
     alignItems: align,
@@ -24,7 +32,13 @@ interface RowProps extends StackProps {
   wrap?: boolean;
 }
 
-export function Row({ gap = 'sm', align = 'center', wrap = false, style, ...props }: RowProps) {
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  wrap = false,
+  style,
+  ...props
+}: RowProps): ReactNode {
   const layout: ViewStyle = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' };
   return <Column {...props} gap={gap} align={align} style={[layout, style]} />;
 }

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -12,7 +14,7 @@ interface StatProps {
   flex?: boolean;
 }
 
-export function Stat({ value, label, icon, iconTone = 'warning', flex }: StatProps) {
+export function Stat({ value, label, icon, iconTone = 'warning', flex }: StatProps): ReactNode {
   return (
     <Column accessible role="group" aria-label={`${label}: ${value}`} flex={flex}>
       <Row gap="xs">

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { radius, spacing, type Tone, useTheme } from '../../theme';
@@ -12,7 +13,7 @@ export interface StatusPillProps {
 }
 
 /** A status or tag. Inside a column, wrap it in a `Row` so that it keeps its own width. */
-export function StatusPill({ label, tone = 'neutral', icon }: StatusPillProps) {
+export function StatusPill({ label, tone = 'neutral', icon }: StatusPillProps): ReactNode {
   const { getOpaqueTint } = useTheme();
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: getOpaqueTint(tone, 'card') }]}>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -14,7 +15,7 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'lead
 }
 
 /** The whole row is one switch, for touch and for screen readers; the track only shows `value`. */
-export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactNode {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_OFFSET : 0, { duration: 150 }) }],

@@ -14,7 +14,13 @@ interface TextProps extends NativeTextProps {
   children: ReactNode;
 }
 
-export function Text({ variant = 'body', color, align = 'left', style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color,
+  align = 'left',
+  style,
+  ...props
+}: TextProps): ReactNode {
   const { colors } = useTheme();
   const defaultColor = variant === 'caption' || variant === 'overline' ? 'textSecondary' : 'text';
   const isLarge = typography[variant].fontSize >= typography.heading.fontSize;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, type FieldProps } from './Field';
@@ -16,7 +16,7 @@ export function TextField({
   secureTextEntry = false,
   button,
   ...inputProps
-}: TextFieldProps) {
+}: TextFieldProps): ReactNode {
   const { t } = useTranslation('ui');
   const [isRevealed, setIsRevealed] = useState(false);
   const revealButton = (

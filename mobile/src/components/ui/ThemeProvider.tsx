@@ -15,7 +15,7 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
-export function ThemeProvider({ colorScheme, children }: ThemeProviderProps) {
+export function ThemeProvider({ colorScheme, children }: ThemeProviderProps): ReactNode {
   const theme = themes[colorScheme];
   return (
     <ThemeContext value={theme}>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -14,7 +15,7 @@ interface ToastMessageProps {
   isVisible: boolean;
 }
 
-function ToastMessage({ icon, tone, text1: message, isVisible }: ToastMessageProps) {
+function ToastMessage({ icon, tone, text1: message, isVisible }: ToastMessageProps): ReactNode {
   const styles = useStyles();
   useScreenReaderAnnouncement(isVisible ? message : undefined);
   if (!message) {
@@ -38,7 +39,7 @@ const toastConfig: ToastConfig = {
 };
 
 /** Renders the toasts of `Toast.show`. Mount it once, after the navigator. */
-export function ToastHost() {
+export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   return <Toast config={toastConfig} topOffset={insets.top + 2} />;
 }

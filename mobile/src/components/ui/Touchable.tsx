@@ -9,7 +9,7 @@ interface TouchableProps
 }
 
 /** The base of every control: a ripple on Android and a highlight on iOS, clipped to its shape. */
-export function Touchable({ role = 'button', children, ...props }: TouchableProps) {
+export function Touchable({ role = 'button', children, ...props }: TouchableProps): ReactNode {
   return (
     <TouchableRipple borderless role={role} {...props}>
       <>{children}</>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAnnouncements } from '../../api/announcements';
@@ -14,7 +15,10 @@ const skeleton = (
   </Skeleton>
 );
 
-export function AnnouncementsScreen({ navigation, route }: RootScreenProps<'Announcements'>) {
+export function AnnouncementsScreen({
+  navigation,
+  route,
+}: RootScreenProps<'Announcements'>): ReactNode {
   const { gymId } = route.params;
   const { t } = useTranslation('announcements');
   const query = useAnnouncements(gymId);

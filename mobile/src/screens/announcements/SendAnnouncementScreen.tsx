@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +17,10 @@ import { createTrimmedSchema } from '../../utils/formSchemas';
 const textSchema = zAnnouncementRequest.shape.text;
 const schema = zAnnouncementRequest.extend({ text: createTrimmedSchema(textSchema) });
 
-export function SendAnnouncementScreen({ navigation, route }: RootScreenProps<'SendAnnouncement'>) {
+export function SendAnnouncementScreen({
+  navigation,
+  route,
+}: RootScreenProps<'SendAnnouncement'>): ReactNode {
   const { audience } = route.params;
   const { t } = useTranslation('announcements');
   const { mutateAsync: sendAnnouncement } = useSendAnnouncement(audience);

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGymClosures } from '../../api/closures';
@@ -10,7 +11,7 @@ import { useGymDate } from '../../hooks/useGymDate';
 import { useSheetSubject } from '../../hooks/useSheetSubject';
 import type { RootScreenProps } from '../../navigation/types';
 
-export function ClosuresScreen({ navigation, route }: RootScreenProps<'Closures'>) {
+export function ClosuresScreen({ navigation, route }: RootScreenProps<'Closures'>): ReactNode {
   const { gymId } = route.params;
   const { t } = useTranslation('closures');
   const today = useGymDate(gymId);

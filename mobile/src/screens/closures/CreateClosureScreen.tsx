@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateGymClosure } from '../../api/closures';
@@ -23,7 +24,10 @@ const schema = zCreateGymClosureRequest.extend({
   reason: createTrimmedSchema(zCreateGymClosureRequest.shape.reason),
 });
 
-export function CreateClosureScreen({ navigation, route }: RootScreenProps<'CreateClosure'>) {
+export function CreateClosureScreen({
+  navigation,
+  route,
+}: RootScreenProps<'CreateClosure'>): ReactNode {
   const { gymId } = route.params;
   const { t } = useTranslation('closures');
   const today = useGymDate(gymId);

@@ -9,9 +9,9 @@ import { GymMembershipFooter } from '../../components/discover/GymMembershipFoot
 import { GymProfileHeader } from '../../components/discover/GymProfileHeader';
 import { GymOpenEvents } from '../../components/events/GymOpenEvents';
 import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
+import { DetailSkeleton } from '../../components/query/DetailSkeleton';
 import { getAccessibleData, QueryState } from '../../components/query/QueryState';
 import { ReadOnlySchedule } from '../../components/schedule/ReadOnlySchedule';
-import { DetailSkeleton } from '../../components/query/DetailSkeleton';
 import { Screen, SectionHeader } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 import { getMonogramTone } from '../../theme';

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEvent, useUpdateEvent } from '../../api/events';
@@ -10,7 +10,7 @@ import { Screen } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 import { getChangedFields } from '../../utils/changedFields';
 
-export function EditEventScreen({ route }: RootScreenProps<'EditEvent'>) {
+export function EditEventScreen({ route }: RootScreenProps<'EditEvent'>): ReactNode {
   const { eventId } = route.params;
   const { t } = useTranslation('events');
   const query = useEvent(eventId);
@@ -24,7 +24,7 @@ export function EditEventScreen({ route }: RootScreenProps<'EditEvent'>) {
 }
 
 /** Sends only the edited fields, so that it keeps another admin's concurrent changes. */
-function EditEventForm({ event }: { event: Event }) {
+function EditEventForm({ event }: { event: Event }): ReactNode {
   const [initialRequest] = useState<CreateEventRequest>(() => ({
     ...getEventValues(event),
     capacity: event.capacity ?? null,

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEvent, useEventAttendees } from '../../api/events';
@@ -9,7 +10,7 @@ import { useEventFormatters } from '../../hooks/useEventFormatters';
 import type { RootScreenProps } from '../../navigation/types';
 import { joinDetails } from '../../utils/joinDetails';
 
-export function EventAttendeesScreen({ route }: RootScreenProps<'EventAttendees'>) {
+export function EventAttendeesScreen({ route }: RootScreenProps<'EventAttendees'>): ReactNode {
   const { eventId } = route.params;
   const { t } = useTranslation('events');
   const { formatSignupCount } = useEventFormatters();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,15 +12,15 @@ import { EventStaffActions } from '../../components/events/EventStaffActions';
 import { EventStatusPill } from '../../components/events/EventStatusPill';
 import { EventTypeLabel } from '../../components/events/EventTypeLabel';
 import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
-import { getAccessibleData, QueryState } from '../../components/query/QueryState';
 import { DetailSkeleton } from '../../components/query/DetailSkeleton';
+import { getAccessibleData, QueryState } from '../../components/query/QueryState';
 import { Banner, Card, Column, Row, RowGroup, Screen, Text } from '../../components/ui';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { RootScreenProps } from '../../navigation/types';
 import { eventTypeTones, spacing } from '../../theme';
 import { getEventStatus, isOpenForSignup } from '../../utils/events';
 
-export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>) {
+export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>): ReactNode {
   const query = useEvent(route.params.eventId);
   const currentTime = useCurrentTime();
   const event = getAccessibleData(query);
@@ -41,7 +42,7 @@ export function EventDetailScreen({ route }: RootScreenProps<'EventDetail'>) {
   );
 }
 
-function EventContent({ event }: { event: Event }) {
+function EventContent({ event }: { event: Event }): ReactNode {
   const { t } = useTranslation('events');
   const currentTime = useCurrentTime();
   const status = getEventStatus(event, currentTime);

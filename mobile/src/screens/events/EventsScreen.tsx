@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { zEventType } from '../../api/generated/zod.gen';
@@ -23,7 +23,7 @@ type EventScope = 'gym' | 'open';
 const SCOPES: EventScope[] = ['gym', 'open'];
 const FILTERS: EventFilter[] = ['all', 'signedUp', ...zEventType.options];
 
-export function EventsScreen({ navigation, route }: TabScreenProps<'Events'>) {
+export function EventsScreen({ navigation, route }: TabScreenProps<'Events'>): ReactNode {
   const { t } = useTranslation('events');
   const { isSuccess: areMembershipsLoaded } = useMyMemberships();
   const { gym, isAdmin } = useSelectedGym();
@@ -55,7 +55,7 @@ export function EventsScreen({ navigation, route }: TabScreenProps<'Events'>) {
     return { label: t('empty.discoverGyms'), onPress: () => navigation.navigate('DiscoverGyms') };
   }
 
-  function renderList() {
+  function renderList(): ReactNode {
     if (filter === 'signedUp') return <SignedUpEventList emptyAction={getEmptyAction()} />;
     const ScopeList = scope === 'gym' ? GymEventList : OpenEventList;
     return <ScopeList type={filter} emptyAction={getEmptyAction()} />;

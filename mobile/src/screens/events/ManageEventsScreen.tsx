@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGymEvents } from '../../api/events';
@@ -11,7 +11,10 @@ import { Button, EmptyState, List, Screen, SegmentedControl } from '../../compon
 import { useEventFormatters } from '../../hooks/useEventFormatters';
 import type { RootScreenProps } from '../../navigation/types';
 
-export function ManageEventsScreen({ navigation, route }: RootScreenProps<'ManageEvents'>) {
+export function ManageEventsScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ManageEvents'>): ReactNode {
   const { gymId } = route.params;
   const { t } = useTranslation('events');
   const { formatSignupCount } = useEventFormatters();

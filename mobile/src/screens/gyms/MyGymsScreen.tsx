@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isActiveMembership } from '../../utils/memberships';
+import { useNavigation } from '@react-navigation/native';
 import { useMyMemberships } from '../../api/memberships';
 import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
 import { MembershipCard } from '../../components/gyms/MembershipCard';
@@ -10,7 +10,7 @@ import { PendingRequests } from '../../components/gyms/PendingRequests';
 import { QueryState } from '../../components/query/QueryState';
 import { IconTile, ListRow, RowGroup, Screen, SectionHeader } from '../../components/ui';
 import { useIsActingForChild } from '../../store/authStore';
-import { useNavigation } from '@react-navigation/native';
+import { isActiveMembership } from '../../utils/memberships';
 
 export function MyGymsScreen(): ReactNode {
   const { t } = useTranslation('gyms');

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMyBookings } from '../../api/bookings';
@@ -34,7 +35,7 @@ const skeleton = (
   </Skeleton>
 );
 
-export function HomeScreen() {
+export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   const queryClient = useQueryClient();
   const { formatDate } = useFormatters();

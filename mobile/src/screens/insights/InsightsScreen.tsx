@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useInactiveMembers, useInsights } from '../../api/insights';
 import { DefinitionsButton } from '../../components/insights/DefinitionsButton';
 import { ExportButton } from '../../components/insights/ExportButton';
-import { InsightStatsCard } from '../../components/insights/InsightStatsCard';
 import { InactiveMembersSection } from '../../components/insights/InactiveMembersSection';
+import { InsightStatsCard } from '../../components/insights/InsightStatsCard';
 import { OversubscribedClasses } from '../../components/insights/OversubscribedClasses';
 import { QueryState } from '../../components/query/QueryState';
 import {

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useInbox, useMarkNotificationsRead } from '../../api/notifications';
@@ -10,7 +11,7 @@ import { useOpenNotification } from '../../hooks/useOpenNotification';
 import type { RootScreenProps } from '../../navigation/types';
 import { showErrorToast } from '../../services/feedback';
 
-export function InboxScreen({ navigation }: RootScreenProps<'Inbox'>) {
+export function InboxScreen({ navigation }: RootScreenProps<'Inbox'>): ReactNode {
   const { t } = useTranslation('notifications');
   const inboxQuery = useInbox();
   const markRead = useMarkNotificationsRead();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CategorySwitches } from '../../components/notifications/CategorySwitches';
@@ -5,7 +6,7 @@ import { PushPermissionCard } from '../../components/notifications/PushPermissio
 import { ReminderSetting } from '../../components/notifications/ReminderSetting';
 import { Screen, SectionHeader, Text } from '../../components/ui';
 
-export function NotificationSettingsScreen() {
+export function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation('notifications');
   return (
     <Screen title={t('settings.title')}>

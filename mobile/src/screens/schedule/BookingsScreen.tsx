@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMyBookings } from '../../api/bookings';
@@ -26,7 +26,7 @@ const skeleton = (
   </Skeleton>
 );
 
-export function BookingsScreen({ navigation }: RootScreenProps<'Bookings'>) {
+export function BookingsScreen({ navigation }: RootScreenProps<'Bookings'>): ReactNode {
   const { t } = useTranslation('schedule');
   const [period, setPeriod] = useState<ListPeriod>('upcoming');
   const query = useMyBookings(period);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Gym } from '../../api/generated';
@@ -14,12 +14,12 @@ import { AddSessionButton } from '../../components/sessionStaff/AddSessionButton
 import { Button, EmptyState, Screen, Skeleton, SkeletonCards } from '../../components/ui';
 import { useScheduleWeek } from '../../hooks/useScheduleWeek';
 
-export function ScheduleScreen() {
+export function ScheduleScreen(): ReactNode {
   const { gym } = useSelectedGym();
   return gym ? <GymSchedule key={gym.id} gym={gym} /> : <ScheduleWithoutGym />;
 }
 
-function GymSchedule({ gym }: { gym: Gym }) {
+function GymSchedule({ gym }: { gym: Gym }): ReactNode {
   const { t } = useTranslation(['schedule', 'common']);
   const week = useScheduleWeek(gym);
   const [discipline, setDiscipline] = useState<string | null>(null);
@@ -48,7 +48,7 @@ function GymSchedule({ gym }: { gym: Gym }) {
   );
 }
 
-function ScheduleWithoutGym() {
+function ScheduleWithoutGym(): ReactNode {
   const { t } = useTranslation(['schedule', 'common', 'home']);
   const navigation = useNavigation();
   const membershipsQuery = useMyMemberships();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,14 +8,14 @@ import { useSession } from '../../api/sessions';
 import { SessionStatusPill } from '../../components/booking/SessionStatusPill';
 import { ActingProfileNote } from '../../components/family/ActingProfileNote';
 import { FamilyBookings } from '../../components/family/FamilyBookings';
+import { DetailSkeleton } from '../../components/query/DetailSkeleton';
 import { getAccessibleData, QueryState } from '../../components/query/QueryState';
 import { BookingFooter } from '../../components/session/BookingFooter';
-import { DetailSkeleton } from '../../components/query/DetailSkeleton';
 import { OverlapNotes } from '../../components/session/OverlapNotes';
 import { SessionCapacity } from '../../components/session/SessionCapacity';
 import { SessionFacts } from '../../components/session/SessionFacts';
-import { SessionStaffActions } from '../../components/sessionStaff/SessionStaffActions';
 import { SessionOptions } from '../../components/session/SessionOptions';
+import { SessionStaffActions } from '../../components/sessionStaff/SessionStaffActions';
 import { Banner, Button, Column, Row, Screen, Text } from '../../components/ui';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -24,7 +25,10 @@ import { joinDetails } from '../../utils/joinDetails';
 import { hasActiveMembership } from '../../utils/memberships';
 import { isOpenForBooking } from '../../utils/sessions';
 
-export function SessionDetailScreen({ navigation, route }: RootScreenProps<'SessionDetail'>) {
+export function SessionDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'SessionDetail'>): ReactNode {
   const { t } = useTranslation('schedule');
   const query = useSession(route.params.sessionId);
   const { data: memberships } = useMyMemberships();
@@ -35,7 +39,7 @@ export function SessionDetailScreen({ navigation, route }: RootScreenProps<'Sess
   // Until the memberships load, the server decides whether the user can book.
   const isMember = !memberships || hasActiveMembership(memberships, session?.gym_id);
 
-  function renderFooter() {
+  function renderFooter(): ReactNode {
     if (!isOpen) return undefined;
     if (isMember) return <BookingFooter key={session.id} session={session} />;
     return (
@@ -66,7 +70,7 @@ interface SessionContentProps {
   isMember: boolean;
 }
 
-function SessionContent({ session, isOpen, isMember }: SessionContentProps) {
+function SessionContent({ session, isOpen, isMember }: SessionContentProps): ReactNode {
   const { t } = useTranslation('schedule');
   const { formatDiscipline } = useFormatters();
   const isCancelled = session.state === 'cancelled';

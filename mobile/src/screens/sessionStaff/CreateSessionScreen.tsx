@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGymMembership } from '../../api/memberships';
@@ -13,7 +14,10 @@ import { showSuccessToast } from '../../services/feedback';
 import { useCurrentUser } from '../../store/authStore';
 import { getNewClassValues, sessionFormSchema } from '../../utils/classForms';
 
-export function CreateSessionScreen({ navigation, route }: RootScreenProps<'CreateSession'>) {
+export function CreateSessionScreen({
+  navigation,
+  route,
+}: RootScreenProps<'CreateSession'>): ReactNode {
   const { gymId, date } = route.params;
   const { t } = useTranslation('templates');
   const user = useCurrentUser();

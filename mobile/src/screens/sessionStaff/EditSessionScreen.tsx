@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateSession } from '../../api/sessionManagement';
@@ -10,7 +11,10 @@ import type { RootScreenProps } from '../../navigation/types';
 import { showSuccessToast } from '../../services/feedback';
 import { getSessionChanges, getSessionFormValues, sessionFormSchema } from '../../utils/classForms';
 
-export function EditSessionScreen({ navigation, route }: RootScreenProps<'EditSession'>) {
+export function EditSessionScreen({
+  navigation,
+  route,
+}: RootScreenProps<'EditSession'>): ReactNode {
   const { session } = route.params;
   const { t } = useTranslation(['templates', 'common']);
   const updateMutation = useUpdateSession(session.id);

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsGymAdmin } from '../../api/memberships';
@@ -14,7 +15,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { joinDetails } from '../../utils/joinDetails';
 import { isOpenForBooking } from '../../utils/sessions';
 
-export function SessionBookingsScreen({ route }: RootScreenProps<'SessionBookings'>) {
+export function SessionBookingsScreen({ route }: RootScreenProps<'SessionBookings'>): ReactNode {
   const { sessionId } = route.params;
   const { t } = useTranslation('templates');
   const { formatRelativeDay } = useFormatters();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '../../api/generated';
@@ -16,7 +17,7 @@ import { getDisciplineTone } from '../../theme';
 export function UnassignedSessionsScreen({
   navigation,
   route,
-}: RootScreenProps<'UnassignedSessions'>) {
+}: RootScreenProps<'UnassignedSessions'>): ReactNode {
   const { gymId } = route.params;
   const { t } = useTranslation(['templates', 'common']);
   const query = useUnassignedSessions(gymId);
@@ -62,7 +63,13 @@ export function UnassignedSessionsScreen({
   );
 }
 
-function UnassignedSessionRow({ session, onPress }: { session: Session; onPress: () => void }) {
+function UnassignedSessionRow({
+  session,
+  onPress,
+}: {
+  session: Session;
+  onPress: () => void;
+}): ReactNode {
   const { formatDate } = useFormatters();
   const { formatSessionName, formatSessionTimeRange } = useSessionFormatters();
   return (

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useClassTemplates } from '../../api/classTemplates';
@@ -8,7 +9,10 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useGymDate } from '../../hooks/useGymDate';
 import type { RootScreenProps } from '../../navigation/types';
 
-export function ClassTemplatesScreen({ navigation, route }: RootScreenProps<'ClassTemplates'>) {
+export function ClassTemplatesScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ClassTemplates'>): ReactNode {
   const { gymId } = route.params;
   const { t } = useTranslation('templates');
   const { formatWeekday } = useFormatters();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateClassTemplate } from '../../api/classTemplates';
@@ -19,7 +20,7 @@ import {
 export function CreateClassTemplateScreen({
   navigation,
   route,
-}: RootScreenProps<'CreateClassTemplate'>) {
+}: RootScreenProps<'CreateClassTemplate'>): ReactNode {
   const { gymId, sourceTemplate } = route.params;
   const { t } = useTranslation('templates');
   const user = useCurrentUser();

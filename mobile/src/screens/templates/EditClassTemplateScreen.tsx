@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -29,7 +29,7 @@ import {
 export function EditClassTemplateScreen({
   navigation,
   route,
-}: RootScreenProps<'EditClassTemplate'>) {
+}: RootScreenProps<'EditClassTemplate'>): ReactNode {
   const { template } = route.params;
   const gymId = template.gym_id;
   const { t } = useTranslation(['templates', 'common']);

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { useTheme } from '../../theme';
@@ -25,7 +25,7 @@ function reportChange({ mode, onChange }: DateTimePickerProps, date: Date): void
 }
 
 /** Opens the dialog once: opening it on every render would reset the user's selection. */
-function AndroidPickerDialog(props: DateTimePickerProps) {
+function AndroidPickerDialog(props: DateTimePickerProps): ReactNode {
   const { mode } = props;
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
@@ -43,7 +43,7 @@ function AndroidPickerDialog(props: DateTimePickerProps) {
   return null;
 }
 
-function IosInlinePicker(props: DateTimePickerProps) {
+function IosInlinePicker(props: DateTimePickerProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   return (
     <DateTimePicker
