@@ -34,7 +34,6 @@ func lockVisibleEvent(ctx context.Context, tx *postgres.Tx, viewerID, eventID uu
 	return getVisibleEvent(ctx, tx, viewerID, eventID)
 }
 
-// upsertEvent inserts or updates event.
 func upsertEvent(ctx context.Context, tx *postgres.Tx, event api.Event) error {
 	_, err := tx.Exec(ctx, `
 		INSERT INTO events (id, gym_id, type, title, description, price_note, starts_at, ends_at, capacity, is_open, state)

@@ -12,7 +12,9 @@ func (h *Handler) CreateClassTemplate(ctx context.Context, request CreateClassTe
 	return CreateClassTemplate201JSONResponse(template), err
 }
 
-func (h *Handler) PreviewClassTemplateUpdate(ctx context.Context, request PreviewClassTemplateUpdateRequestObject) (PreviewClassTemplateUpdateResponseObject, error) {
+func (h *Handler) PreviewClassTemplateUpdate(
+	ctx context.Context, request PreviewClassTemplateUpdateRequestObject,
+) (PreviewClassTemplateUpdateResponseObject, error) {
 	effect, err := h.Schedule.PreviewClassTemplateUpdate(ctx, getProfileID(ctx), request.ID, *request.Body)
 	return PreviewClassTemplateUpdate200JSONResponse(effect), err
 }

@@ -60,19 +60,28 @@ func claimDueNotifications(ctx context.Context, db postgres.Querier, query claim
 
 func finishDelivery(ctx context.Context, db postgres.Querier, notificationID uuid.UUID) error {
 	_, err := db.Exec(ctx, `UPDATE notifications SET next_attempt_at = NULL WHERE id = $1`, notificationID)
-	return err
+	if err != nil {
+		return fmt.Errorf("finish delivery of notification %s: %w", notificationID, err)
+	}
+	return nil
 }
 
 func scheduleRetry(ctx context.Context, db postgres.Querier, notificationID uuid.UUID, nextAttemptAt time.Time) error {
 	_, err := db.Exec(ctx, `UPDATE notifications SET next_attempt_at = $2 WHERE id = $1`, notificationID, nextAttemptAt)
-	return err
+	if err != nil {
+		return fmt.Errorf("schedule retry of notification %s: %w", notificationID, err)
+	}
+	return nil
 }
 
 func moveToEmailChannel(ctx context.Context, db postgres.Querier, notificationID uuid.UUID, now time.Time) error {
 	_, err := db.Exec(ctx, `
 		UPDATE notifications SET delivery_channel = $2, attempt_count = 0, next_attempt_at = $3 WHERE id = $1`,
 		notificationID, channelEmail, now)
-	return err
+	if err != nil {
+		return fmt.Errorf("move notification %s to the email channel: %w", notificationID, err)
+	}
+	return nil
 }
 
 func countUndeliveredNotifications(ctx context.Context, db postgres.Querier) (int, error) {

@@ -11,7 +11,8 @@ import (
 var (
 	ErrSystemNotFound     = apperror.NewNotFound("rank system")
 	ErrAwardNotFound      = apperror.NewNotFound("rank award")
-	ErrSystemLimitReached = apperror.New(apperror.KindInvalid, api.ErrorCodeRankSystemLimitReached, fmt.Sprintf("a gym can have at most %d rank systems", maxSystemsPerGym))
+	ErrSystemLimitReached = apperror.New(apperror.KindInvalid, api.ErrorCodeRankSystemLimitReached,
+		fmt.Sprintf("a gym can have at most %d rank systems", maxSystemsPerGym))
 	ErrRankInUse          = apperror.New(apperror.KindConflict, api.ErrorCodeRankInUse, "a rank or stripe that has been awarded cannot be deleted")
 	ErrHigherRankHeld     = apperror.New(apperror.KindConflict, api.ErrorCodeHigherRankHeld, "user_id already holds a higher step in this rank system")
 	ErrRecipientNotMember = apperror.New(apperror.KindConflict, api.ErrorCodeNotMember, "user_id is not an active member of the gym")

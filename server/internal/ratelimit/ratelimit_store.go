@@ -2,6 +2,7 @@ package ratelimit
 
 import (
 	"context"
+	"fmt"
 	"time"
 
 	"matspot/server/internal/postgres"
@@ -29,5 +30,8 @@ func decrementCounter(ctx context.Context, db postgres.Querier, keyHash []byte) 
 
 func deleteExpiredCounters(ctx context.Context, db postgres.Querier, now time.Time) error {
 	_, err := db.Exec(ctx, `DELETE FROM rate_limits WHERE expires_at <= $1`, now)
-	return err
+	if err != nil {
+		return fmt.Errorf("delete expired rate limits: %w", err)
+	}
+	return nil
 }
