@@ -1,5 +1,5 @@
-import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
 
 /** Returns a zone that forbids `targets` to import from `sources`, both relative to mobile/src. */
 function restrictLayer(targets, sources) {

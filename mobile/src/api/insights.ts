@@ -15,7 +15,7 @@ import {
   type InactiveMember,
 } from './generated';
 import { TRANSFER_TIMEOUT_MS } from './httpClient';
-import { cursorPagination, flattenPages } from './pagination';
+import { cursorPagination, flattenCountedPages, type CountedList } from './pagination';
 
 const insightKeys = {
   all: ['insights'] as const,
@@ -34,21 +34,15 @@ export function useInsights(gymId: string, weekCount: number): UseQueryResult<Gy
   });
 }
 
-export interface InactiveMembers {
-  members: InactiveMember[];
-  totalCount: number;
-}
-
-export function useInactiveMembers(gymId: string): UseInfiniteQueryResult<InactiveMembers> {
+export function useInactiveMembers(
+  gymId: string,
+): UseInfiniteQueryResult<CountedList<InactiveMember>> {
   return useInfiniteQuery({
     ...cursorPagination,
     queryKey: insightKeys.inactiveMembers(gymId),
     queryFn: async ({ pageParam: cursor }) =>
       (await listInactiveMembers({ path: { id: gymId }, query: { cursor } })).data,
-    select: (data) => ({
-      members: flattenPages(data),
-      totalCount: data.pages[0]?.total_count ?? 0,
-    }),
+    select: flattenCountedPages,
     meta: { isPersisted: true, invalidatedBy: [{ type: 'membership_changed', gym_id: gymId }] },
   });
 }

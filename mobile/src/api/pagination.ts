@@ -6,12 +6,25 @@ export const MAX_PAGE_SIZE = 200;
 /** Options of useInfiniteQuery for a list that is paginated by next_cursor. */
 export const cursorPagination = {
   initialPageParam: undefined as string | undefined,
-  getNextPageParam: <Page extends { next_cursor?: string }>(page: Page) => page.next_cursor,
+  getNextPageParam: <Page extends { next_cursor?: string }>(page: Page): string | undefined =>
+    page.next_cursor,
 };
 
 /** Returns the items of all loaded pages. Pass it as the query's select option. */
 export function flattenPages<Item>(data: InfiniteData<{ items: Item[] }>): Item[] {
   return data.pages.flatMap((page) => page.items);
+}
+
+export interface CountedList<Item> {
+  items: Item[];
+  totalCount: number;
+}
+
+/** Like flattenPages, for a list whose pages report its total_count. */
+export function flattenCountedPages<Item>(
+  data: InfiniteData<{ items: Item[]; total_count: number }>,
+): CountedList<Item> {
+  return { items: flattenPages(data), totalCount: data.pages[0]?.total_count ?? 0 };
 }
 
 interface PaginationProps {

@@ -30,16 +30,11 @@ import {
   type RankSystemRequest,
 } from './generated';
 import { getProfileHeaders } from './httpClient';
-import { cursorPagination, flattenPages } from './pagination';
+import { cursorPagination, flattenCountedPages, type CountedList } from './pagination';
 import { invalidateAffectedQueries } from './realtime/invalidation';
 
 type RankMutation<Variables> = UseMutationResult<unknown, Error, Variables>;
 type WithSystemId<Request> = Request & { systemId: string };
-
-interface GradingCandidates {
-  items: GradingCandidate[];
-  totalCount: number;
-}
 
 const rankKeys = {
   own: (profileId: string) => ['ranks', 'own', profileId] as const,
@@ -76,13 +71,15 @@ export function useRankSystems(gymId: string): UseQueryResult<RankSystemList> {
   });
 }
 
-export function useGradingCandidates(gymId: string): UseInfiniteQueryResult<GradingCandidates> {
+export function useGradingCandidates(
+  gymId: string,
+): UseInfiniteQueryResult<CountedList<GradingCandidate>> {
   return useInfiniteQuery({
     ...cursorPagination,
     queryKey: rankKeys.candidates(gymId),
     queryFn: async ({ pageParam: cursor }) =>
       (await listGradingCandidates({ path: { id: gymId }, query: { cursor } })).data,
-    select: (data) => ({ items: flattenPages(data), totalCount: data.pages[0]?.total_count ?? 0 }),
+    select: flattenCountedPages,
     meta: {
       isPersisted: true,
       invalidatedBy: [

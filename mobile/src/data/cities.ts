@@ -3,7 +3,7 @@ import { createCitySearch, parseArea, type City, type CityTable } from '../utils
 let searchCityTable: ((query: string) => City[]) | undefined;
 
 function loadCityTable(): CityTable {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would evaluate 1.5 MB at startup.
+  // An import would evaluate 1.5 MB at startup.
   return require('./cities.json') as CityTable;
 }
 

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { InactiveMembers } from '../../api/insights';
+import type { InactiveMember } from '../../api/generated';
+import type { CountedList } from '../../api/pagination';
 import { QueryState, type QueryResult } from '../query/QueryState';
 import { IconTile, ListRow, RowGroup, SectionHeader } from '../ui';
 import { InactiveMemberRow } from './InactiveMemberRow';
@@ -11,7 +12,7 @@ const PREVIEW_ROW_COUNT = 3;
 
 interface InactiveMembersSectionProps {
   gymId: string;
-  query: QueryResult<InactiveMembers>;
+  query: QueryResult<CountedList<InactiveMember>>;
 }
 
 export function InactiveMembersSection({ gymId, query }: InactiveMembersSectionProps): ReactNode {
@@ -30,7 +31,7 @@ export function InactiveMembersSection({ gymId, query }: InactiveMembersSectionP
         action={totalCount > PREVIEW_ROW_COUNT ? showAllAction : undefined}
       />
       <QueryState hideStaleBanner query={query}>
-        {({ members }) => (
+        {({ items: members }) => (
           <RowGroup>
             {members.length === 0 && (
               <ListRow

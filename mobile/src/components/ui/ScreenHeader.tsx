@@ -15,8 +15,6 @@ export interface ScreenHeaderProps {
   titleContent?: ReactNode;
   /** Controls at the end of the header. */
   actions?: ReactNode;
-  /** Replaces the back button's default of leaving the screen. */
-  onBack?: () => void;
 }
 
 export function TabHeader({
@@ -40,11 +38,9 @@ export function StackHeader({
   subtitle,
   titleContent,
   actions,
-  onBack,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation('ui');
-  const defaultOnBack = useGoBack();
-  const goBack = onBack ?? defaultOnBack;
+  const goBack = useGoBack();
   return (
     <Row gap="xs" style={[styles.stackHeader, !goBack && styles.rootStackHeader]}>
       {goBack && <IconButton icon="chevron-back" size={26} label={t('back')} onPress={goBack} />}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import type { Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -9,16 +8,15 @@ interface StatProps {
   value: string | number;
   label: string;
   icon?: IconName;
-  iconTone?: Tone;
   /** Shares the width of a `Row` equally with its siblings. */
   flex?: boolean;
 }
 
-export function Stat({ value, label, icon, iconTone = 'warning', flex }: StatProps): ReactNode {
+export function Stat({ value, label, icon, flex }: StatProps): ReactNode {
   return (
     <Column accessible role="group" aria-label={`${label}: ${value}`} flex={flex}>
       <Row gap="xs">
-        {icon && <Icon name={icon} size={24} color={iconTone} />}
+        {icon && <Icon name={icon} size={24} color="warning" />}
         <Text variant="title">{value}</Text>
       </Row>
       <Text variant="caption">{label}</Text>

@@ -1,7 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNavigation } from '@react-navigation/native';
 import { useMyMemberships } from '../../api/memberships';
 import { ActingProfileMenu } from '../../components/family/ActingProfileMenu';
 import { MembershipCard } from '../../components/gyms/MembershipCard';

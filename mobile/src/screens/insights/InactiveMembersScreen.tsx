@@ -15,7 +15,7 @@ export function InactiveMembersScreen({ route }: RootScreenProps<'InactiveMember
   return (
     <Screen layout="list" title={t('inactive.title')}>
       <QueryState query={query}>
-        {({ members }) => (
+        {({ items: members }) => (
           <List
             {...getPaginationProps(query)}
             data={members}
