@@ -5,9 +5,10 @@ import {
   addWaitlistedMember,
   cancelBooking,
 } from '../../../dev/testing/api/bookings';
-import { createGym } from '../../../dev/testing/api/gyms';
+import { createGym, type TestGym } from '../../../dev/testing/api/gyms';
 import { cancelSession, createSession } from '../../../dev/testing/api/sessions';
 import { createUser } from '../../../dev/testing/api/users';
+import { sendGymAnnouncement } from '../../src/api/generated';
 import { pressButton } from '../support/interactions';
 import { delayRequests, failRequests, setOnline } from '../support/network';
 import { renderApp, waitUntilCached } from '../support/renderApp';
@@ -17,6 +18,15 @@ const INBOX_LINK = 'matspot://inbox';
 const INBOX_REQUEST = /^GET \/me\/notifications/;
 const PROMOTION_TEXT = /A spot opened in Muay Thai 18:00 — you're booked/;
 const CANCELLATION_TEXT = /Muay Thai 18:00 is cancelled\./;
+const ANNOUNCEMENT_TEXT = 'The showers are closed today.';
+
+async function sendAnnouncement(gym: TestGym) {
+  await sendGymAnnouncement({
+    client: gym.admin.client,
+    path: { id: gym.id },
+    body: { text: ANNOUNCEMENT_TEXT },
+  });
+}
 
 async function createPromotedMember() {
   const gym = await createGym(server);
@@ -28,7 +38,7 @@ async function createPromotedMember() {
 }
 
 describe('Home', () => {
-  test('a new notification replaces the banner and raises the count on the bell', async () => {
+  test('a cancellation replaces the promotion to the same class', async () => {
     const { gym, session, account } = await createPromotedMember();
     await renderApp({ account });
     await screen.findByText(PROMOTION_TEXT);
@@ -37,6 +47,17 @@ describe('Home', () => {
 
     expect(await screen.findByText(CANCELLATION_TEXT)).toBeOnTheScreen();
     expect(screen.queryByText(PROMOTION_TEXT)).not.toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Inbox, 1 unread' })).toBeOnTheScreen();
+  });
+
+  test('a later announcement does not hide a promotion', async () => {
+    const { gym, account } = await createPromotedMember();
+    await sendAnnouncement(gym);
+
+    await renderApp({ account });
+
+    expect(await screen.findByText(ANNOUNCEMENT_TEXT)).toBeOnTheScreen();
+    expect(screen.getByText(PROMOTION_TEXT)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Inbox, 2 unread' })).toBeOnTheScreen();
   });
 
@@ -57,7 +78,7 @@ describe('Home', () => {
 
     await pressButton('Dismiss');
 
-    await screen.findByRole('button', { name: 'Inbox, 1 unread' });
+    await screen.findByRole('button', { name: 'Inbox' });
     expect(screen.queryByText(PROMOTION_TEXT)).not.toBeOnTheScreen();
   });
 });
@@ -74,15 +95,15 @@ describe('Inbox', () => {
   });
 
   test('Mark all as read clears the unread state', async () => {
-    const { gym, session, account } = await createPromotedMember();
-    await cancelSession(gym, session.id);
+    const { gym, account } = await createPromotedMember();
+    await sendAnnouncement(gym);
     await renderApp({ account, link: INBOX_LINK });
     await screen.findByText('2 unread');
 
     await pressButton('Mark all as read');
 
     await waitFor(() => expect(screen.queryAllByLabelText(/^Unread/)).toHaveLength(0));
-    expect(screen.getByText(CANCELLATION_TEXT)).toBeOnTheScreen();
+    expect(screen.getByText(ANNOUNCEMENT_TEXT)).toBeOnTheScreen();
   });
 
   test('shows a skeleton and then the empty state', async () => {

@@ -37,7 +37,15 @@ export function useInbox(): UseInfiniteQueryResult<Inbox> {
     queryKey: [...INBOX_KEY, language],
     queryFn: async ({ pageParam: cursor }) => (await listNotifications({ query: { cursor } })).data,
     select: selectInbox,
-    meta: { isPersisted: true, invalidatedBy: [{ type: 'notification_created' }] },
+    meta: {
+      isPersisted: true,
+      // A notification counts as read once its booking or join request has ended.
+      invalidatedBy: [
+        { type: 'notification_created' },
+        { type: 'booking_changed' },
+        { type: 'membership_changed' },
+      ],
+    },
   });
 }
 

@@ -25,12 +25,19 @@ function isSuperseded(notification: Notification, newerNotifications: Notificati
   );
 }
 
-/** Returns the notification that Home shows. notifications must be ordered newest first. */
-export function findHomeNotification(notifications: Notification[]): Notification | undefined {
-  return notifications.find(
+/**
+ * Returns the newest unread notification of a status type and the newest of any other type, so that
+ * an announcement does not hide a promotion. notifications must be ordered newest first.
+ */
+export function listHomeNotifications(notifications: Notification[]): Notification[] {
+  const candidates = notifications.filter(
     (notification, index) =>
       !notification.is_read &&
       !REMINDER_TYPES.includes(notification.type) &&
       !isSuperseded(notification, notifications.slice(0, index)),
   );
+  return [
+    candidates.find(({ type }) => STATUS_TYPES.includes(type)),
+    candidates.find(({ type }) => !STATUS_TYPES.includes(type)),
+  ].filter((notification) => notification !== undefined);
 }

@@ -46,8 +46,25 @@ func insertNotifications(ctx context.Context, tx *postgres.Tx, rows []notificati
 	return userIDs, nil
 }
 
-// isUnreadSQL treats a reminder as read once its session or event has started.
-const isUnreadSQL = `n.read_at IS NULL AND (n.type NOT IN ('session_reminder', 'event_reminder') OR n.retry_until > @now)`
+// isObsoleteSQL is true for a notification that no longer applies: a reminder after the start, a
+// booking that is over or cancelled, a change to one session that has ended, and a join request
+// that is not pending.
+const isObsoleteSQL = `CASE
+	WHEN n.type IN ('session_reminder', 'event_reminder') THEN n.retry_until <= @now
+	WHEN n.type IN ('waitlist_promotion', 'booking_created_by_admin') THEN (
+		SELECT s.ends_at <= @now OR b.id IS NULL
+		FROM sessions s
+		LEFT JOIN bookings b
+			ON b.session_id = s.id AND b.user_id = coalesce(n.child_profile_id, n.user_id) AND b.state = 'booked'
+		WHERE s.id = (n.params #>> '{session,id}')::uuid)
+	WHEN n.type IN ('session_changed', 'instructor_assigned') AND n.params ->> 'other_session_count' = '0' THEN (
+		SELECT s.ends_at <= @now FROM sessions s WHERE s.id = (n.params #>> '{session,id}')::uuid)
+	WHEN n.type = 'join_request_received' THEN (
+		SELECT m.state <> 'pending' FROM memberships m
+		WHERE m.user_id = n.subject_user_id AND m.gym_id = (n.params #>> '{gym,id}')::uuid)
+	END`
+
+const isUnreadSQL = `n.read_at IS NULL AND (` + isObsoleteSQL + `) IS NOT TRUE`
 
 func getInboxPage(
 	ctx context.Context, db postgres.Querier, userID uuid.UUID, beforeKey pagination.TimeKey, limit int, now time.Time,

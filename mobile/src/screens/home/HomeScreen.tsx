@@ -14,7 +14,7 @@ import { GymSwitcher } from '../../components/home/GymSwitcher';
 import { SettingsButton } from '../../components/home/SettingsButton';
 import { UpcomingBookings } from '../../components/home/UpcomingBookings';
 import { InboxButton } from '../../components/notifications/InboxButton';
-import { NotificationBanner } from '../../components/notifications/NotificationBanner';
+import { NotificationBanners } from '../../components/notifications/NotificationBanners';
 import { ProgressSummarySection } from '../../components/progress/ProgressSummarySection';
 import { QueryState } from '../../components/query/QueryState';
 import { StaleDataBanner } from '../../components/query/StaleDataBanner';
@@ -59,7 +59,7 @@ export function HomeScreen(): ReactNode {
     >
       <ProfileSwitcher />
       <StaleDataBanner query={bookingsQuery} />
-      <NotificationBanner fallback={<ConfirmEmailBanner />} />
+      <NotificationBanners fallback={<ConfirmEmailBanner />} />
       <TeachingSection />
       <QueryState hideStaleBanner query={membershipsQuery} skeleton={skeleton}>
         {() =>
