@@ -99,3 +99,16 @@ test('a present mark in week 4 extends a streak of 3', async ({ server, openApp 
   await adminPage.getByRole('button', { name: 'Mark Alex Kim present' }).click();
   await expect(studentPage.getByLabel('Current streak: 4 weeks')).toBeVisible();
 });
+
+test('a trainer reaches the staff actions of an upcoming session from Home', async ({
+  server,
+  openApp,
+}) => {
+  const { trainer } = await createTaughtSession(server, { start_time: '18:00' });
+  const page = await openApp(trainer);
+
+  await page.getByRole('button', { name: '3 booked' }).click();
+  await page.getByRole('button', { name: 'Class details' }).click();
+
+  await expect(page.getByRole('button', { name: 'Choose a substitute' })).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -40,6 +41,7 @@ export function RosterView({ roster, rosterQuery, pendingMarks }: RosterViewProp
   const { t } = useTranslation('attendance');
   const { formatRelativeDay } = useFormatters();
   const { formatSessionName, formatSessionTimeRange } = useSessionFormatters();
+  const navigation = useNavigation();
   const currentTime = useCurrentTime();
   const isNarrow = useIsNarrowLayout();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -64,7 +66,14 @@ export function RosterView({ roster, rosterQuery, pendingMarks }: RosterViewProp
   const storageErrorBanner = unstoredMembers.length > 0 && (
     <Banner tone="danger" numberOfLines={4} message={t('storageError', { names: unstoredNames })} />
   );
-  const footer = (
+  const sessionDetailButton = (
+    <Button
+      variant="outline"
+      label={t('openSession')}
+      onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id }, { pop: true })}
+    />
+  );
+  const markingFooter = (
     <>
       {storageErrorBanner}
       <RejectedMarksBanner />
@@ -99,7 +108,7 @@ export function RosterView({ roster, rosterQuery, pendingMarks }: RosterViewProp
       actions={
         isOpen && <IconButton icon="search" label={t('walkIn.search')} onPress={openSearch} />
       }
-      footer={isOpen && footer}
+      footer={isOpen ? markingFooter : sessionDetailButton}
     >
       {!isOpen && <MarkingWindowBanner roster={roster} state={markingState} />}
       {!isOpen && <RejectedMarksBanner />}
