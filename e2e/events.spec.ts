@@ -1,3 +1,4 @@
+import { setServerTime } from '../dev/testing/api/clock';
 import { createEvent, getEvent, signUpForEvent } from '../dev/testing/api/events';
 import { createGym } from '../dev/testing/api/gyms';
 import { addMember } from '../dev/testing/api/members';
@@ -73,4 +74,22 @@ test('a guest is told on Home when the admin cancels the event', async ({ server
 
   await expect(guestPage.getByText('Leg lock defence is cancelled.')).toBeVisible();
   await expect(guestPage.getByRole('heading', { name: 'Your events' })).toBeHidden();
+});
+
+test('a trainer opens the attendees of a grading after it has ended', async ({
+  server,
+  openApp,
+}) => {
+  const gym = await createGym(server);
+  const trainer = await addMember(gym, { role: 'trainer' });
+  const event = await createEvent(gym, { type: 'grading', title: 'Winter grading' });
+  await signUpForEvent(await addMember(gym, { display_name: 'Dana Silva' }), event.id);
+  await setServerTime(server, event.ends_at);
+  const page = await openApp(trainer, { link: 'matspot://events' });
+
+  await page.getByRole('button', { name: 'Past events' }).click();
+  await page.getByRole('button', { name: 'Winter grading' }).click();
+  await page.getByRole('button', { name: 'Attendees' }).click();
+
+  await expect(page.getByText('Dana Silva')).toBeVisible();
 });

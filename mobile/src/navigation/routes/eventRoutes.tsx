@@ -1,3 +1,4 @@
+import type { ListPeriod } from '../../api/generated';
 import { CreateEventScreen } from '../../screens/events/CreateEventScreen';
 import { EditEventScreen } from '../../screens/events/EditEventScreen';
 import { EventAttendeesScreen } from '../../screens/events/EventAttendeesScreen';
@@ -10,7 +11,7 @@ export type EventParamList = {
   EditEvent: { eventId: string };
   EventAttendees: { eventId: string };
   EventDetail: { eventId: string };
-  ManageEvents: { gymId: string };
+  ManageEvents: { gymId: string; initialPeriod?: ListPeriod };
 };
 
 export const eventRoutes = (

@@ -26,7 +26,7 @@ const FILTERS: EventFilter[] = ['all', 'signedUp', ...zEventType.options];
 export function EventsScreen({ navigation, route }: TabScreenProps<'Events'>): ReactNode {
   const { t } = useTranslation('events');
   const { isSuccess: areMembershipsLoaded } = useMyMemberships();
-  const { gym, isAdmin } = useSelectedGym();
+  const { gym, isAdmin, isStaff } = useSelectedGym();
   const [selectedScope, setSelectedScope] = useState<EventScope>();
   const scope = selectedScope ?? (areMembershipsLoaded && !gym ? 'open' : 'gym');
   const filter = FILTERS.find((value) => value === route.params?.filter) ?? 'all';
@@ -35,6 +35,12 @@ export function EventsScreen({ navigation, route }: TabScreenProps<'Events'>): R
     isAdmin && {
       label: t('form.createTitle'),
       onPress: () => navigation.navigate('CreateEvent', { gymId: gym.id }),
+    };
+
+  const pastEventsAction = gym &&
+    isStaff && {
+      label: t('staff.pastEvents'),
+      onPress: () => navigation.navigate('ManageEvents', { gymId: gym.id, initialPeriod: 'past' }),
     };
 
   function selectFilter(newFilter: EventFilter): void {
@@ -65,7 +71,12 @@ export function EventsScreen({ navigation, route }: TabScreenProps<'Events'>): R
     <Screen
       layout="list"
       title={t('title')}
-      actions={createAction && <IconButton icon="add" size={28} {...createAction} />}
+      actions={
+        <>
+          {pastEventsAction && <IconButton icon="time-outline" {...pastEventsAction} />}
+          {createAction && <IconButton icon="add" size={28} {...createAction} />}
+        </>
+      }
     >
       <ActingProfileMenu purpose="viewing" />
       <SegmentedControl

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGymEvents } from '../../api/events';
-import type { ListPeriod } from '../../api/generated';
 import { zListPeriod } from '../../api/generated/zod.gen';
+import { useGymMembership } from '../../api/memberships';
 import { getPaginationProps } from '../../api/pagination';
 import { EventRow } from '../../components/events/EventRow';
 import { QueryState } from '../../components/query/QueryState';
@@ -15,10 +15,11 @@ export function ManageEventsScreen({
   navigation,
   route,
 }: RootScreenProps<'ManageEvents'>): ReactNode {
-  const { gymId } = route.params;
+  const { gymId, initialPeriod = 'upcoming' } = route.params;
   const { t } = useTranslation('events');
   const { formatSignupCount } = useEventFormatters();
-  const [period, setPeriod] = useState<ListPeriod>('upcoming');
+  const isAdmin = useGymMembership(gymId)?.role === 'admin';
+  const [period, setPeriod] = useState(initialPeriod);
   const query = useGymEvents(gymId, period);
 
   return (
@@ -26,11 +27,13 @@ export function ManageEventsScreen({
       layout="list"
       title={t('title')}
       footer={
-        <Button
-          icon="add"
-          label={t('form.createTitle')}
-          onPress={() => navigation.navigate('CreateEvent', { gymId })}
-        />
+        isAdmin && (
+          <Button
+            icon="add"
+            label={t('form.createTitle')}
+            onPress={() => navigation.navigate('CreateEvent', { gymId })}
+          />
+        )
       }
     >
       <SegmentedControl
