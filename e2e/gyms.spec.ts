@@ -47,7 +47,6 @@ test('an owner sets up a gym, and an invited student signs up and books', async 
 
   const appLink = await test.step('the owner shares a page that links to the app', async () => {
     await ownerPage.getByRole('button', { name: 'Invite members' }).click();
-    await ownerPage.getByRole('button', { name: 'New code' }).click();
     await ownerPage.getByRole('button', { name: 'Create code' }).click();
     await ownerPage.getByRole('button', { name: 'Share' }).click();
     const sharedText = await ownerPage.evaluate(() => navigator.clipboard.readText());

@@ -34,7 +34,7 @@ export function SetupChecklist({ gym, overview }: { gym: Gym; overview: GymOverv
     {
       name: 'members',
       isDone: overview.active_invite_code_count > 0 || overview.active_member_count > 1,
-      onPress: () => navigation.navigate('InviteCodes', { gymId: gym.id }),
+      onPress: () => navigation.navigate('InviteCodes', { gymId: gym.id, opensForm: true }),
     },
     { name: 'listing', isDone: gym.is_listed, onPress: () => setIsListingSheetOpen(true) },
   ];

@@ -20,7 +20,7 @@ export type GymParamList = {
   JoinRequests: { gymId: string };
   Members: { gymId: string };
   MemberDetail: { membershipId: string };
-  InviteCodes: { gymId: string };
+  InviteCodes: { gymId: string; opensForm?: boolean };
   Insights: { gymId: string };
   InactiveMembers: { gymId: string };
 };

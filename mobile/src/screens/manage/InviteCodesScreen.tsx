@@ -24,10 +24,10 @@ const skeleton = (
 );
 
 export function InviteCodesScreen({ route }: RootScreenProps<'InviteCodes'>): ReactNode {
-  const { gymId } = route.params;
+  const { gymId, opensForm = false } = route.params;
   const { t } = useTranslation('manage');
   const query = useInviteCodes(gymId);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(opensForm);
   const closeSheet = () => setIsSheetOpen(false);
 
   return (
