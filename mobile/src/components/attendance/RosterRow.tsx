@@ -8,7 +8,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import type { RosterMember } from '../../utils/roster';
 import { GuardianName } from '../family/GuardianName';
 import { SmallBelts } from '../ranks/SmallBelts';
-import { Avatar, Icon, ListRow, StatusPill, Touchable, useIsNarrowLayout } from '../ui';
+import { Avatar, Icon, ListRow, StatusPill, Text, Touchable, useIsNarrowLayout } from '../ui';
 
 const STATUSES: AttendanceStatus[] = ['absent', 'present'];
 const BUTTON_SIZE = sizes.touchTarget + 4;
@@ -41,8 +41,6 @@ export const RosterRow = memo(function RosterRow({
   return (
     <ListRow
       title={name}
-      subtitle={getSubtitle()}
-      subtitleColor={isFirstClass ? 'primary' : undefined}
       leading={!isNarrow && <Avatar name={name} photoUrl={member.photo_url} />}
       trailing={
         isReadOnly &&
@@ -77,8 +75,12 @@ export const RosterRow = memo(function RosterRow({
         })
       }
     >
+      <SmallBelts belts={member.belts}>
+        <Text variant="caption" color={isFirstClass ? 'primary' : undefined}>
+          {getSubtitle()}
+        </Text>
+      </SmallBelts>
       <GuardianName name={member.guardian_name} />
-      <SmallBelts belts={member.belts} />
     </ListRow>
   );
 });

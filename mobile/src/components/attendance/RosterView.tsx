@@ -52,6 +52,7 @@ export function RosterView({ roster, rosterQuery, pendingMarks }: RosterViewProp
   const { session } = roster;
   const markingState = getMarkingState(roster, currentTime);
   const isOpen = markingState === 'open';
+  const hasMembers = members.length > 0;
   const unmarkedMembers = listUnmarkedMembers(members);
   const openSearch = () => setIsSearchOpen(true);
 
@@ -112,13 +113,13 @@ export function RosterView({ roster, rosterQuery, pendingMarks }: RosterViewProp
     >
       {!isOpen && <MarkingWindowBanner roster={roster} state={markingState} />}
       {!isOpen && <RejectedMarksBanner />}
-      {(isOpen || pendingMarkCount > 0) && (
+      {hasMembers && (isOpen || pendingMarkCount > 0) && (
         <SyncBanner
           pendingMarkCount={pendingMarkCount}
           hasMarks={members.some(({ status }) => status !== undefined)}
         />
       )}
-      {members.length > 0 && <RosterCounts members={members} />}
+      {hasMembers && markingState !== 'notOpenYet' && <RosterCounts members={members} />}
       <List
         data={members}
         keyExtractor={(member) => member.user_id}

@@ -7,7 +7,7 @@ import type { MemberName } from '../../utils/attendanceQueue';
 import type { RosterMember } from '../../utils/roster';
 import { matchesSearchQuery } from '../../utils/searchText';
 import { QueryState } from '../query/QueryState';
-import { Button, EmptyState, Icon, List, PersonRow, SearchField, Sheet, StatusPill } from '../ui';
+import { Button, EmptyState, Icon, List, PersonRow, SearchField, Sheet } from '../ui';
 
 interface WalkInSearchProps {
   gymId: string;
@@ -34,7 +34,7 @@ export function WalkInSheet({
       layout="list"
       visible={visible}
       onClose={onClose}
-      title={t('walkIn.add')}
+      title={t('walkIn.title')}
       footer={
         <>
           {errorBanner}
@@ -61,15 +61,20 @@ function WalkInSearch({ gymId, rosterMembers, onMark }: WalkInSearchProps): Reac
     const rosterMember = rosterMembers.find(({ user_id }) => user_id === member.user_id);
 
     if (rosterMember?.status === 'present') {
-      const pill = <StatusPill tone="success" icon="checkmark" label={t('status.present')} />;
-      return <PersonRow person={member} trailing={pill} />;
+      return (
+        <PersonRow
+          person={member}
+          subtitle={t('status.present')}
+          subtitleColor="success"
+          trailing={<Icon name="checkmark-circle" size={28} color="success" />}
+        />
+      );
     }
     return (
       <PersonRow
         aria-label={t('walkIn.markPresent', { name })}
         person={member}
         subtitle={rosterMember?.is_walk_in === false ? t('walkIn.booked') : undefined}
-
         trailing={<Icon name="add-circle" size={28} color="primary" />}
         onPress={() => onMark([rosterMember ?? member], 'present')}
       />

@@ -15,12 +15,13 @@ export function MemberRow({ member, onPress }: { member: Member; onPress: () => 
       onPress={onPress}
     >
       <GuardianName name={member.guardian_name} />
-      {member.email !== undefined && (
-        <Text variant="caption" numberOfLines={1}>
-          {member.email}
-        </Text>
-      )}
-      <SmallBelts belts={member.belts} />
+      <SmallBelts belts={member.belts}>
+        {member.email !== undefined && (
+          <Text variant="caption" numberOfLines={1}>
+            {member.email}
+          </Text>
+        )}
+      </SmallBelts>
     </PersonRow>
   );
 }

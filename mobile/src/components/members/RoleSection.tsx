@@ -29,7 +29,7 @@ export function RoleSection({ member }: { member: Member }): ReactNode {
 
   return (
     <>
-      <SectionHeader variant="overline" title={t('role.title')} />
+      <SectionHeader title={t('role.title')} />
       {isLastAdmin && <Banner message={t('role.lastAdmin')} />}
       <RowGroup>
         {ROLE_OPTIONS.map(({ role, icon }) => {

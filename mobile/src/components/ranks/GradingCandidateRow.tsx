@@ -25,14 +25,15 @@ export function GradingCandidateRow({
   return (
     <PersonRow
       person={candidate}
-      subtitle={formatClassAndDayCounts(class_count, day_count)}
+      subtitle={showsDiscipline ? formatDiscipline(candidate.discipline) : undefined}
       status={
         <StatusPill tone={type === 'rank' ? 'pink' : 'success'} label={t(`candidates.${type}`)} />
       }
       onPress={() => navigation.navigate('MemberDetail', { membershipId: candidate.membership_id })}
     >
-      {showsDiscipline && <Text variant="caption">{formatDiscipline(candidate.discipline)}</Text>}
-      <SmallBelts belts={[candidate.belt]} />
+      <SmallBelts belts={[candidate.belt]}>
+        <Text variant="caption">{formatClassAndDayCounts(class_count, day_count)}</Text>
+      </SmallBelts>
     </PersonRow>
   );
 }

@@ -73,7 +73,7 @@ export function RankSheet({
       <ColorField
         {...secondaryColorField}
         label={t('editor.secondaryColor')}
-        options={[null, ...zRankColor.options]}
+        options={[...zRankColor.options, null]}
       />
       <FormTextField
         {...NUMBER_INPUT}

@@ -1,31 +1,39 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Belt } from '../../api/generated';
 import { useRankFormatters } from '../../hooks/useRankFormatters';
-import { spacing } from '../../theme';
-import { Row } from '../ui';
+import { Column, Row, useIsNarrowLayout } from '../ui';
 import { BeltGraphic } from './BeltGraphic';
 
 interface SmallBeltsProps {
   belts: Belt[] | undefined;
+  /** A caption, shown beside the belts, or above them in a narrow layout. */
+  children: ReactNode;
 }
 
 /** A member's belts, for a line of a ListRow. */
-export function SmallBelts({ belts }: SmallBeltsProps): ReactNode {
+export function SmallBelts({ belts, children }: SmallBeltsProps): ReactNode {
   const { formatBelt } = useRankFormatters();
-  if (!belts) return null;
-  return (
-    <Row wrap gap="xs" style={styles.belts}>
-      {belts.map((belt) => (
-        <View key={belt.system_id} accessible role="img" aria-label={formatBelt(belt)}>
-          <BeltGraphic belt={belt} />
-        </View>
-      ))}
+  const isNarrow = useIsNarrowLayout();
+  if (!belts?.length) return children;
+
+  const graphics = belts.map((belt) => (
+    <View key={belt.system_id} accessible role="img" aria-label={formatBelt(belt)}>
+      <BeltGraphic belt={belt} />
+    </View>
+  ));
+  return isNarrow ? (
+    <Column gap="xs">
+      {children}
+      <Row wrap gap="xs">
+        {graphics}
+      </Row>
+    </Column>
+  ) : (
+    <Row gap="xs">
+      <Column gap="xs">{graphics}</Column>
+      <Column flex>{children}</Column>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  belts: { marginTop: spacing.xs },
-});

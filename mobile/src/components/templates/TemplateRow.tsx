@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ClassTemplate } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getDisciplineTone, radius, spacing, useTheme } from '../../theme';
+import { getDisciplineTone, spacing } from '../../theme';
 import type { LocalDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/joinDetails';
-import { Column, ListRow, Row, StatusPill, type StatusPillProps, Text } from '../ui';
+import { StartTimeColumn } from '../schedule/StartTimeColumn';
+import { ListRow, Row, StatusPill, type StatusPillProps, Text } from '../ui';
 
 interface TemplateRowProps {
   template: ClassTemplate;
@@ -19,26 +20,18 @@ interface TemplateRowProps {
 export function TemplateRow({ template, today }: TemplateRowProps): ReactNode {
   const { t } = useTranslation('templates');
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const { formatDiscipline, formatMinutes, formatTime } = useFormatters();
-  const barColor = colors[getDisciplineTone(template.discipline)];
 
   return (
     <ListRow
       title={formatDiscipline(template.discipline)}
       subtitle={joinDetails(template.title, template.instructor_name)}
       leading={
-        <>
-          <Column style={styles.time}>
-            <Text variant="row" maxFontSizeMultiplier={1.3}>
-              {formatTime(template.start_time)}
-            </Text>
-            <Text variant="caption" maxFontSizeMultiplier={1.3}>
-              {formatMinutes(template.duration_min)}
-            </Text>
-          </Column>
-          <View style={[styles.bar, { backgroundColor: barColor }]} />
-        </>
+        <StartTimeColumn
+          time={formatTime(template.start_time)}
+          caption={formatMinutes(template.duration_min)}
+          barColor={getDisciplineTone(template.discipline)}
+        />
       }
       onPress={() => navigation.navigate('EditClassTemplate', { template })}
     >
@@ -81,7 +74,5 @@ function TemplatePills({ template, today }: TemplateRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  time: { minWidth: 48 },
-  bar: { width: 3, alignSelf: 'stretch', borderRadius: radius.round },
   pills: { marginTop: spacing.xs },
 });

@@ -5,15 +5,10 @@ import { useAnnouncements } from '../../api/announcements';
 import { useGymMembership } from '../../api/memberships';
 import { getPaginationProps } from '../../api/pagination';
 import { AnnouncementCard } from '../../components/announcements/AnnouncementCard';
-import { QueryState } from '../../components/query/QueryState';
-import { Button, EmptyState, List, Screen, Skeleton, SkeletonCards } from '../../components/ui';
+import { CardListSkeleton } from '../../components/query/CardListSkeleton';
+import { getAccessibleData, QueryState } from '../../components/query/QueryState';
+import { Button, EmptyState, List, Screen } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
-
-const skeleton = (
-  <Skeleton>
-    <SkeletonCards count={3} />
-  </Skeleton>
-);
 
 export function AnnouncementsScreen({
   navigation,
@@ -24,21 +19,22 @@ export function AnnouncementsScreen({
   const query = useAnnouncements(gymId);
   const membership = useGymMembership(gymId);
 
-  const footer = membership?.role === 'admin' && (
-    <Button
-      icon="megaphone-outline"
-      label={t('form.title')}
-      onPress={() =>
-        navigation.navigate('SendAnnouncement', {
-          audience: { type: 'gym', id: gymId, name: membership.gym.name },
-        })
-      }
-    />
+  const openForm = (gymName: string) =>
+    navigation.navigate('SendAnnouncement', {
+      audience: { type: 'gym', id: gymId, name: gymName },
+    });
+  const sendAction =
+    membership?.role === 'admin'
+      ? { label: t('form.title'), onPress: () => openForm(membership.gym.name) }
+      : undefined;
+  const hasAnnouncements = Boolean(getAccessibleData(query)?.length);
+  const footer = hasAnnouncements && sendAction && (
+    <Button icon="megaphone-outline" {...sendAction} />
   );
 
   return (
     <Screen layout="list" title={t('title')} footer={footer}>
-      <QueryState query={query} skeleton={skeleton}>
+      <QueryState query={query} skeleton={<CardListSkeleton />}>
         {(announcements) => (
           <List
             {...getPaginationProps(query)}
@@ -52,6 +48,7 @@ export function AnnouncementsScreen({
                 tone="pink"
                 title={t('emptyTitle')}
                 message={t('emptyMessage')}
+                action={sendAction}
               />
             }
           />

@@ -41,6 +41,7 @@ export function ClosuresScreen({ navigation, route }: RootScreenProps<'Closures'
             empty={
               <EmptyState
                 icon="moon"
+                tone="indigo"
                 title={t('list.emptyTitle')}
                 message={t('list.emptyMessage')}
                 action={addAction}

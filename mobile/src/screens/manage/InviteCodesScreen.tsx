@@ -5,23 +5,10 @@ import { useInviteCodes } from '../../api/inviteCodes';
 import { getPaginationProps } from '../../api/pagination';
 import { InviteCodeCard } from '../../components/inviteCodes/InviteCodeCard';
 import { NewInviteCodeForm } from '../../components/inviteCodes/NewInviteCodeForm';
-import { QueryState } from '../../components/query/QueryState';
-import {
-  Button,
-  EmptyState,
-  List,
-  Screen,
-  Sheet,
-  Skeleton,
-  SkeletonCards,
-} from '../../components/ui';
+import { CardListSkeleton } from '../../components/query/CardListSkeleton';
+import { getAccessibleData, QueryState } from '../../components/query/QueryState';
+import { Button, EmptyState, List, Screen, Sheet } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
-
-const skeleton = (
-  <Skeleton>
-    <SkeletonCards count={2} />
-  </Skeleton>
-);
 
 export function InviteCodesScreen({ route }: RootScreenProps<'InviteCodes'>): ReactNode {
   const { gymId, opensForm = false } = route.params;
@@ -29,14 +16,16 @@ export function InviteCodesScreen({ route }: RootScreenProps<'InviteCodes'>): Re
   const query = useInviteCodes(gymId);
   const [isSheetOpen, setIsSheetOpen] = useState(opensForm);
   const closeSheet = () => setIsSheetOpen(false);
+  const hasInviteCodes = Boolean(getAccessibleData(query)?.length);
+  const addAction = { label: t('codes.new'), onPress: () => setIsSheetOpen(true) };
 
   return (
     <Screen
       layout="list"
       title={t('codes.title')}
-      footer={<Button icon="add" label={t('codes.new')} onPress={() => setIsSheetOpen(true)} />}
+      footer={hasInviteCodes && <Button icon="add" {...addAction} />}
     >
-      <QueryState query={query} skeleton={skeleton}>
+      <QueryState query={query} skeleton={<CardListSkeleton />}>
         {(inviteCodes) => (
           <List
             {...getPaginationProps(query)}
@@ -50,6 +39,7 @@ export function InviteCodesScreen({ route }: RootScreenProps<'InviteCodes'>): Re
                 tone="teal"
                 title={t('codes.emptyTitle')}
                 message={t('codes.emptyMessage')}
+                action={addAction}
               />
             }
           />

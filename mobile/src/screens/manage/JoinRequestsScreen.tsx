@@ -5,15 +5,10 @@ import { useMembers } from '../../api/members';
 import { useGymMembership } from '../../api/memberships';
 import { getPaginationProps } from '../../api/pagination';
 import { JoinRequestCard } from '../../components/members/JoinRequestCard';
+import { CardListSkeleton } from '../../components/query/CardListSkeleton';
 import { QueryState } from '../../components/query/QueryState';
-import { EmptyState, List, Screen, Skeleton, SkeletonCards } from '../../components/ui';
+import { EmptyState, List, Screen } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
-
-const skeleton = (
-  <Skeleton>
-    <SkeletonCards count={3} />
-  </Skeleton>
-);
 
 export function JoinRequestsScreen({
   route,
@@ -26,7 +21,7 @@ export function JoinRequestsScreen({
 
   return (
     <Screen layout="list" title={t('requests.title')} subtitle={gym?.name}>
-      <QueryState query={query} skeleton={skeleton}>
+      <QueryState query={query} skeleton={<CardListSkeleton />}>
         {(members) => (
           <List
             {...getPaginationProps(query)}
@@ -38,6 +33,7 @@ export function JoinRequestsScreen({
             empty={
               <EmptyState
                 icon="person-add"
+                tone="warning"
                 title={t('requests.emptyTitle')}
                 message={t(gym?.is_listed ? 'requests.emptyListed' : 'requests.emptyUnlisted')}
                 action={{

@@ -41,6 +41,7 @@ export function ClassTemplatesScreen({
             empty={
               <EmptyState
                 icon="repeat"
+                tone="orange"
                 title={t('list.emptyTitle')}
                 message={t('list.emptyMessage')}
                 action={addAction}
