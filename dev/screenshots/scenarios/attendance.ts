@@ -1,6 +1,7 @@
 import { listAttendedSessions } from '../../../mobile/src/api/generated';
 import { createTaughtSession } from '../../testing/api/attendance';
 import { addBookedMember } from '../../testing/api/bookings';
+import { setServerTime } from '../../testing/api/clock';
 import { removeMember } from '../../testing/api/members';
 import { createSession } from '../../testing/api/sessions';
 import {
@@ -11,6 +12,7 @@ import {
   waitUntilStored,
 } from '../../testing/browser/network';
 import { captureScreen, expect, test } from '../fixtures';
+import { REQUEST_STATES } from '../requestStates';
 
 const LONG_NAME = 'Maria Eduarda Albuquerque de Vasconcelos Schmidt-Hohenberger';
 
@@ -59,6 +61,13 @@ test('sessions of the whole gym', async ({ demo, openApp, t }) => {
   await page.getByRole('tab', { name: t('attendance:sessions.scopes.own') }).click();
   await page.getByRole('button', { name: '19:30' }).nth(1).click();
   await captureScreen(page, 'not-open-yet');
+});
+
+test('roster with belts', async ({ demo, server, openApp, t }) => {
+  await setServerTime(server, '2027-01-12T19:35:00+01:00');
+  const page = await openApp(demo.admin);
+  await page.getByRole('button', { name: t('attendance:teaching.takeAttendance') }).click();
+  await captureScreen(page, 'belts');
 });
 
 test('marking closed', async ({ demo, openApp, t }) => {
@@ -110,5 +119,15 @@ for (const [name, interceptRequests] of [
     });
     await expect(page.getByRole('button', { name: t('ui:back') })).toBeVisible();
     await captureScreen(page, name);
+  });
+}
+
+for (const [state, interceptRequests] of REQUEST_STATES) {
+  test(`my sessions ${state}`, async ({ demo, openApp, t }) => {
+    const page = await openApp(demo.trainer, {
+      beforeLaunch: (newPage) => interceptRequests(newPage, /\/teaching-sessions$/),
+    });
+    await page.getByRole('button', { name: t('attendance:sessions.title') }).click();
+    await captureScreen(page, `my-sessions-${state}`);
   });
 }

@@ -2,6 +2,7 @@ import { createGymClosure } from '../../testing/api/closures';
 import { createGym } from '../../testing/api/gyms';
 import { pickDateTime } from '../../testing/browser/forms';
 import { captureScreen, test } from '../fixtures';
+import { REQUEST_STATES } from '../requestStates';
 
 const getListLink = (gymId: string) => `matspot://gyms/${gymId}/closures`;
 
@@ -39,3 +40,14 @@ test('current closure', async ({ demo, openApp, t }) => {
   await deleteButton.click();
   await captureScreen(page, 'delete');
 });
+
+for (const [state, interceptRequests] of REQUEST_STATES) {
+  test(`list ${state}`, async ({ demo, openApp, t }) => {
+    const page = await openApp(demo.admin, {
+      link: getListLink(demo.gym.id),
+      beforeLaunch: (newPage) => interceptRequests(newPage, /\/closures$/),
+    });
+    await page.getByRole('heading', { name: t('closures:list.title') }).waitFor();
+    await captureScreen(page, `list-${state}`);
+  });
+}

@@ -1,8 +1,9 @@
 import { createGym } from '../../testing/api/gyms';
 import { createGymWithInactiveMembers } from '../../testing/api/insights';
 import { openTabRow } from '../../testing/browser/interactions';
-import { failRequests, goOffline, stallRequests } from '../../testing/browser/network';
+import { goOffline } from '../../testing/browser/network';
 import { captureScreen, test } from '../fixtures';
+import { REQUEST_STATES } from '../requestStates';
 
 test('insights', async ({ demo, openApp, t }) => {
   const page = await openApp(demo.admin);
@@ -30,10 +31,7 @@ test('new gym', async ({ server, openApp, t }) => {
   await captureScreen(page, 'empty');
 });
 
-for (const [name, interceptRequests] of [
-  ['loading', stallRequests],
-  ['error', failRequests],
-] as const) {
+for (const [name, interceptRequests] of REQUEST_STATES) {
   test(name, async ({ demo, openApp, t }) => {
     const page = await openApp(demo.admin);
     await interceptRequests(page, /\/insights$/);

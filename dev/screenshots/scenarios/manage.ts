@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { createClassTemplate } from '../../testing/api/classTemplates';
 import { createGym } from '../../testing/api/gyms';
-import { failRequests, goOffline, stallRequests } from '../../testing/browser/network';
+import { goOffline } from '../../testing/browser/network';
 import { captureScreen, expect, test as base } from '../fixtures';
+import { REQUEST_STATES } from '../requestStates';
 
 const MEMBERS_REQUEST = /^GET \/gyms\/.+\/members$/;
 
@@ -32,6 +33,10 @@ test('new gym', async ({ server, openApp, t }) => {
   await page.getByRole('tab', { name: t('tabs.Manage') }).click();
   await captureScreen(page, 'checklist');
 
+  await openRow(page, t('manage:checklist.listing.title'));
+  await captureScreen(page, 'checklist-listing');
+
+  await page.getByRole('button', { name: t('ui:cancel') }).click();
   await openRow(page, t('manage:requests.title'));
   await captureScreen(page, 'requests-empty');
 
@@ -56,6 +61,12 @@ test('invitation codes', async ({ managePage: page, t }) => {
   await openRow(page, t('manage:codes.title'));
   await captureScreen(page, 'codes');
 
+  await page
+    .getByRole('button', { name: t('manage:codes.revokeLabel', { code: 'MATS-2345' }) })
+    .click();
+  await captureScreen(page, 'codes-revoke');
+
+  await page.getByRole('button', { name: t('ui:cancel') }).click();
   await page.getByRole('button', { name: t('manage:codes.new') }).click();
   await captureScreen(page, 'codes-new');
 });
@@ -80,13 +91,23 @@ test('members', async ({ managePage: page, demo, t }) => {
   await captureScreen(page, 'member-remove');
 });
 
-for (const [name, interceptRequests] of [
-  ['members-loading', stallRequests],
-  ['members-error', failRequests],
-] as const) {
-  test(name, async ({ managePage: page, t }) => {
-    await interceptRequests(page, MEMBERS_REQUEST);
+for (const [state, interceptRequests] of REQUEST_STATES) {
+  for (const [list, requestPattern] of [
+    ['members', MEMBERS_REQUEST],
+    ['requests', MEMBERS_REQUEST],
+    ['codes', /\/invite-codes$/],
+  ] as const) {
+    test(`${list} ${state}`, async ({ managePage: page, t }) => {
+      await interceptRequests(page, requestPattern);
+      await openRow(page, t(`manage:${list}.title`));
+      await captureScreen(page, `${list}-${state}`);
+    });
+  }
+
+  test(`member ${state}`, async ({ managePage: page, demo, t }) => {
+    await interceptRequests(page, /^GET \/memberships\//);
     await openRow(page, t('manage:members.title'));
-    await captureScreen(page, name);
+    await openRow(page, demo.student.email);
+    await captureScreen(page, `member-${state}`);
   });
 }

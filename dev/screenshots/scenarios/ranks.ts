@@ -1,6 +1,6 @@
 import { createGym } from '../../testing/api/gyms';
-import { failRequests, stallRequests } from '../../testing/browser/network';
 import { captureScreen, expect, test } from '../fixtures';
+import { REQUEST_STATES } from '../requestStates';
 
 test('own belt', async ({ demo, openApp, t }) => {
   const page = await openApp(demo.student, { link: 'matspot://progress' });
@@ -18,6 +18,10 @@ test('editing a system', async ({ demo, openApp, t }) => {
   await page.getByRole('button', { name: 'Adults' }).click();
   await captureScreen(page, 'editor', { isFullHeight: true });
 
+  await page.getByRole('button', { name: t('ranks:delete.label') }).click();
+  await captureScreen(page, 'delete');
+
+  await page.getByRole('button', { name: t('ui:cancel') }).click();
   await page.getByText('Blue belt', { exact: true }).click();
   await captureScreen(page, 'rank-sheet');
 });
@@ -70,10 +74,7 @@ test('setting up ranks', async ({ server, openApp, t }) => {
   await captureScreen(page, 'no-candidates');
 });
 
-for (const [name, interceptRequests] of [
-  ['loading', stallRequests],
-  ['error', failRequests],
-] as const) {
+for (const [name, interceptRequests] of REQUEST_STATES) {
   test(name, async ({ demo, openApp, t }) => {
     const page = await openApp(demo.trainer);
     await interceptRequests(page, /\/rank-systems$/);

@@ -1,7 +1,10 @@
 import { createClassTemplate } from '../../testing/api/classTemplates';
+import { createGym } from '../../testing/api/gyms';
 import { createSession, listSessions } from '../../testing/api/sessions';
+import { openTabRow } from '../../testing/browser/interactions';
 import { goOffline } from '../../testing/browser/network';
 import { captureScreen, test } from '../fixtures';
+import { REQUEST_STATES } from '../requestStates';
 
 test('full session as an admin', async ({ demo, openApp, t }) => {
   const sessions = await listSessions(demo.gym);
@@ -68,3 +71,35 @@ test('sessions without an instructor', async ({ demo, openApp, t }) => {
   await page.getByRole('button', { name: t('templates:unassigned.title') }).click();
   await captureScreen(page, 'unassigned');
 });
+
+test('last unassigned session', async ({ server, openApp, t }) => {
+  const gym = await createGym(server);
+  await createSession(gym, { instructor_id: null });
+  const page = await openApp(gym.admin);
+  await openTabRow(page, t('tabs.Manage'), t('templates:unassigned.title'));
+  await page.getByRole('button', { name: 'Muay Thai' }).click();
+  await page.getByRole('radio').click();
+  await page.getByRole('button', { name: t('actions.save') }).click();
+  await page.getByText(t('templates:unassigned.emptyTitle')).waitFor();
+  await captureScreen(page, 'unassigned-empty');
+});
+
+for (const [state, interceptRequests] of REQUEST_STATES) {
+  test(`bookings ${state}`, async ({ server, openApp, t }) => {
+    const gym = await createGym(server);
+    const session = await createSession(gym);
+    const page = await openApp(gym.admin, { link: `matspot://sessions/${session.id}` });
+    await interceptRequests(page, /^GET \/sessions\/.+\/bookings$/);
+    await page.getByRole('button', { name: t('templates:bookings.title') }).click();
+    await captureScreen(page, `bookings-${state}`);
+  });
+
+  test(`unassigned ${state}`, async ({ server, openApp, t }) => {
+    const gym = await createGym(server);
+    await createSession(gym, { instructor_id: null });
+    const page = await openApp(gym.admin);
+    await interceptRequests(page, /\/unassigned-sessions$/);
+    await openTabRow(page, t('tabs.Manage'), t('templates:unassigned.title'));
+    await captureScreen(page, `unassigned-${state}`);
+  });
+}

@@ -62,6 +62,12 @@ test('empty list', async ({ server, openApp, t }) => {
   await captureScreen(page, 'list-empty');
 });
 
+test('list with 12-hour times', async ({ demo, openApp }) => {
+  const page = await openApp(demo.admin, { link: getListLink(demo.gym.id), locale: 'en-US' });
+  await page.getByRole('button', { name: /^7:00/ }).first().waitFor();
+  await captureScreen(page, 'list-12-hour');
+});
+
 test('offline list', async ({ demo, openApp, t }) => {
   const page = await openApp(demo.admin, { link: getListLink(demo.gym.id) });
   await page.getByRole('button', { name: t('templates:list.add') }).waitFor();
