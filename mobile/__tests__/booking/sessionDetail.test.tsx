@@ -60,13 +60,12 @@ describe('details', () => {
 
     await renderSessionDetail(await addBookedMember(gym, otherSession.id), session.id);
 
-    expect(
-      await screen.findByText(/^Overlaps with your booking for Boxing, 18:30–19:30/),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Overlaps with another booking')).toBeOnTheScreen();
+    expect(screen.getByText(/^18:30–19:30.* · Boxing$/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Book' })).toBeEnabled();
   });
 
-  test('shows the reason and no action when the gym cancels the session', async () => {
+  test('shows the reason and no booking action when the gym cancels the session', async () => {
     const { gym, session } = await createSingleSpotSession();
     await renderSessionDetail(await addBookedMember(gym, session.id), session.id);
 
@@ -76,6 +75,16 @@ describe('details', () => {
       await screen.findByText('The gym cancelled this class: Mats are being replaced'),
     ).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Cancel booking' })).not.toBeOnTheScreen();
+  });
+
+  test('leads from a cancelled session to the schedule', async () => {
+    const { gym, session } = await createSingleSpotSession();
+    await renderSessionDetail(await addMember(gym), session.id);
+    await cancelSession(gym, session.id, 'Mats are being replaced');
+
+    await pressButton('Open the schedule');
+
+    expect(await screen.findByRole('button', { name: 'Next week' })).toBeOnTheScreen();
   });
 
   test('offers the gym profile instead of Book to a visitor', async () => {

@@ -9,6 +9,8 @@ import { useFormatters } from './useFormatters';
 interface SessionFormatters {
   /** "Muay Thai" or "Muay Thai · Sparring" */
   formatSessionName: (session: Pick<Session, 'discipline' | 'title'>) => string;
+  /** "Muay Thai" or "Muay Thai (Sparring)", for use in a sentence */
+  formatSessionPhrase: (session: Pick<Session, 'discipline' | 'title'>) => string;
   /** "Muay Thai · Sparring · Tue 12 Jan 18:00" */
   formatDatedSessionName: (session: Pick<Session, 'discipline' | 'title' | 'starts_at'>) => string;
   formatInstructor: (session: Pick<Session, 'instructor_name'>) => string;
@@ -28,6 +30,11 @@ export function useSessionFormatters(): SessionFormatters {
 
   function formatSessionName(session: Pick<Session, 'discipline' | 'title'>): string {
     return joinDetails(formatDiscipline(session.discipline), session.title);
+  }
+
+  function formatSessionPhrase(session: Pick<Session, 'discipline' | 'title'>): string {
+    const discipline = formatDiscipline(session.discipline);
+    return session.title === '' ? discipline : `${discipline} (${session.title})`;
   }
 
   function formatDatedSessionName(
@@ -75,6 +82,7 @@ export function useSessionFormatters(): SessionFormatters {
 
   return {
     formatSessionName,
+    formatSessionPhrase,
     formatDatedSessionName,
     formatInstructor,
     formatAvailability,

@@ -22,7 +22,7 @@ export function BrandHeader(): ReactNode {
   );
 
   return isNarrow ? (
-    <Row gap="lg">
+    <Row gap="lg" style={styles.horizontal}>
       <Logo />
       <Column flex>{nameAndTagline}</Column>
     </Row>
@@ -35,5 +35,6 @@ export function BrandHeader(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  horizontal: { marginBottom: spacing.sm },
   stacked: { marginBottom: spacing.xl },
 });

@@ -22,13 +22,13 @@ export function CancelBookingSheet({
   onClose,
 }: CancelBookingSheetProps): ReactNode {
   const { t } = useTranslation('schedule');
-  const { formatSessionName, formatStartPhrase } = useSessionFormatters();
+  const { formatSessionPhrase, formatStartPhrase } = useSessionFormatters();
   const currentTime = useCurrentTime();
   const childName = useChildProfile(booking.profileId)?.display_name;
   const context = childName === undefined ? undefined : 'child';
   const message = t(session.waitlist_count > 0 ? 'cancel.waitlistMessage' : 'cancel.message', {
     context,
-    name: formatSessionName(session),
+    name: formatSessionPhrase(session),
     start: formatStartPhrase(session.starts_at, currentTime),
   });
   return (

@@ -8,7 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { Coordinates } from '../../utils/distance';
 import { getEventDistanceKm, getEventStatus } from '../../utils/events';
 import { joinDetails } from '../../utils/joinDetails';
-import { Card, Column, Divider, Icon, Row, Text } from '../ui';
+import { Card, Column, DetailText, Divider, Icon, Row, Text } from '../ui';
 import { EventDateTile } from './EventDateTile';
 import { EventStatusPill } from './EventStatusPill';
 import { EventTypeLabel } from './EventTypeLabel';
@@ -39,7 +39,9 @@ export function EventCard({ event, origin }: EventCardProps): ReactNode {
             )}
           </Row>
           <Text variant="section">{event.title}</Text>
-          <Text variant="caption">{joinDetails(formatEventTime(event), event.gym_name)}</Text>
+          <DetailText variant="caption">
+            {joinDetails(formatEventTime(event), event.gym_name)}
+          </DetailText>
         </Column>
       </Row>
       <Divider />

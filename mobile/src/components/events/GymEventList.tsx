@@ -48,6 +48,7 @@ function SelectedGymEvents({
   emptyAction,
 }: GymEventListProps & { gym: Gym }): ReactNode {
   const { t } = useTranslation('events');
+  const { isAdmin } = useSelectedGym();
   const query = useGymEvents(gym.id);
   return (
     <EventCardList
@@ -57,7 +58,7 @@ function SelectedGymEvents({
         <EmptyState
           icon="trophy"
           title={t(`empty.titles.${type}`)}
-          message={t('empty.gymMessage', { gymName: gym.name })}
+          message={isAdmin ? t('empty.adminMessage') : t('empty.gymMessage', { gymName: gym.name })}
           action={emptyAction}
         />
       }

@@ -12,6 +12,7 @@ import { isActiveMembership } from '../../utils/memberships';
 import {
   Dropdown,
   type DropdownAction,
+  type DropdownOption,
   Icon,
   Row,
   Text,
@@ -35,9 +36,13 @@ export function GymSwitcher({ gym, caption, title }: GymSwitcherProps): ReactNod
   const { data: memberships = [] } = useMyMemberships();
   const nameVariant = useIsNarrowLayout() ? 'section' : 'heading';
 
-  const options = memberships
+  const options: DropdownOption<string>[] = memberships
     .filter(isActiveMembership)
-    .map((membership) => ({ value: membership.gym_id, label: membership.gym.name }));
+    .map((membership) => ({
+      value: membership.gym_id,
+      label: membership.gym.name,
+      icon: 'business-outline',
+    }));
   const actions: DropdownAction[] = [
     {
       label: t('gymSwitcher.join'),

@@ -12,10 +12,9 @@ import { getDisciplineTone, spacing } from '../../theme';
 import { MINUTE_MS } from '../../utils/dates';
 import { joinDetails } from '../../utils/joinDetails';
 import { SessionStatusPill } from '../booking/SessionStatusPill';
-import { Column, GradientCard, Icon, type IconName, Row, Text } from '../ui';
+import { Column, DetailText, GradientCard, Icon, type IconName, Row, Text } from '../ui';
 
 const MAX_COUNTDOWN_MINUTES = 12 * 60;
-const NO_BREAK_SPACE = '\u00a0';
 
 interface NextSessionCardProps {
   session: Session;
@@ -34,8 +33,7 @@ export function NextSessionCard({ session }: NextSessionCardProps): ReactNode {
     const minutes = Math.ceil((Date.parse(session.starts_at) - currentTime.getTime()) / MINUTE_MS);
     if (minutes <= 0) return t('nextClass.inProgress');
     if (minutes > MAX_COUNTDOWN_MINUTES) return t('nextClass.title');
-    const duration = formatDuration(minutes).replaceAll(' ', NO_BREAK_SPACE);
-    return t('nextClass.countdown', { duration });
+    return t('nextClass.countdown', { duration: formatDuration(minutes) });
   }
 
   const day = formatRelativeDay(session.starts_at, currentTime);
@@ -46,16 +44,16 @@ export function NextSessionCard({ session }: NextSessionCardProps): ReactNode {
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
     >
       <Row justify="space-between">
-        <Text variant="overline" color={tone} style={styles.shrinking}>
+        <DetailText variant="overline" color={tone} style={styles.shrinking}>
           {getHeadline()}
-        </Text>
+        </DetailText>
         <SessionStatusPill session={session} />
       </Row>
       <Column gap="xs">
         <Text variant="title">{formatDiscipline(session.discipline)}</Text>
-        <Text variant="bodyStrong">
+        <DetailText variant="bodyStrong">
           {joinDetails(`${day} ${formatSessionTimeRange(session)}`, session.title)}
-        </Text>
+        </DetailText>
       </Column>
       <Row wrap gap="xs">
         <Fact icon="person-outline" text={formatInstructor(session)} />

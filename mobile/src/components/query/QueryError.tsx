@@ -20,7 +20,8 @@ export function QueryError({ error, onRetry }: QueryErrorProps): ReactNode {
     ? { label: t('actions.goBack'), onPress: () => navigation.goBack() }
     : retryAction;
 
-  switch (getErrorCode(error)) {
+  const errorCode = getErrorCode(error) ?? 'internal_error';
+  switch (errorCode) {
     case 'not_found':
       return (
         <EmptyState
@@ -56,7 +57,9 @@ export function QueryError({ error, onRetry }: QueryErrorProps): ReactNode {
           icon="alert-circle"
           tone="danger"
           title={t('queryError.failedTitle')}
-          message={getErrorMessage(error)}
+          message={
+            errorCode === 'internal_error' ? t('queryError.failedMessage') : getErrorMessage(error)
+          }
           action={retryAction}
         />
       );

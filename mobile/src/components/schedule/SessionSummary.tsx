@@ -14,6 +14,8 @@ import {
 } from '../../utils/sessions';
 import { Column, Row, Text } from '../ui';
 
+const SEPARATOR_WIDTH = 10;
+
 interface SessionSummaryProps {
   session: Session;
   /** Shows the day in place of the duration, for a list that spans several days. */
@@ -52,9 +54,16 @@ export function SessionSummary({ session, showsDay = false }: SessionSummaryProp
         </Text>
         <Row wrap style={styles.details}>
           {session.title !== '' && (
-            <Text variant="captionStrong" color={textColor}>{`${session.title} · `}</Text>
+            <Text variant="captionStrong" color={textColor} style={styles.title}>
+              {session.title}
+            </Text>
           )}
-          <Text variant="caption">{formatInstructor(session)}</Text>
+          <View style={styles.instructor}>
+            <Text aria-hidden variant="caption" align="center" style={styles.separator}>
+              ·
+            </Text>
+            <Text variant="caption">{formatInstructor(session)}</Text>
+          </View>
         </Row>
         {isOpenForBooking(session, currentTime) && (
           <Text
@@ -80,6 +89,10 @@ const styles = StyleSheet.create({
   timeWithDay: { minWidth: 60 },
   bar: { width: 3, marginRight: 2, alignSelf: 'stretch', borderRadius: radius.round },
   cancelledName: { textDecorationLine: 'line-through' },
-  details: { gap: 0 },
+  // The separator precedes the instructor's box, so it is clipped when that box starts a new line.
+  details: { gap: 0, overflow: 'hidden' },
+  title: { flexShrink: 1, marginRight: SEPARATOR_WIDTH },
+  instructor: { flexShrink: 1 },
+  separator: { position: 'absolute', left: -SEPARATOR_WIDTH, width: SEPARATOR_WIDTH },
   note: { marginTop: 3 },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMyBookings } from '../../api/bookings';
 import type { Session } from '../../api/generated';
 import { useSessionFormatters } from '../../hooks/useSessionFormatters';
+import { joinDetails } from '../../utils/joinDetails';
 import { findOverlappingBookings } from '../../utils/sessions';
 import { Banner } from '../ui';
 
@@ -21,10 +22,11 @@ export function OverlapNotes({ session }: OverlapNotesProps): ReactNode {
     <Banner
       key={overlappingSession.id}
       tone="warning"
-      message={t('session.overlap', {
-        name: formatSessionName(overlappingSession),
-        time: formatSessionTimeRange(overlappingSession),
-      })}
+      title={t('session.overlap')}
+      message={joinDetails(
+        formatSessionTimeRange(overlappingSession),
+        formatSessionName(overlappingSession),
+      )}
     />
   ));
 }

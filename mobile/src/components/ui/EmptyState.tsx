@@ -7,6 +7,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -27,11 +28,18 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactNode {
+  // The compact form keeps the action visible on a small screen and with large text.
+  const isCompact = useIsNarrowLayout();
   return (
-    <Column gap="xl" style={styles.container}>
-      <Column gap="sm" align="center" style={styles.summary}>
-        <IconTile icon={icon} tone={tone} size={88} />
-        <Text role="heading" variant="heading" align="center" style={styles.title}>
+    <Column gap={isCompact ? 'lg' : 'xl'} style={[styles.container, isCompact && styles.compact]}>
+      <Column gap="sm" align="center" style={!isCompact && styles.summary}>
+        <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 88} />
+        <Text
+          role="heading"
+          variant={isCompact ? 'section' : 'heading'}
+          align="center"
+          style={styles.title}
+        >
           {title}
         </Text>
         {Boolean(message) && (
@@ -48,6 +56,7 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { paddingTop: 48, paddingBottom: spacing.lg },
+  compact: { paddingTop: spacing.md },
   summary: { paddingHorizontal: spacing.lg },
   title: { marginTop: spacing.sm },
   action: { minWidth: 200, maxWidth: '100%', alignSelf: 'center' },

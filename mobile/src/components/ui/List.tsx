@@ -8,6 +8,7 @@ import { sizes, spacing } from '../../theme';
 import { RowGroupItem } from './RowGroup';
 import { BottomPaddingContext } from './Screen';
 import { type RefreshHandler, useRefreshControl } from './useRefreshControl';
+import { useScrollEdge } from './useScrollEdge';
 
 interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -42,6 +43,7 @@ export function List<Item>({
   const { t } = useTranslation('ui');
   const paddingBottom = useContext(BottomPaddingContext);
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollEdge = useScrollEdge();
   const lastIndex = data.length - 1;
 
   const renderRow = useCallback<ListRenderItem<Item>>(
@@ -55,6 +57,7 @@ export function List<Item>({
 
   return (
     <View style={styles.list}>
+      {scrollEdge.line}
       <FlashList
         {...listProps}
         data={data}
@@ -69,6 +72,7 @@ export function List<Item>({
           </View>
         }
         refreshControl={refreshControl}
+        onScroll={scrollEdge.onScroll}
         // A keyboard can scroll the list even when no row is a control.
         tabIndex={0}
         keyboardShouldPersistTaps="handled"

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
 import { type ColorName, spacing } from '../../theme';
+import { DetailText } from './DetailText';
 import { Icon } from './Icon';
 import { Row } from './Stack';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 
@@ -34,7 +34,7 @@ export interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   titleColor,
-  subtitle,
+  subtitle = '',
   subtitleColor,
   leading,
   status,
@@ -59,13 +59,13 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <Text variant="row" color={titleColor}>
+        <DetailText variant="row" color={titleColor}>
           {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" color={subtitleColor}>
+        </DetailText>
+        {subtitle !== '' && (
+          <DetailText variant="caption" color={subtitleColor}>
             {subtitle}
-          </Text>
+          </DetailText>
         )}
         {children}
         {isNarrow && Boolean(status) && <Row style={styles.statusBelow}>{status}</Row>}

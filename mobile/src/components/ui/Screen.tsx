@@ -5,9 +5,10 @@ import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { applyOpacity, createThemedStyles, sizes, spacing, type Tone, useTheme } from '../../theme';
+import { createThemedStyles, sizes, spacing, type Tone, useTheme } from '../../theme';
 import { type ScreenHeaderProps, StackHeader, TabHeader } from './ScreenHeader';
 import { type RefreshHandler, useRefreshControl } from './useRefreshControl';
+import { useScrollEdge } from './useScrollEdge';
 
 /** Room under the focused input for its error message. */
 const FOCUSED_INPUT_MARGIN = 48;
@@ -52,7 +53,7 @@ export function Screen({
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
-  const [isScrolled, setIsScrolled] = useState(false);
+  const scrollEdge = useScrollEdge();
 
   // The tab bar already covers the bottom inset.
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -62,7 +63,7 @@ export function Screen({
     // A hardware keyboard can then scroll content that has no control.
     tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
-    onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.xs),
+    onScroll: scrollEdge.onScroll,
     scrollEventThrottle: 16,
     contentContainerStyle: [styles.content, { paddingBottom: bottomPadding }],
     children,
@@ -78,7 +79,7 @@ export function Screen({
       {gradient && <LinearGradient colors={getGradient(gradient)} style={styles.gradient} />}
       {isTab ? <TabHeader {...headerProps} /> : <StackHeader {...headerProps} />}
       {Boolean(toolbar) && <View style={styles.toolbar}>{toolbar}</View>}
-      <View style={[styles.scrollEdge, isScrolled && styles.visibleScrollEdge]} />
+      {scrollEdge.line}
       {layout === 'scroll' && <ScrollView {...scrollProps} />}
       {layout === 'form' && (
         <KeyboardAwareScrollView
@@ -109,8 +110,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: 300 },
   toolbar: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.sm },
-  scrollEdge: { height: 1, marginTop: -1 },
-  visibleScrollEdge: { backgroundColor: applyOpacity(colors.text, 0.12) },
   content: {
     flexGrow: 1,
     gap: spacing.md,

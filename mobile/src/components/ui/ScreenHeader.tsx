@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
+import { DetailText } from './DetailText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -56,18 +56,18 @@ interface HeaderTitleProps extends Pick<ScreenHeaderProps, 'title' | 'subtitle'>
   variant: 'title' | 'section';
 }
 
-function HeaderTitle({ variant, title, subtitle }: HeaderTitleProps): ReactNode {
+function HeaderTitle({ variant, title = '', subtitle = '' }: HeaderTitleProps): ReactNode {
   return (
     <>
-      {Boolean(title) && (
-        <Text role="heading" variant={variant} numberOfLines={2} maxFontSizeMultiplier={1.3}>
+      {title !== '' && (
+        <DetailText role="heading" variant={variant} numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {title}
-        </Text>
+        </DetailText>
       )}
-      {Boolean(subtitle) && (
-        <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+      {subtitle !== '' && (
+        <DetailText variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {subtitle}
-        </Text>
+        </DetailText>
       )}
     </>
   );

@@ -5,6 +5,7 @@ export { Card, GradientCard } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DateTile } from './DateTile';
+export { DetailText } from './DetailText';
 export { Divider } from './Divider';
 export { Dropdown, type DropdownAction, type DropdownOption } from './Dropdown';
 export { EmptyState } from './EmptyState';

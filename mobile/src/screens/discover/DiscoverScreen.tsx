@@ -5,18 +5,11 @@ import { useGymDirectory } from '../../api/gymDirectory';
 import { CountryFilter } from '../../components/discover/CountryFilter';
 import { DirectoryList } from '../../components/discover/DirectoryList';
 import { DirectoryMap } from '../../components/discover/DirectoryMap';
+import { DirectorySkeleton } from '../../components/discover/DirectorySkeleton';
 import { SearchOriginDropdown } from '../../components/discover/SearchOriginDropdown';
 import { QueryState } from '../../components/query/QueryState';
 import { DisciplineFilter } from '../../components/schedule/DisciplineFilter';
-import {
-  ChipRow,
-  Column,
-  Screen,
-  SearchField,
-  SegmentedControl,
-  Skeleton,
-  SkeletonCards,
-} from '../../components/ui';
+import { ChipRow, Column, Screen, SearchField, SegmentedControl } from '../../components/ui';
 import { useDeviceServices } from '../../services/deviceServices';
 import { showInfoToast } from '../../services/feedback';
 import { useDiscoveryStore } from '../../store/discoveryStore';
@@ -63,14 +56,7 @@ export function DiscoverScreen(): ReactNode {
           <CountryFilter />
         </ChipRow>
       </Column>
-      <QueryState
-        query={directoryQuery}
-        skeleton={
-          <Skeleton>
-            <SkeletonCards />
-          </Skeleton>
-        }
-      >
+      <QueryState query={directoryQuery} skeleton={<DirectorySkeleton />}>
         {() =>
           viewMode === 'map' && index.length > 0 ? (
             <DirectoryMap index={index} filter={filter} onLoadFailure={handleMapLoadFailure} />

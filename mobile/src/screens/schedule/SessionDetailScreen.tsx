@@ -20,6 +20,7 @@ import { Banner, Button, Column, Row, Screen, Text } from '../../components/ui';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootScreenProps } from '../../navigation/types';
+import { selectGym } from '../../store/selectedGymStore';
 import { getDisciplineTone, spacing } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';
 import { hasActiveMembership } from '../../utils/memberships';
@@ -39,7 +40,21 @@ export function SessionDetailScreen({
   // Until the memberships load, the server decides whether the user can book.
   const isMember = !memberships || hasActiveMembership(memberships, session?.gym_id);
 
+  function openSchedule(gymId: string): void {
+    selectGym(gymId);
+    navigation.popTo('Tabs', { screen: 'Schedule' });
+  }
+
   function renderFooter(): ReactNode {
+    if (session?.state === 'cancelled' && isMember) {
+      return (
+        <Button
+          variant="tonal"
+          label={t('bookings.openSchedule')}
+          onPress={() => openSchedule(session.gym_id)}
+        />
+      );
+    }
     if (!isOpen) return undefined;
     if (isMember) return <BookingFooter key={session.id} session={session} />;
     return (
