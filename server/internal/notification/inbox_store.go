@@ -47,8 +47,8 @@ func insertNotifications(ctx context.Context, tx *postgres.Tx, rows []notificati
 }
 
 // isObsoleteSQL is true for a notification that no longer applies: a reminder after the start, a
-// booking that is over or cancelled, a change to one session that has ended, and a join request
-// that is not pending.
+// booking that is over or cancelled, a change or cancellation of one session that has ended, and a
+// join request that is not pending.
 const isObsoleteSQL = `CASE
 	WHEN n.type IN ('session_reminder', 'event_reminder') THEN n.retry_until <= @now
 	WHEN n.type IN ('waitlist_promotion', 'booking_created_by_admin') THEN (
@@ -57,7 +57,8 @@ const isObsoleteSQL = `CASE
 		LEFT JOIN bookings b
 			ON b.session_id = s.id AND b.user_id = coalesce(n.child_profile_id, n.user_id) AND b.state = 'booked'
 		WHERE s.id = (n.params #>> '{session,id}')::uuid)
-	WHEN n.type IN ('session_changed', 'instructor_assigned') AND n.params ->> 'other_session_count' = '0' THEN (
+	WHEN n.type IN ('session_changed', 'session_cancelled', 'instructor_assigned')
+		AND n.params ->> 'other_session_count' = '0' AND n.params -> 'changed_session_count' IS NULL THEN (
 		SELECT s.ends_at <= @now FROM sessions s WHERE s.id = (n.params #>> '{session,id}')::uuid)
 	WHEN n.type = 'join_request_received' THEN (
 		SELECT m.state <> 'pending' FROM memberships m
