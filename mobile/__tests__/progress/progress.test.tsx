@@ -68,7 +68,7 @@ test('shows the cached copy after an offline cold start, without an earlier visi
 
   await restartApp(link);
 
-  expect(await screen.findByText('Tuesday 18:00 · Clinch')).toBeOnTheScreen();
+  expect(await screen.findByText('Tue 18:00 · Clinch')).toBeOnTheScreen();
   expect(screen.getByText(/You're offline · Last updated/)).toBeOnTheScreen();
 });
 

@@ -10,5 +10,6 @@ export function breakDetails(text: string): string {
   const details = text.split(SEPARATOR);
   if (details.length === 1) return text;
   const breakIndex = Math.ceil(details.length / 2);
-  return `${joinDetails(...details.slice(0, breakIndex))}\n${joinDetails(...details.slice(breakIndex))}`;
+  const lines = [details.slice(0, breakIndex), details.slice(breakIndex)];
+  return lines.map((line) => line.join(SEPARATOR)).join('\n');
 }

@@ -18,11 +18,12 @@ export function DirectoryGymCard({ gym, distanceKm }: GymMatch): ReactNode {
   const membership = useGymMembership(gym.id);
   const membershipLabel =
     membership && t(membership.state === 'active' ? 'card.member' : 'card.pending');
+  const pills = <DisciplinePills disciplines={gym.disciplines} maxCount={2} />;
 
   return (
-    <Card onPress={() => navigation.navigate('GymProfile', { gymId: gym.id })}>
+    <Card gap="sm" onPress={() => navigation.navigate('GymProfile', { gymId: gym.id })}>
       <Row gap="md" align="flex-start">
-        <Avatar name={gym.name} shape="square" size={isNarrow ? 44 : 70} />
+        <Avatar name={gym.name} shape="square" size={isNarrow ? 38 : 70} />
         <Column flex gap="sm">
           <Row align="flex-start">
             <Column flex>
@@ -35,9 +36,10 @@ export function DirectoryGymCard({ gym, distanceKm }: GymMatch): ReactNode {
               </Text>
             )}
           </Row>
-          <DisciplinePills disciplines={gym.disciplines} maxCount={2} />
+          {!isNarrow && pills}
         </Column>
       </Row>
+      {isNarrow && pills}
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Notification } from '../../api/generated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
-import { Column, Icon, IconTile, Row, Text, Touchable } from '../ui';
+import { Column, DetailText, Icon, IconTile, Row, Text, Touchable } from '../ui';
 import { getNotificationAppearance } from './notificationAppearance';
 
 interface NotificationRowProps {
@@ -33,7 +33,7 @@ export function NotificationRow({
     >
       <IconTile {...getNotificationAppearance(type)} />
       <Column flex gap="xs">
-        <Text variant="row">{title}</Text>
+        <DetailText variant="row">{title}</DetailText>
         <Text color={isRead ? 'textSecondary' : 'text'}>{body}</Text>
         <Row gap="xs">
           {!isRead && <Icon name="ellipse" size={10} color="primary" />}

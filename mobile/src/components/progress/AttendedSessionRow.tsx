@@ -24,7 +24,7 @@ export function AttendedSessionRow({
   const navigation = useNavigation();
   const { discipline, starts_at } = session;
   const isCurrentYear = starts_at.slice(0, 4) === currentDate.slice(0, 4);
-  const day = formatDate(starts_at, isCurrentYear ? 'weekday' : 'withYear');
+  const day = formatDate(starts_at, isCurrentYear ? 'weekdayShort' : 'withYear');
   return (
     <ListRow
       title={formatDiscipline(discipline)}

@@ -4,7 +4,7 @@ import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { type ColorName, spacing } from '../../theme';
 import { DetailText } from './DetailText';
 import { Icon } from './Icon';
-import { Row } from './Stack';
+import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 
@@ -87,10 +87,15 @@ export function ListRow({
           {content}
         </View>
       )}
-      {Boolean(actions) && (
-        <Row wrap style={areActionsBeside ? styles.actionsBeside : styles.actionsBelow}>
+      {areActionsBeside && (
+        <Row wrap style={styles.actionsBeside}>
           {actions}
         </Row>
+      )}
+      {Boolean(actions) && !areActionsBeside && (
+        <Column gap="sm" style={styles.actionsBelow}>
+          {actions}
+        </Column>
       )}
     </View>
   );

@@ -10,6 +10,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
+import { Divider } from './Divider';
 import { useSheetRegistration } from './SheetHost';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
@@ -144,6 +145,7 @@ function SheetPanel({
           {children}
         </SheetScrollView>
       )}
+      {layout === 'list' && Boolean(footer) && <Divider />}
       {Boolean(footer) && <View style={[styles.content, styles.footer]}>{footer}</View>}
     </Animated.View>
   );

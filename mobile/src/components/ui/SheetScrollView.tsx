@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, ScrollView, TextInput, View, type ViewProps } from 'react-native';
 
 import { spacing } from '../../theme';
+import { Divider } from './Divider';
 
 /**
  * The scrolling content of a sheet. The keyboard shrinks it, so it scrolls the focused input back
@@ -11,6 +12,8 @@ export function SheetScrollView(contentProps: ViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportHeightRef = useRef(0);
+  const contentHeightRef = useRef(0);
+  const [isOverflowing, setIsOverflowing] = useState(false);
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
@@ -24,17 +27,29 @@ export function SheetScrollView(contentProps: ViewProps): ReactNode {
     return () => subscription.remove();
   }, []);
 
+  function detectOverflow(): void {
+    setIsOverflowing(contentHeightRef.current - viewportHeightRef.current > spacing.xs);
+  }
+
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      tabIndex={0}
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => {
-        viewportHeightRef.current = nativeEvent.layout.height;
-      }}
-    >
-      <View {...contentProps} ref={contentRef} />
-    </ScrollView>
+    <>
+      <ScrollView
+        ref={scrollViewRef}
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => {
+          viewportHeightRef.current = nativeEvent.layout.height;
+          detectOverflow();
+        }}
+        onContentSizeChange={(_width, height) => {
+          contentHeightRef.current = height;
+          detectOverflow();
+        }}
+      >
+        <View {...contentProps} ref={contentRef} />
+      </ScrollView>
+      {isOverflowing && <Divider />}
+    </>
   );
 }

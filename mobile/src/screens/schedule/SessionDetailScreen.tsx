@@ -16,7 +16,7 @@ import { SessionCapacity } from '../../components/session/SessionCapacity';
 import { SessionFacts } from '../../components/session/SessionFacts';
 import { SessionOptions } from '../../components/session/SessionOptions';
 import { SessionStaffActions } from '../../components/sessionStaff/SessionStaffActions';
-import { Banner, Button, Column, Row, Screen, Text } from '../../components/ui';
+import { Banner, Button, Column, DetailText, Row, Screen, Text } from '../../components/ui';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootScreenProps } from '../../navigation/types';
@@ -103,7 +103,7 @@ function SessionContent({ session, isOpen, isMember }: SessionContentProps): Rea
         <Text role="heading" variant="display">
           {formatDiscipline(session.discipline)}
         </Text>
-        <Text color="neutral">{joinDetails(session.title, session.gym_name)}</Text>
+        <DetailText color="neutral">{joinDetails(session.title, session.gym_name)}</DetailText>
       </Column>
       {isCancelled && <Banner tone="danger" message={cancellationMessage} />}
       {isOpen && <OverlapNotes session={session} />}
