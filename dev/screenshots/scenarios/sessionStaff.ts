@@ -36,7 +36,10 @@ test('full session as an admin', async ({ demo, openApp, t }) => {
   await page.getByLabel(t('templates:cancel.reason')).fill('Mats are being replaced');
   await captureScreen(page, 'cancel');
   await goOffline(page);
-  await pressButton(t('templates:cancel.confirm'));
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('templates:cancel.confirm') })
+    .click();
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'cancel-offline');
 });

@@ -111,6 +111,12 @@ describe('Attendance', () => {
     expect(screen.queryAllByRole('radio')).toEqual([]);
   });
 
+  test('shows no counts before marking opens', async () => {
+    await renderAttendance(server, { start_time: '18:00' });
+
+    expect(screen.queryByText('3 not marked')).toBeNull();
+  });
+
   test('is read-only after marking has closed', async () => {
     const { trainer, link } = await createTaughtSession(server, { start_time: '18:00' });
     await setServerTime(server, '2027-01-13T19:01:00Z');

@@ -12,7 +12,7 @@ export async function renderAttendance(
 ): Promise<TaughtSession & RenderedApp> {
   const taughtSession = await createTaughtSession(server, options);
   const app = await renderApp({ account: taughtSession.trainer, link: taughtSession.link });
-  await screen.findByText('3 not marked');
+  await screen.findByText('Dana Silva');
   return { ...taughtSession, ...app };
 }
 

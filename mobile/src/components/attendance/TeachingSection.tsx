@@ -14,6 +14,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import { findFeaturedSession, getSessionPhase } from '../../utils/teachingSessions';
 import {
   Column,
+  DetailText,
   GradientCard,
   Icon,
   IconTile,
@@ -107,13 +108,13 @@ function MarkableSessionCard({ session, currentTime }: MarkableSessionCardProps)
           <Text variant="overline" color={tone}>
             {t('teaching.takeAttendance')}
           </Text>
-          <Text variant="section">{formatSessionName(session)}</Text>
-          <Text variant="caption">
+          <DetailText variant="section">{formatSessionName(session)}</DetailText>
+          <DetailText variant="caption">
             {joinDetails(
               `${formatRelativeDay(starts_at, currentTime)} ${formatSessionTimeRange(session)}`,
               t('sessions.bookedCount', { count: session.booked_count }),
             )}
-          </Text>
+          </DetailText>
         </Column>
         <Icon name="chevron-forward" size={18} />
       </Row>

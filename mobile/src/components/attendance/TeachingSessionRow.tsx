@@ -8,7 +8,7 @@ import { useSessionFormatters } from '../../hooks/useSessionFormatters';
 import { useAttendanceQueue } from '../../store/attendanceQueueStore';
 import { getDisciplineTone } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';
-import { DateTile, ListRow, StatusPill, Text } from '../ui';
+import { DateTile, DetailText, ListRow, StatusPill } from '../ui';
 
 interface TeachingSessionRowProps {
   session: Session;
@@ -49,9 +49,9 @@ export function TeachingSessionRow({ session, detail }: TeachingSessionRowProps)
       }
     >
       {!isCancelled && (
-        <Text variant="caption">
+        <DetailText variant="caption">
           {joinDetails(t('sessions.bookedCount', { count: session.booked_count }), detail)}
-        </Text>
+        </DetailText>
       )}
     </ListRow>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Membership } from '../../api/generated';
 import { joinDetails } from '../../utils/joinDetails';
@@ -31,6 +32,7 @@ export function MembershipCard({ membership }: { membership: Membership }): Reac
               variant="outline"
               label={t('leave.action')}
               aria-label={t('leave.actionLabel', { gym: gym.name })}
+              style={styles.leaveButton}
               onPress={() => setLeaveStep(isLastAdmin ? 'lastAdminChoices' : 'confirmation')}
             />
           }
@@ -45,3 +47,7 @@ export function MembershipCard({ membership }: { membership: Membership }): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  leaveButton: { flexGrow: 1 },
+});

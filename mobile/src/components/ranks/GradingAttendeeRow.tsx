@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Belt, EventAttendee } from '../../api/generated';
 import { useRankFormatters } from '../../hooks/useRankFormatters';
@@ -51,7 +52,7 @@ export function GradingAttendeeRow({
         )
       }
     >
-      <Row wrap>
+      <Row wrap gap="xs" style={styles.belt}>
         {displayedBelt && <BeltGraphic belt={displayedBelt} />}
         {awardedBelt ? (
           <Text variant="captionStrong" color="primary">
@@ -64,3 +65,7 @@ export function GradingAttendeeRow({
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  belt: { marginTop: 2 },
+});

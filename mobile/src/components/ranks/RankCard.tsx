@@ -7,7 +7,17 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRankFormatters } from '../../hooks/useRankFormatters';
 import { sizes, spacing } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';
-import { Column, Icon, IconButton, ListRow, Row, RowGroup, Text, Touchable } from '../ui';
+import {
+  Column,
+  Icon,
+  IconButton,
+  ListRow,
+  Row,
+  RowGroup,
+  Text,
+  Touchable,
+  useIsNarrowLayout,
+} from '../ui';
 import { BeltGraphic } from './BeltGraphic';
 
 interface RankCardProps {
@@ -22,6 +32,7 @@ export function RankCard({ rank, showsGym = false, onUndo }: RankCardProps): Rea
   const { t } = useTranslation('ranks');
   const { formatDate, formatDiscipline } = useFormatters();
   const { formatBelt } = useRankFormatters();
+  const isNarrow = useIsNarrowLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleAwards = isExpanded ? rank.awards : [];
 
@@ -50,7 +61,7 @@ export function RankCard({ rank, showsGym = false, onUndo }: RankCardProps): Rea
       {visibleAwards.map((award) => (
         <ListRow
           key={award.id}
-          leading={<BeltGraphic belt={award.belt} />}
+          leading={!isNarrow && <BeltGraphic belt={award.belt} />}
           title={formatBelt(award.belt)}
           subtitle={joinDetails(formatDate(award.awarded_on, 'withYear'), award.awarded_by_name)}
           inlineActions

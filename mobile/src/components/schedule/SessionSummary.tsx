@@ -5,7 +5,7 @@ import type { Session } from '../../api/generated';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSessionFormatters } from '../../hooks/useSessionFormatters';
-import { getDisciplineTone, radius, useTheme } from '../../theme';
+import { getDisciplineTone } from '../../theme';
 import {
   getAvailableCount,
   getDurationMinutes,
@@ -13,7 +13,9 @@ import {
   isOpenForBooking,
 } from '../../utils/sessions';
 import { Column, Row, Text } from '../ui';
+import { StartTimeColumn } from './StartTimeColumn';
 
+const DAY_COLUMN_WIDTH = 60;
 const SEPARATOR_WIDTH = 10;
 
 interface SessionSummaryProps {
@@ -24,7 +26,6 @@ interface SessionSummaryProps {
 
 /** The time, name, instructor and availability of a session. */
 export function SessionSummary({ session, showsDay = false }: SessionSummaryProps): ReactNode {
-  const { colors } = useTheme();
   const { formatDiscipline, formatMinutes, formatRelativeDay, formatTime } = useFormatters();
   const { formatAvailability, formatInstructor } = useSessionFormatters();
   const currentTime = useCurrentTime();
@@ -32,22 +33,20 @@ export function SessionSummary({ session, showsDay = false }: SessionSummaryProp
   const isMuted = isCancelled || hasEnded(session, currentTime);
   const textColor = isMuted ? 'textSecondary' : 'text';
   const barColor = isMuted ? 'borderStrong' : getDisciplineTone(session.discipline);
-  // AM or PM gets its own line, which keeps the column equally wide in every row.
-  const startTime = formatTime(session.starts_at).replace(/\s/, '\n');
 
   return (
     <Row>
-      <Column style={showsDay ? styles.timeWithDay : styles.time}>
-        <Text variant="row" color={textColor} maxFontSizeMultiplier={1.3}>
-          {startTime}
-        </Text>
-        <Text variant="caption" maxFontSizeMultiplier={1.3}>
-          {showsDay
+      <StartTimeColumn
+        time={formatTime(session.starts_at)}
+        timeColor={textColor}
+        caption={
+          showsDay
             ? formatRelativeDay(session.starts_at, currentTime, 'dayWithWeekday')
-            : formatMinutes(getDurationMinutes(session))}
-        </Text>
-      </Column>
-      <View style={[styles.bar, { backgroundColor: colors[barColor] }]} />
+            : formatMinutes(getDurationMinutes(session))
+        }
+        barColor={barColor}
+        minWidth={showsDay ? DAY_COLUMN_WIDTH : undefined}
+      />
       <Column flex>
         <Text variant="row" color={textColor} style={isCancelled && styles.cancelledName}>
           {formatDiscipline(session.discipline)}
@@ -85,9 +84,6 @@ export function SessionSummary({ session, showsDay = false }: SessionSummaryProp
 }
 
 const styles = StyleSheet.create({
-  time: { minWidth: 48 },
-  timeWithDay: { minWidth: 60 },
-  bar: { width: 3, marginRight: 2, alignSelf: 'stretch', borderRadius: radius.round },
   cancelledName: { textDecorationLine: 'line-through' },
   // The separator precedes the instructor's box, so it is clipped when that box starts a new line.
   details: { gap: 0, overflow: 'hidden' },

@@ -30,7 +30,7 @@ export function CancelSessionSheet({
   onClose,
 }: CancelSessionSheetProps): ReactNode {
   const { t } = useTranslation('templates');
-  const { formatSessionName, formatStartPhrase } = useSessionFormatters();
+  const { formatSessionPhrase, formatStartPhrase } = useSessionFormatters();
   const currentTime = useCurrentTime();
   const cancelMutation = useCancelSession(session.id);
   const form = useSchemaForm({
@@ -46,7 +46,7 @@ export function CancelSessionSheet({
   const userCount = session.booked_count + session.waitlist_count;
   const sentences = [
     t('cancel.message', {
-      name: formatSessionName(session),
+      name: formatSessionPhrase(session),
       start: formatStartPhrase(session.starts_at, currentTime),
     }),
   ];

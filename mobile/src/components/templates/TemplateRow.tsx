@@ -9,7 +9,7 @@ import { getDisciplineTone, spacing } from '../../theme';
 import type { LocalDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/joinDetails';
 import { StartTimeColumn } from '../schedule/StartTimeColumn';
-import { ListRow, Row, StatusPill, type StatusPillProps, Text } from '../ui';
+import { DetailText, ListRow, Row, StatusPill, type StatusPillProps } from '../ui';
 
 interface TemplateRowProps {
   template: ClassTemplate;
@@ -35,9 +35,9 @@ export function TemplateRow({ template, today }: TemplateRowProps): ReactNode {
       }
       onPress={() => navigation.navigate('EditClassTemplate', { template })}
     >
-      <Text variant="caption">
+      <DetailText variant="caption">
         {joinDetails(t('list.capacity', { count: template.capacity }), template.room)}
-      </Text>
+      </DetailText>
       <TemplatePills template={template} today={today} />
     </ListRow>
   );
