@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing, type Tone } from '../../theme';
 import { Button, type ButtonProps } from './Button';
@@ -20,6 +20,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** Scrolls by itself, because the `list` layout of a `Screen` does not scroll its children. */
 export function EmptyState({
   icon,
   title,
@@ -31,30 +32,37 @@ export function EmptyState({
   // The compact form keeps the action visible on a small screen and with large text.
   const isCompact = useIsNarrowLayout();
   return (
-    <Column gap={isCompact ? 'lg' : 'xl'} style={[styles.container, isCompact && styles.compact]}>
-      <Column gap="sm" align="center" style={!isCompact && styles.summary}>
-        <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 88} />
-        <Text
-          role="heading"
-          variant={isCompact ? 'section' : 'heading'}
-          align="center"
-          style={styles.title}
-        >
-          {title}
-        </Text>
-        {Boolean(message) && (
-          <Text color="textSecondary" align="center">
-            {message}
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+    >
+      <Column gap={isCompact ? 'lg' : 'xl'} style={[styles.container, isCompact && styles.compact]}>
+        <Column gap="sm" align="center" style={!isCompact && styles.summary}>
+          <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 88} />
+          <Text
+            role="heading"
+            variant={isCompact ? 'section' : 'heading'}
+            align="center"
+            style={styles.title}
+          >
+            {title}
           </Text>
-        )}
+          {Boolean(message) && (
+            <Text color="textSecondary" align="center">
+              {message}
+            </Text>
+          )}
+        </Column>
+        {action && <Button variant="tonal" {...action} style={styles.action} />}
+        {Boolean(children) && <Column gap="md">{children}</Column>}
       </Column>
-      {action && <Button variant="tonal" {...action} style={styles.action} />}
-      {Boolean(children) && <Column gap="md">{children}</Column>}
-    </Column>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
   container: { paddingTop: 48, paddingBottom: spacing.lg },
   compact: { paddingTop: spacing.md },
   summary: { paddingHorizontal: spacing.lg },
