@@ -77,6 +77,8 @@ const darkColors = {
   onPrimary: '#04203a',
   /** Text and icons on any solid tone other than `primary`. */
   onTone: '#121212',
+  /** The streak's graphics and the tint of `warning`. It is too pale for text on a light surface. */
+  amber: darkTones.warning,
   backdrop: '#000000a6',
   switchThumb: '#ffffff',
   switchTrack: '#4a4a4a',
@@ -94,6 +96,7 @@ const lightColors: typeof darkColors = {
   textSecondary: '#5c616a',
   onPrimary: '#ffffff',
   onTone: '#ffffff',
+  amber: '#d97000',
   backdrop: '#14161a73',
   switchThumb: '#ffffff',
   switchTrack: '#b4b9c2',
@@ -173,15 +176,17 @@ function createTheme(colorScheme: ColorScheme): Theme {
   const colors = isDark ? darkColors : lightColors;
   const tintOpacity = isDark ? 0.16 : 0.1;
   const gradientOpacity = isDark ? 0.26 : 0.16;
-  const getTint = (tone: Tone) => applyOpacity(colors[tone], tintOpacity);
+  // The light `warning` is a brown, whose own tint would look grey.
+  const tintColors = { ...colors, warning: colors.amber };
+  const getTint = (tone: Tone) => applyOpacity(tintColors[tone], tintOpacity);
   return {
     colorScheme,
     colors,
     getTint,
     getOpaqueTint: (tone, surface) => compositeColor(getTint(tone), colors[surface]),
     getGradient: (tone) => [
-      applyOpacity(colors[tone], gradientOpacity),
-      applyOpacity(colors[tone], 0),
+      applyOpacity(tintColors[tone], gradientOpacity),
+      applyOpacity(tintColors[tone], 0),
     ],
     paper: createPaperTheme(isDark ? MD3DarkTheme : MD3LightTheme, colors),
     navigation: createNavigationTheme(isDark ? DarkTheme : DefaultTheme, colors),

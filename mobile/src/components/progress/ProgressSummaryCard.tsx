@@ -51,5 +51,5 @@ export function ProgressSummaryCard({ progress }: ProgressSummaryCardProps): Rea
 
 const useStyles = createThemedStyles(({ colors }) => ({
   week: { flex: 1, height: 8, borderRadius: radius.round, backgroundColor: colors.fill },
-  attendedWeek: { backgroundColor: colors.warning },
+  attendedWeek: { backgroundColor: colors.amber },
 }));

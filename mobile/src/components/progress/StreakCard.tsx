@@ -11,14 +11,14 @@ interface StreakCardProps {
 export function StreakCard({ progress }: StreakCardProps): ReactNode {
   const { t } = useTranslation('progress');
   const isNarrow = useIsNarrowLayout();
-  const tone = progress.current_streak_weeks > 0 ? 'warning' : 'neutral';
+  const hasStreak = progress.current_streak_weeks > 0;
   const bestStreak = t('weekCount', { count: progress.best_streak_weeks });
   const BestStreakLayout = isNarrow ? Row : Column;
   return (
-    <GradientCard tone={tone}>
+    <GradientCard tone={hasStreak ? 'warning' : 'neutral'}>
       <Row wrap gap="md" justify="space-between">
         <Row gap="md">
-          <Icon name="flame" size={44} color={tone} />
+          <Icon name="flame" size={44} color={hasStreak ? 'amber' : 'neutral'} />
           <Stat
             label={t('currentStreak')}
             value={t('weekCount', { count: progress.current_streak_weeks })}

@@ -16,7 +16,7 @@ export function Stat({ value, label, icon, flex }: StatProps): ReactNode {
   return (
     <Column accessible role="group" aria-label={`${label}: ${value}`} flex={flex}>
       <Row gap="xs">
-        {icon && <Icon name={icon} size={24} color="warning" />}
+        {icon && <Icon name={icon} size={24} color="amber" />}
         <Text variant="title">{value}</Text>
       </Row>
       <Text variant="caption">{label}</Text>
