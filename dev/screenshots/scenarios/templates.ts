@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { createClassTemplate } from '../../testing/api/classTemplates';
 import { createGym } from '../../testing/api/gyms';
 import { getPickerField, pickDateTime } from '../../testing/browser/forms';
@@ -5,6 +7,16 @@ import { failRequests, goOffline, stallRequests } from '../../testing/browser/ne
 import { captureScreen, expect, test } from '../fixtures';
 
 const getListLink = (gymId: string) => `matspot://gyms/${gymId}/class-templates`;
+
+/** A browser does not report the system's clock setting, which a phone does. */
+function emulateTwelveHourClock(page: Page) {
+  return page.addInitScript(() => {
+    const { resolvedOptions } = Intl.DateTimeFormat.prototype;
+    Intl.DateTimeFormat.prototype.resolvedOptions = function () {
+      return { hourCycle: 'h12', ...resolvedOptions.call(this) };
+    };
+  });
+}
 
 test('list and new template', async ({ demo, openApp, t }) => {
   await createClassTemplate(demo.gym, {
@@ -63,7 +75,10 @@ test('empty list', async ({ server, openApp, t }) => {
 });
 
 test('list with 12-hour times', async ({ demo, openApp }) => {
-  const page = await openApp(demo.admin, { link: getListLink(demo.gym.id), locale: 'en-US' });
+  const page = await openApp(demo.admin, {
+    link: getListLink(demo.gym.id),
+    beforeLaunch: emulateTwelveHourClock,
+  });
   await page.getByRole('button', { name: /^7:00/ }).first().waitFor();
   await captureScreen(page, 'list-12-hour');
 });
