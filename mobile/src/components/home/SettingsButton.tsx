@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,7 +7,7 @@ import { useCurrentUser } from '../../store/authStore';
 import { radius, sizes } from '../../theme';
 import { Avatar, Touchable } from '../ui';
 
-export function SettingsButton(): ReactNode {
+export const SettingsButton = memo(function SettingsButton(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const user = useCurrentUser();
@@ -20,7 +20,7 @@ export function SettingsButton(): ReactNode {
       <Avatar name={user.display_name} photoUrl={user.photo_url} size={sizes.touchTarget} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { borderRadius: radius.round },
