@@ -51,7 +51,7 @@ func ListSessionPage(ctx context.Context, db postgres.Querier, viewerID uuid.UUI
 func QueueListSessions(batch *pgx.Batch, viewerID uuid.UUID, condition string, conditionArgs pgx.NamedArgs, sessions *[]api.Session) {
 	args := pgx.NamedArgs{"viewer_id": viewerID}
 	maps.Copy(args, conditionArgs)
-	query := batch.Queue(selectSessionsSQL+` WHERE `+condition+` ORDER BY s.starts_at, s.id`, args)
+	query := batch.Queue(selectSessionsSQL+` WHERE `+condition+` ORDER BY s.starts_at, s.discipline, s.id`, args)
 	query.Query(func(rows pgx.Rows) (err error) {
 		*sessions, err = collectSessions(rows)
 		return err
