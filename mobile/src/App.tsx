@@ -14,7 +14,7 @@ import { useTokenRevocation } from './hooks/useTokenRevocation';
 import { RootNavigator } from './navigation/RootNavigator';
 import { useIncomingLinks } from './navigation/useDeepLinks';
 import { DeviceServicesContext, type DeviceServices } from './services/deviceServices';
-import { useAuthStore } from './store/authStore';
+import { useAccountStore } from './store/accountStore';
 
 interface AppProps {
   services: DeviceServices;
@@ -22,7 +22,7 @@ interface AppProps {
 
 export function App({ services }: AppProps): ReactNode {
   const isReady = useAppStartup(services);
-  const userId = useAuthStore((state) => state.user?.id);
+  const userId = useAccountStore((state) => state.user?.id);
   useConnectivityTracking();
   useIncomingLinks();
   useTokenRevocation(services.tokenStorage);

@@ -43,11 +43,11 @@ export async function launchApp(
 ): Promise<Page> {
   const { link, appearance, safeAreaInsets, beforeLaunch, ...contextOptions } = options;
   const serverTime = await getServerTime(server);
-  const localStorage = [createStoreEntry('settings', { appearance })];
+  const localStorage = [createStoreEntry('deviceSettings', { appearance })];
   if (user) {
     localStorage.push(
       { name: TOKEN_STORAGE_KEY, value: user.token },
-      createStoreEntry('auth', { user: user.user, tokenIssuedAtMs: serverTime.getTime() }),
+      createStoreEntry('account', { user: user.user, tokenIssuedAtMs: serverTime.getTime() }),
     );
   }
 

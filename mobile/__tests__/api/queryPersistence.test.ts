@@ -7,7 +7,7 @@ import {
 import { createUser } from '../../../dev/testing/api/users';
 import { createQueryClient } from '../../src/api/queryClient';
 import { createQueryPersistOptions, MAX_SERIALIZED_LENGTH } from '../../src/api/queryPersistence';
-import { setCredentials } from '../../src/store/authStore';
+import { setCredentials } from '../../src/store/accountStore';
 import { server } from '../support/server';
 
 function createPersistingClient() {

@@ -8,7 +8,7 @@ import { createUser } from '../../../dev/testing/api/users';
 import { TOKEN_RENEWAL_INTERVAL_MS } from '../../src/api/account';
 import { getAccount, logOut } from '../../src/api/generated';
 import { QUERY_CACHE_STORAGE_KEY } from '../../src/api/queryPersistence';
-import { useAuthStore } from '../../src/store/authStore';
+import { useAccountStore } from '../../src/store/accountStore';
 import { renderCachedHome } from '../support/home';
 import { pressButton, signIn } from '../support/interactions';
 import { delayRequests, failRequests, listRequests, setOnline } from '../support/network';
@@ -26,7 +26,7 @@ describe('auth token', () => {
     const { restartApp } = await renderApp({ account: await createUser(server) });
     expect(listRequests('POST /auth/renew')).toEqual([]);
 
-    useAuthStore.setState({ tokenIssuedAtMs: Date.now() - TOKEN_RENEWAL_INTERVAL_MS });
+    useAccountStore.setState({ tokenIssuedAtMs: Date.now() - TOKEN_RENEWAL_INTERVAL_MS });
     await restartApp();
 
     await waitFor(() => expect(listRequests('POST /auth/renew')).toHaveLength(1));

@@ -7,7 +7,7 @@ import type { TestUser } from '../../../dev/testing/api/users';
 import { QUERY_CACHE_STORAGE_KEY } from '../../src/api/queryPersistence';
 import { App } from '../../src/App';
 import type { DeviceServices } from '../../src/services/deviceServices';
-import { setCredentials } from '../../src/store/authStore';
+import { setCredentials } from '../../src/store/accountStore';
 import { device, deviceEvents } from './device';
 import { createFakeServices } from './fakeServices';
 import { resetStores } from './stores';

@@ -5,8 +5,8 @@ import {
   setCredentials,
   setCurrentUser,
   updateCurrentUser,
-  useAuthStore,
-} from '../store/authStore';
+  useAccountStore,
+} from '../store/accountStore';
 import { DAY_MS } from '../utils/dates';
 import {
   changePassword,
@@ -33,11 +33,11 @@ async function refreshAccount(): Promise<User> {
 }
 
 async function renewTokenIfDue(): Promise<void> {
-  const { token, tokenIssuedAtMs } = useAuthStore.getState();
+  const { token, tokenIssuedAtMs } = useAccountStore.getState();
   if (Date.now() - tokenIssuedAtMs < TOKEN_RENEWAL_INTERVAL_MS) return;
   const { data } = await renewAuthToken();
   // A response that arrives after sign-out must not sign the user in again.
-  if (useAuthStore.getState().token === token) setCredentials(data);
+  if (useAccountStore.getState().token === token) setCredentials(data);
 }
 
 export const accountQueryOptions = queryOptions({

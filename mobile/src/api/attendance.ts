@@ -8,7 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { useCurrentUser } from '../store/authStore';
+import { useCurrentUser } from '../store/accountStore';
 import { getCurrentTime } from '../store/clockStore';
 import type { MarkBatch, MemberName } from '../utils/attendanceQueue';
 import { addDaysToDate, getDateAtOffset } from '../utils/dates';

@@ -5,7 +5,7 @@ import {
   updateAttendanceQueue,
   useAttendanceQueueStore,
 } from '../store/attendanceQueueStore';
-import { useAuthStore } from '../store/authStore';
+import { useAccountStore } from '../store/accountStore';
 import {
   applyMarkResults,
   getRetryDelayMs,
@@ -79,7 +79,7 @@ async function sendPendingMarks(userId: string, queryClient: QueryClient): Promi
 }
 
 async function submitBatch(userId: string, batch: MarkBatch): Promise<MarkResult[]> {
-  const { user, token } = useAuthStore.getState();
+  const { user, token } = useAccountStore.getState();
   if (user?.id !== userId || token === null) throw new Error(`user ${userId} is signed out`);
 
   const marks = batch.marks.map(({ client_op_id, user_id, status, marked_at }) => ({

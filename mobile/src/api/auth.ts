@@ -1,5 +1,5 @@
 import type { TokenStorage } from '../services/tokenStorage';
-import { setCredentials, setPasswordPromptReason, useAuthStore } from '../store/authStore';
+import { setCredentials, setPasswordPromptReason, useAccountStore } from '../store/accountStore';
 import { hasErrorCode } from './apiError';
 import {
   logIn,
@@ -43,7 +43,7 @@ export async function revokeStoredToken(tokenStorage: TokenStorage): Promise<voi
     if (!hasErrorCode(error, 'unauthenticated')) return;
   }
   // A sign-in during the request has replaced the stored token.
-  if (!useAuthStore.getState().isRevocationPending) return;
+  if (!useAccountStore.getState().isRevocationPending) return;
   await tokenStorage.deleteToken();
-  useAuthStore.setState({ isRevocationPending: false });
+  useAccountStore.setState({ isRevocationPending: false });
 }

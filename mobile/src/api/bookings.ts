@@ -6,7 +6,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import { useProfileId } from '../store/authStore';
+import { useProfileId } from '../store/accountStore';
 import { type BookingAction, isActionApplied } from '../utils/sessions';
 import {
   bookSession,

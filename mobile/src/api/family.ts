@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import type { PickedPhoto } from '../services/imagePicker';
-import { deselectChildProfile, useCurrentUser } from '../store/authStore';
+import { deselectChildProfile, useCurrentUser } from '../store/accountStore';
 import {
   createChildProfile,
   deleteChildPhoto,

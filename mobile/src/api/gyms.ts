@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import type { PickedPhoto } from '../services/imagePicker';
-import { useProfileId } from '../store/authStore';
+import { useProfileId } from '../store/accountStore';
 import {
   closeGym,
   createGym,

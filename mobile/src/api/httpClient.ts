@@ -6,7 +6,7 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 
-import { expireAuthToken, useAuthStore } from '../store/authStore';
+import { expireAuthToken, useAccountStore } from '../store/accountStore';
 import { recordServerTime } from '../store/clockStore';
 import { ApiError } from './apiError';
 import { client } from './generated/client.gen';
@@ -34,7 +34,7 @@ export function configureApiClient(apiBaseUrl: string): void {
   client.setConfig({
     axios: httpClient,
     baseURL: apiBaseUrl,
-    auth: () => useAuthStore.getState().token ?? undefined,
+    auth: () => useAccountStore.getState().token ?? undefined,
   });
 }
 
@@ -44,7 +44,7 @@ export function getProfileHeaders(profileId: string): Record<string, string> {
 }
 
 function prepareRequest(config: InternalAxiosRequestConfig): InternalAxiosRequestConfig {
-  const { childProfileId } = useAuthStore.getState();
+  const { childProfileId } = useAccountStore.getState();
   if (childProfileId && !config.headers.has(PROFILE_HEADER)) {
     config.headers.set(PROFILE_HEADER, childProfileId);
   }
@@ -67,7 +67,7 @@ function handleFailure(error: unknown): never {
   const apiError = new ApiError(error);
   // A late 401 for a previous token must not sign out the current user.
   const usedCurrentToken =
-    error.config?.headers.Authorization === `Bearer ${useAuthStore.getState().token}`;
+    error.config?.headers.Authorization === `Bearer ${useAccountStore.getState().token}`;
   if (apiError.code === 'unauthenticated' && usedCurrentToken) expireAuthToken();
   throw apiError;
 }

@@ -7,7 +7,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 
-import { useCurrentUser } from '../store/authStore';
+import { useCurrentUser } from '../store/accountStore';
 import {
   listNotifications,
   markNotificationsRead,

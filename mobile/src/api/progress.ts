@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { useProfileId } from '../store/authStore';
+import { useProfileId } from '../store/accountStore';
 import {
   getMemberProgress,
   getProgress,

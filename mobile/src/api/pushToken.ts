@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { useAuthStore } from '../store/authStore';
+import { useAccountStore } from '../store/accountStore';
 import { deletePushToken, registerPushToken, type PushTokenRequest } from './generated';
 
 async function savePushToken(pushToken: PushTokenRequest | null): Promise<PushTokenRequest | null> {
@@ -13,7 +13,7 @@ async function savePushToken(pushToken: PushTokenRequest | null): Promise<PushTo
  * email fallback. As a query, a failed request is repeated on reconnect and in the foreground.
  */
 export function usePushTokenRegistration(pushToken: PushTokenRequest | null | undefined): void {
-  const tokenIssuedAtMs = useAuthStore((state) => state.tokenIssuedAtMs);
+  const tokenIssuedAtMs = useAccountStore((state) => state.tokenIssuedAtMs);
   useQuery({
     queryKey: ['pushTokenRegistration', tokenIssuedAtMs, { pushToken }],
     queryFn: pushToken === undefined ? skipToken : () => savePushToken(pushToken),

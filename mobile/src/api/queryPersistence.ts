@@ -5,7 +5,7 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 
-import { useAuthStore } from '../store/authStore';
+import { useAccountStore } from '../store/accountStore';
 import { isAccessError } from './apiError';
 import { CACHE_MAX_AGE_MS } from './queryClient';
 
@@ -48,7 +48,7 @@ export function createQueryPersistOptions(
       removeItem: (key) => AsyncStorage.removeItem(key),
       setItem: async (key, value) => {
         // Writes are throttled, so one can run after sign-out.
-        const isSignedIn = userId !== undefined && useAuthStore.getState().user?.id === userId;
+        const isSignedIn = userId !== undefined && useAccountStore.getState().user?.id === userId;
         if (isSignedIn) await AsyncStorage.setItem(key, value);
       },
     },

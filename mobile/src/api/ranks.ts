@@ -8,7 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { useProfileId } from '../store/authStore';
+import { useProfileId } from '../store/accountStore';
 import {
   awardRanks,
   createRankSystem,

@@ -9,7 +9,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { useProfileId } from '../store/authStore';
+import { useProfileId } from '../store/accountStore';
 import {
   bookSessionForMember,
   cancelBooking,

@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { useProfileId } from '../store/authStore';
+import { useProfileId } from '../store/accountStore';
 import { addDaysToDate, type LocalDate } from '../utils/dates';
 import {
   getSchedule,

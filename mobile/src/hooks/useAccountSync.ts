@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { accountQueryOptions, saveAccountChanges } from '../api/account';
-import { useCurrentUser } from '../store/authStore';
+import { useCurrentUser } from '../store/accountStore';
 import { useLanguage } from './useLanguage';
 
 /** Keeps the user and the auth token current, and saves the language of pushes and emails. */

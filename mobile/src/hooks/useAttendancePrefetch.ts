@@ -7,7 +7,7 @@ import {
   useTeachingSessions,
 } from '../api/attendance';
 import { getMembershipsQueryOptions, useSelectedGym } from '../api/memberships';
-import { useCurrentUser } from '../store/authStore';
+import { useCurrentUser } from '../store/accountStore';
 import { isStaffMembership } from '../utils/memberships';
 import { shouldPrefetchRoster } from '../utils/teachingSessions';
 import { useCurrentTime } from './useCurrentTime';

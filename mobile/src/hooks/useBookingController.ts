@@ -6,7 +6,7 @@ import { useBookingMutation } from '../api/bookings';
 import type { Session } from '../api/generated';
 import { getErrorMessage } from '../i18n/errorMessages';
 import { playSuccessHaptic, showErrorToast } from '../services/feedback';
-import { useProfileId } from '../store/authStore';
+import { useProfileId } from '../store/accountStore';
 import { offerPushPermission } from '../store/pushPromptStore';
 import { type BookingAction, getBookingAction, isActionApplied } from '../utils/sessions';
 import { useCurrentTime } from './useCurrentTime';

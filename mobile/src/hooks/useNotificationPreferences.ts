@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { saveAccountChanges } from '../api/account';
 import type { User } from '../api/generated';
 import { showErrorToast } from '../services/feedback';
-import { useCurrentUser } from '../store/authStore';
+import { useCurrentUser } from '../store/accountStore';
 
 type NotificationPreferences = Pick<User, 'muted_notification_categories' | 'reminder_lead_min'>;
 

@@ -5,14 +5,14 @@ import { accountQueryOptions } from '../api/account';
 import { connectRealtime } from '../api/realtime/connection';
 import { createMessageBatcher, invalidateAffectedQueries } from '../api/realtime/invalidation';
 import { useDeviceServices } from '../services/deviceServices';
-import { useAuthStore } from '../store/authStore';
+import { useAccountStore } from '../store/accountStore';
 import { useIsInForeground, useIsOnline } from './useConnectivity';
 
 /** Refetches the queries that realtime messages affect, while online and in the foreground. */
 export function useRealtimeUpdates(): void {
   const { apiBaseUrl } = useDeviceServices();
   const queryClient = useQueryClient();
-  const token = useAuthStore((state) => state.token);
+  const token = useAccountStore((state) => state.token);
   const isOnline = useIsOnline();
   const isInForeground = useIsInForeground();
 

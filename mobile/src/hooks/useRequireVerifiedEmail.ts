@@ -1,10 +1,10 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
-import { useAuthStore } from '../store/authStore';
+import { useAccountStore } from '../store/accountStore';
 
 function isEmailVerified(): boolean {
-  return useAuthStore.getState().user?.is_email_verified === true;
+  return useAccountStore.getState().user?.is_email_verified === true;
 }
 
 /**

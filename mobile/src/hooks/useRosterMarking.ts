@@ -5,7 +5,7 @@ import type { CachedRoster } from '../api/attendance';
 import type { AttendanceStatus } from '../api/generated';
 import { playSelectionHaptic } from '../services/feedback';
 import { updateAttendanceQueue } from '../store/attendanceQueueStore';
-import { useCurrentUser } from '../store/authStore';
+import { useCurrentUser } from '../store/accountStore';
 import { getCurrentTime } from '../store/clockStore';
 import {
   addPendingMark,

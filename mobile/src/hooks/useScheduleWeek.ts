@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { Gym, Schedule } from '../api/generated';
 import { getWeekQueryOptions, useWeekSchedule } from '../api/sessions';
-import { useProfileId } from '../store/authStore';
+import { useProfileId } from '../store/accountStore';
 import { addDaysToDate, getDateAtOffset, getWeekStartDate, type LocalDate } from '../utils/dates';
 import { useCurrentTime } from './useCurrentTime';
 

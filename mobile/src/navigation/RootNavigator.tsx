@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { SignedInEffects } from '../components/app/SignedInEffects';
 import { SheetHost } from '../components/ui';
-import { useAuthStatus } from '../store/authStore';
+import { useAuthStatus } from '../store/accountStore';
 import { useTheme } from '../theme';
 import { announcementRoutes } from './routes/announcementRoutes';
 import { attendanceRoutes } from './routes/attendanceRoutes';

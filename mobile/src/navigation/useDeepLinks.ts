@@ -2,7 +2,7 @@ import { type NavigationContainerRef, StackActions } from '@react-navigation/nat
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
 
-import { selectProfile } from '../store/authStore';
+import { selectProfile } from '../store/accountStore';
 import { clearPendingLink, openDeepLink, useLinkStore } from '../store/linkStore';
 import { getLinkAction, getLinkProfileId } from './deepLinks';
 import type { RootStackParamList } from './types';

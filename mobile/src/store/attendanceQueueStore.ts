@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 import { EMPTY_QUEUE, type AttendanceQueue } from '../utils/attendanceQueue';
-import { useCurrentUser } from './authStore';
+import { useCurrentUser } from './accountStore';
 
 interface AttendanceQueueState {
   /** A copy of the stored queues. It changes only after the storage write has succeeded. */

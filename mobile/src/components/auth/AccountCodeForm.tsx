@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { signInWithCode } from '../../api/auth';
 import { useSendLoginCode } from '../../hooks/useSendLoginCode';
-import { useCurrentUser } from '../../store/authStore';
+import { useCurrentUser } from '../../store/accountStore';
 import { LoginCodeForm } from './LoginCodeForm';
 
 interface AccountCodeFormProps {

@@ -7,7 +7,7 @@ import { hasErrorCode } from '../../api/apiError';
 import { zLogInRequest, zPassword } from '../../api/generated/zod.gen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showSuccessToast } from '../../services/feedback';
-import { useCurrentUser } from '../../store/authStore';
+import { useCurrentUser } from '../../store/accountStore';
 import { FormTextField } from '../form/FormTextField';
 import { CURRENT_PASSWORD_INPUT, NEW_PASSWORD_INPUT } from '../form/inputPresets';
 import { SubmitButton } from '../form/SubmitButton';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentUser } from '../../store/authStore';
+import { useCurrentUser } from '../../store/accountStore';
 import { Banner, Button } from '../ui';
 import { AccountCodeForm } from './AccountCodeForm';
 import { NewPasswordForm } from './NewPasswordForm';

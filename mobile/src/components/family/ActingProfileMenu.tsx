@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFamilyProfiles } from '../../api/family';
-import { selectProfile, useProfileId } from '../../store/authStore';
+import { selectProfile, useProfileId } from '../../store/accountStore';
 import { radius, sizes, spacing } from '../../theme';
 import { Dropdown, Icon, Touchable } from '../ui';
 import { ActingProfileNote, type ActingProfilePurpose } from './ActingProfileNote';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFamilyProfiles } from '../../api/family';
-import { useProfileId } from '../../store/authStore';
+import { useProfileId } from '../../store/accountStore';
 import { Avatar, Row, Text } from '../ui';
 
 export type ActingProfilePurpose = 'booking' | 'joining' | 'viewing';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getMembershipsQueryOptions } from '../../api/memberships';
-import { selectProfile } from '../../store/authStore';
+import { selectProfile } from '../../store/accountStore';
 import { QueryState } from '../query/QueryState';
 import { Avatar, IconTile, ListRow, RowGroup, Skeleton, SkeletonRows, StatusPill } from '../ui';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFamilyProfiles } from '../../api/family';
 import type { Session } from '../../api/generated';
 import { getMembershipsQueryOptions } from '../../api/memberships';
-import { useProfileId } from '../../store/authStore';
+import { useProfileId } from '../../store/accountStore';
 import { hasActiveMembership } from '../../utils/memberships';
 import { RowGroup, SectionHeader } from '../ui';
 import { FamilyBookingRow } from './FamilyBookingRow';

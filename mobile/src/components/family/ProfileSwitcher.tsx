@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useFamilyProfiles } from '../../api/family';
 import { playSelectionHaptic } from '../../services/feedback';
-import { selectProfile, useProfileId } from '../../store/authStore';
+import { selectProfile, useProfileId } from '../../store/accountStore';
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { getShortName } from '../../utils/familyNames';
 import { Avatar, Text, Touchable, useIsNarrowLayout } from '../ui';

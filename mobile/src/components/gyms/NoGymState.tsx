@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsActingForChild } from '../../store/authStore';
+import { useIsActingForChild } from '../../store/accountStore';
 import { Button, EmptyState, Row, Text } from '../ui';
 import { PendingRequests } from './PendingRequests';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Gym, Session } from '../../api/generated';
 import { useSuggestedSession, useWeekSchedule } from '../../api/sessions';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useProfileId } from '../../store/authStore';
+import { useProfileId } from '../../store/accountStore';
 import { addDaysToDate, getDateAtOffset, getWeekStartDate } from '../../utils/dates';
 import { isOpenForBooking } from '../../utils/sessions';
 import { GymTimeNote } from '../schedule/GymTimeNote';

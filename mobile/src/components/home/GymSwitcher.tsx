@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Gym } from '../../api/generated';
 import { useMyMemberships } from '../../api/memberships';
-import { useIsActingForChild } from '../../store/authStore';
+import { useIsActingForChild } from '../../store/accountStore';
 import { selectGym } from '../../store/selectedGymStore';
 import { radius, sizes, spacing } from '../../theme';
 import { isActiveMembership } from '../../utils/memberships';

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useCurrentUser } from '../../store/authStore';
+import { useCurrentUser } from '../../store/accountStore';
 import { radius, sizes } from '../../theme';
 import { Avatar, Touchable } from '../ui';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Member, Role } from '../../api/generated';
 import { useUpdateMember } from '../../api/members';
 import { showSuccessToast } from '../../services/feedback';
-import { useProfileId } from '../../store/authStore';
+import { useProfileId } from '../../store/accountStore';
 import { ConfirmActionSheet } from '../form/ConfirmActionSheet';
 import { Banner } from '../ui';
 

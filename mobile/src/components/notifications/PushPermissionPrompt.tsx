@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useEnablePush, usePushPermission } from '../../hooks/usePushPermission';
 import { usePushPromptStore, withdrawPushOffer } from '../../store/pushPromptStore';
-import { updateSettings, useSettingsStore } from '../../store/settingsStore';
+import { updateSettings, useDeviceSettingsStore } from '../../store/deviceSettingsStore';
 import { ConfirmSheet } from '../ui';
 
 function closePrompt(): void {
@@ -15,7 +15,7 @@ function closePrompt(): void {
 export function PushPermissionPrompt(): ReactNode {
   const { t } = useTranslation(['notifications', 'common']);
   const isOffered = usePushPromptStore((state) => state.isOffered);
-  const hasAnswered = useSettingsStore((state) => state.hasAnsweredPushPrompt);
+  const hasAnswered = useDeviceSettingsStore((state) => state.hasAnsweredPushPrompt);
   const permission = usePushPermission();
   const { mutate: enablePush } = useEnablePush();
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentUser } from '../../store/authStore';
+import { useCurrentUser } from '../../store/accountStore';
 import { IconTile, ListRow, RowGroup, StatusPill } from '../ui';
 import { ExportDataRow } from './ExportDataRow';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentUser } from '../../store/authStore';
-import { updateSettings, useSettingsStore } from '../../store/settingsStore';
+import { useCurrentUser } from '../../store/accountStore';
+import { updateSettings, useDeviceSettingsStore } from '../../store/deviceSettingsStore';
 import { Banner } from '../ui';
 
 /** Asks an unverified user to confirm the email, to which undeliverable pushes are sent. */
@@ -11,7 +11,9 @@ export function ConfirmEmailBanner(): ReactNode {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const dismissedByUserId = useSettingsStore((settings) => settings.emailPromptDismissedByUserId);
+  const dismissedByUserId = useDeviceSettingsStore(
+    (settings) => settings.emailPromptDismissedByUserId,
+  );
   if (user.is_email_verified || dismissedByUserId === user.id) return null;
 
   return (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
-import { updateSettings, useSettingsStore } from '../../store/settingsStore';
+import { updateSettings, useDeviceSettingsStore } from '../../store/deviceSettingsStore';
 import { IconTile, ListRow, RowGroup } from '../ui';
 import { OptionRow } from './OptionRow';
 
@@ -12,7 +12,7 @@ const APPEARANCES = ['dark', 'light', 'system'] as const;
 export function PreferenceRows(): ReactNode {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
-  const settings = useSettingsStore();
+  const settings = useDeviceSettingsStore();
 
   return (
     <RowGroup>

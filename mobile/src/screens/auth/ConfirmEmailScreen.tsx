@@ -6,7 +6,7 @@ import { AuthLayout } from '../../components/auth/AuthLayout';
 import { Button } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 import { showSuccessToast } from '../../services/feedback';
-import { useCurrentUser } from '../../store/authStore';
+import { useCurrentUser } from '../../store/accountStore';
 
 export function ConfirmEmailScreen({ navigation }: RootScreenProps<'ConfirmEmail'>): ReactNode {
   const { t } = useTranslation('auth');

@@ -5,7 +5,7 @@ import { saveAccountChanges } from '../../api/account';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { NameForm } from '../../components/auth/NameForm';
 import { Button } from '../../components/ui';
-import { signOut } from '../../store/authStore';
+import { signOut } from '../../store/accountStore';
 
 /** Follows a first sign-in by login code, which creates an account without a name. */
 export function NamePromptScreen(): ReactNode {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { PasswordChange } from '../../components/auth/PasswordChange';
 import { Button } from '../../components/ui';
-import { setPasswordPromptReason, useAuthStore } from '../../store/authStore';
+import { setPasswordPromptReason, useAccountStore } from '../../store/accountStore';
 
 function closePrompt(): void {
   setPasswordPromptReason(null);
@@ -13,7 +13,7 @@ function closePrompt(): void {
 /** Follows a sign-in by login code when the password was forgotten or has been cleared. */
 export function PasswordPromptScreen(): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
-  const reason = useAuthStore((state) => state.passwordPromptReason) ?? 'forgotten';
+  const reason = useAccountStore((state) => state.passwordPromptReason) ?? 'forgotten';
 
   return (
     <AuthLayout

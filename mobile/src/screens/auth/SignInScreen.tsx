@@ -12,7 +12,7 @@ import { Banner, Button, Column, Row, Screen, Text } from '../../components/ui';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSendLoginCode } from '../../hooks/useSendLoginCode';
 import type { RootScreenProps } from '../../navigation/types';
-import { useAuthStore } from '../../store/authStore';
+import { useAccountStore } from '../../store/accountStore';
 import { spacing } from '../../theme';
 import { createTrimmedSchema } from '../../utils/formSchemas';
 
@@ -20,7 +20,7 @@ const schema = zLogInRequest.extend({ email: createTrimmedSchema(zEmail) });
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation(['auth', 'errors']);
-  const hasTokenExpired = useAuthStore((state) => state.hasTokenExpired);
+  const hasTokenExpired = useAccountStore((state) => state.hasTokenExpired);
   const sendCodeMutation = useSendLoginCode();
   const form = useSchemaForm({
     schema,

@@ -9,7 +9,7 @@ import { NoGymState } from '../../components/gyms/NoGymState';
 import { PendingRequests } from '../../components/gyms/PendingRequests';
 import { QueryState } from '../../components/query/QueryState';
 import { IconTile, ListRow, RowGroup, Screen, SectionHeader } from '../../components/ui';
-import { useIsActingForChild } from '../../store/authStore';
+import { useIsActingForChild } from '../../store/accountStore';
 import { isActiveMembership } from '../../utils/memberships';
 
 export function MyGymsScreen(): ReactNode {

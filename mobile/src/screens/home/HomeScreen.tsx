@@ -22,7 +22,7 @@ import { ConfirmEmailBanner } from '../../components/settings/ConfirmEmailBanner
 import { Screen, Skeleton, SkeletonBlock, SkeletonRows } from '../../components/ui';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useCurrentUser } from '../../store/authStore';
+import { useCurrentUser } from '../../store/accountStore';
 import { radius } from '../../theme';
 import { toLocalDate } from '../../utils/dates';
 import { getFirstName } from '../../utils/familyNames';

@@ -11,7 +11,7 @@ import { useGymDate } from '../../hooks/useGymDate';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { RootScreenProps } from '../../navigation/types';
 import { showSuccessToast } from '../../services/feedback';
-import { useCurrentUser } from '../../store/authStore';
+import { useCurrentUser } from '../../store/accountStore';
 import { getNewClassValues, sessionFormSchema } from '../../utils/classForms';
 
 export function CreateSessionScreen({

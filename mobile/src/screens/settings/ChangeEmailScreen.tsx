@@ -8,7 +8,7 @@ import { EmailForm } from '../../components/auth/EmailForm';
 import { LoginCodeForm } from '../../components/auth/LoginCodeForm';
 import type { RootScreenProps } from '../../navigation/types';
 import { showSuccessToast } from '../../services/feedback';
-import { useCurrentUser } from '../../store/authStore';
+import { useCurrentUser } from '../../store/accountStore';
 
 export function ChangeEmailScreen({ navigation }: RootScreenProps<'ChangeEmail'>): ReactNode {
   const { t } = useTranslation(['settings', 'auth']);

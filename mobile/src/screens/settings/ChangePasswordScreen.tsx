@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { PasswordChange } from '../../components/auth/PasswordChange';
 import type { RootScreenProps } from '../../navigation/types';
-import { useCurrentUser } from '../../store/authStore';
+import { useCurrentUser } from '../../store/accountStore';
 
 export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePassword'>): ReactNode {
   const { t } = useTranslation('auth');

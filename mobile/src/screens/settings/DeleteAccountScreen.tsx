@@ -9,7 +9,7 @@ import { LastAdminChoices } from '../../components/gyms/LastAdminChoices';
 import { Button, IconTile, ListRow, RowGroup, Screen, SectionHeader } from '../../components/ui';
 import { showInfoToast } from '../../services/feedback';
 import { deleteAttendanceQueue } from '../../store/attendanceQueueStore';
-import { clearCredentials, useCurrentUser } from '../../store/authStore';
+import { clearCredentials, useCurrentUser } from '../../store/accountStore';
 
 const EFFECTS = [
   { id: 'bookings', icon: 'calendar', tone: 'warning' },

@@ -8,7 +8,7 @@ import { ProfilePhotoEditor } from '../../components/settings/ProfilePhotoEditor
 import { Screen } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 import { showSuccessToast } from '../../services/feedback';
-import { useCurrentUser } from '../../store/authStore';
+import { useCurrentUser } from '../../store/accountStore';
 
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>): ReactNode {
   const { t } = useTranslation(['settings', 'common']);

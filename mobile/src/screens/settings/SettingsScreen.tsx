@@ -6,7 +6,7 @@ import { PreferenceRows } from '../../components/settings/PreferenceRows';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { Avatar, IconTile, ListRow, RowGroup, Screen, SectionHeader } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
-import { selectProfile, useCurrentUser } from '../../store/authStore';
+import { selectProfile, useCurrentUser } from '../../store/accountStore';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation(['settings', 'family']);

@@ -10,7 +10,7 @@ import { Screen } from '../../components/ui';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { RootScreenProps } from '../../navigation/types';
 import { showSuccessToast } from '../../services/feedback';
-import { useCurrentUser } from '../../store/authStore';
+import { useCurrentUser } from '../../store/accountStore';
 import {
   getNewClassValues,
   getTemplateFormValues,

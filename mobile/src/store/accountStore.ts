@@ -7,7 +7,7 @@ import { createStorePersistOptions } from './persistOptions';
 /** Why a new password is offered after a sign-in by login code. */
 type PasswordPromptReason = 'forgotten' | 'cleared';
 
-interface PersistedAuthState {
+interface PersistedAccountState {
   user: User | null;
   /** The acting child profile, or null when the account holder acts. */
   childProfileId: string | null;
@@ -16,14 +16,14 @@ interface PersistedAuthState {
   isRevocationPending: boolean;
 }
 
-interface AuthState extends PersistedAuthState {
+interface AccountState extends PersistedAccountState {
   /** Persisted through TokenStorage, never in AsyncStorage. */
   token: string | null;
   hasTokenExpired: boolean;
   passwordPromptReason: PasswordPromptReason | null;
 }
 
-const SIGNED_OUT_STATE: AuthState = {
+const SIGNED_OUT_STATE: AccountState = {
   user: null,
   childProfileId: null,
   tokenIssuedAtMs: 0,
@@ -33,9 +33,9 @@ const SIGNED_OUT_STATE: AuthState = {
   passwordPromptReason: null,
 };
 
-export const useAuthStore = create<AuthState>()(
+export const useAccountStore = create<AccountState>()(
   persist(() => SIGNED_OUT_STATE, {
-    ...createStorePersistOptions<AuthState, PersistedAuthState>('auth'),
+    ...createStorePersistOptions<AccountState, PersistedAccountState>('account'),
     partialize: ({ user, childProfileId, tokenIssuedAtMs, isRevocationPending }) => ({
       user,
       childProfileId,
@@ -46,7 +46,7 @@ export const useAuthStore = create<AuthState>()(
 );
 
 export function setCredentials({ token, user }: AuthResult): void {
-  useAuthStore.setState({
+  useAccountStore.setState({
     token,
     user,
     tokenIssuedAtMs: Date.now(),
@@ -56,48 +56,48 @@ export function setCredentials({ token, user }: AuthResult): void {
 }
 
 export function clearCredentials(): void {
-  useAuthStore.setState(SIGNED_OUT_STATE);
+  useAccountStore.setState(SIGNED_OUT_STATE);
 }
 
 /** Signs out at once, with or without a connection. useTokenRevocation then revokes the token. */
 export function signOut(): void {
-  useAuthStore.setState({ ...SIGNED_OUT_STATE, isRevocationPending: true });
+  useAccountStore.setState({ ...SIGNED_OUT_STATE, isRevocationPending: true });
 }
 
 /** Signs out because the server rejected the token. */
 export function expireAuthToken(): void {
-  useAuthStore.setState({ ...SIGNED_OUT_STATE, hasTokenExpired: true });
+  useAccountStore.setState({ ...SIGNED_OUT_STATE, hasTokenExpired: true });
 }
 
 /** Replaces the signed-in user. A response that arrives after that user signed out is ignored. */
 export function setCurrentUser(user: User): void {
-  if (useAuthStore.getState().user?.id === user.id) useAuthStore.setState({ user });
+  if (useAccountStore.getState().user?.id === user.id) useAccountStore.setState({ user });
 }
 
 /** Like setCurrentUser, for a response that contains only some fields. */
 export function updateCurrentUser(changes: Pick<User, 'id'> & Partial<User>): void {
-  const { user } = useAuthStore.getState();
+  const { user } = useAccountStore.getState();
   if (user) setCurrentUser({ ...user, ...changes });
 }
 
 /** Makes profileId act. Without it, or with the account holder's id, the account holder acts. */
 export function selectProfile(profileId?: string): void {
-  const isChild = profileId !== undefined && profileId !== useAuthStore.getState().user?.id;
-  useAuthStore.setState({ childProfileId: isChild ? profileId : null });
+  const isChild = profileId !== undefined && profileId !== useAccountStore.getState().user?.id;
+  useAccountStore.setState({ childProfileId: isChild ? profileId : null });
 }
 
 /** Returns to the account holder if childId is the acting profile. */
 export function deselectChildProfile(childId: string): void {
-  if (useAuthStore.getState().childProfileId === childId) selectProfile();
+  if (useAccountStore.getState().childProfileId === childId) selectProfile();
 }
 
 export function setPasswordPromptReason(passwordPromptReason: PasswordPromptReason | null): void {
-  useAuthStore.setState({ passwordPromptReason });
+  useAccountStore.setState({ passwordPromptReason });
 }
 
 /** Returns how far the user is through signing in, which selects the available screens. */
 export function useAuthStatus(): 'signedOut' | 'needsName' | 'needsPassword' | 'signedIn' {
-  return useAuthStore(({ user, passwordPromptReason }) => {
+  return useAccountStore(({ user, passwordPromptReason }) => {
     if (!user) return 'signedOut';
     if (user.display_name === '') return 'needsName';
     return passwordPromptReason ? 'needsPassword' : 'signedIn';
@@ -106,7 +106,7 @@ export function useAuthStatus(): 'signedOut' | 'needsName' | 'needsPassword' | '
 
 /** Returns the account holder. Throws when no user is signed in. */
 export function useCurrentUser(): User {
-  const user = useAuthStore((state) => state.user);
+  const user = useAccountStore((state) => state.user);
   if (!user) throw new Error('useCurrentUser requires a signed-in user');
   return user;
 }
@@ -114,9 +114,9 @@ export function useCurrentUser(): User {
 /** Returns the id of the acting profile: the selected child profile, or the account holder. */
 export function useProfileId(): string {
   const { id: userId } = useCurrentUser();
-  return useAuthStore((state) => state.childProfileId) ?? userId;
+  return useAccountStore((state) => state.childProfileId) ?? userId;
 }
 
 export function useIsActingForChild(): boolean {
-  return useAuthStore((state) => state.childProfileId !== null);
+  return useAccountStore((state) => state.childProfileId !== null);
 }

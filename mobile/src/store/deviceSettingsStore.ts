@@ -22,10 +22,10 @@ const DEFAULT_SETTINGS: Settings = {
   hasAnsweredPushPrompt: false,
 };
 
-export const useSettingsStore = create<Settings>()(
-  persist(() => DEFAULT_SETTINGS, createStorePersistOptions('settings')),
+export const useDeviceSettingsStore = create<Settings>()(
+  persist(() => DEFAULT_SETTINGS, createStorePersistOptions('deviceSettings')),
 );
 
 export function updateSettings(changes: Partial<Settings>): void {
-  useSettingsStore.setState(changes);
+  useDeviceSettingsStore.setState(changes);
 }
