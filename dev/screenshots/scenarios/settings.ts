@@ -61,3 +61,9 @@ test('sign-out with an unsent mark', async ({ demo, openApp, t }) => {
   await pressButton(page, t('settings:signOut.action'));
   await captureScreen(page, 'sign-out-warning');
 });
+
+test('appearance', async ({ demo, openApp, t }) => {
+  const page = await openApp(demo.visitor, { link });
+  await pressButton(page, new RegExp(t('settings:appearance.title')));
+  await captureScreen(page, 'appearance');
+});

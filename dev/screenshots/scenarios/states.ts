@@ -59,3 +59,27 @@ test('home after a failed load', async ({ demo, openApp, t }) => {
   await page.getByText(t('queryError.failedTitle')).waitFor();
   await captureScreen(page, 'home-error');
 });
+
+for (const [name, interceptRequests] of [
+  ['loading', stallRequests],
+  ['error', failRequests],
+] as const) {
+  test(`bookings ${name}`, async ({ demo, openApp }) => {
+    const page = await openApp(demo.student, {
+      link: 'matspot://bookings',
+      beforeLaunch: (newPage) => interceptRequests(newPage, /^GET \/me\/bookings/),
+    });
+    await page.getByRole('tablist').last().waitFor();
+    await captureScreen(page, `bookings-${name}`);
+  });
+}
+
+test('render error', async ({ demo, openApp, t }) => {
+  const page = await openApp(demo.student, {
+    // Home throws when the response lacks its required fields.
+    beforeLaunch: (newPage) =>
+      newPage.route('/me/progress', (route) => route.fulfill({ json: {} })),
+  });
+  await page.getByText(t('crash.message')).waitFor();
+  await captureScreen(page, 'render-error');
+});
