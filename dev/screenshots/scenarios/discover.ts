@@ -1,5 +1,6 @@
 import { failRequests, goOffline, stallRequests } from '../../testing/browser/network';
 import { captureScreen, expect, test } from '../fixtures';
+import { REQUEST_STATES } from '../requestStates';
 
 const IN_BERLIN = {
   geolocation: { latitude: 52.52, longitude: 13.405 },
@@ -47,10 +48,7 @@ test('location denied', async ({ demo, openApp, t }) => {
   await captureScreen(page, 'country-picker');
 });
 
-for (const [name, interceptRequests] of [
-  ['loading', stallRequests],
-  ['error', failRequests],
-] as const) {
+for (const [name, interceptRequests] of REQUEST_STATES) {
   test(`directory ${name}`, async ({ demo, openApp, t }) => {
     const page = await openApp(demo.visitor);
     await interceptRequests(page, DIRECTORY_REQUEST);

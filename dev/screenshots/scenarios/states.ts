@@ -4,6 +4,7 @@ import { openLink } from '../../testing/browser/app';
 import { pressButton } from '../../testing/browser/interactions';
 import { failRequests, goOffline, stallRequests } from '../../testing/browser/network';
 import { captureScreen, test } from '../fixtures';
+import { REQUEST_STATES } from '../requestStates';
 
 const UNKNOWN_ID = randomUUID();
 const DETAIL_REQUEST = new RegExp(UNKNOWN_ID);
@@ -60,10 +61,7 @@ test('home after a failed load', async ({ demo, openApp, t }) => {
   await captureScreen(page, 'home-error');
 });
 
-for (const [name, interceptRequests] of [
-  ['loading', stallRequests],
-  ['error', failRequests],
-] as const) {
+for (const [name, interceptRequests] of REQUEST_STATES) {
   test(`bookings ${name}`, async ({ demo, openApp }) => {
     const page = await openApp(demo.student, {
       link: 'matspot://bookings',

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createGym } from '../../../dev/testing/api/gyms';
 import { createUser } from '../../../dev/testing/api/users';
@@ -89,11 +89,11 @@ describe('list', () => {
   });
 
   test('lists the gyms near a typed city', async () => {
-    await renderDiscover({ failure: 'denied' });
+    const { user } = await renderDiscover({ failure: 'denied' });
 
     await pressButton('Type a city');
     await fillFields({ 'Search cities': 'münchen' });
-    await pressButton('Munich');
+    await user.press(await within(screen.getByLabelText('Choose a city')).findByText('Munich'));
 
     await expectListedGyms(['Isar Academy']);
   });

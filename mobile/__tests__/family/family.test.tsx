@@ -225,7 +225,9 @@ test("a child's promotion banner names the child and opens the class as that chi
   await renderApp({ account: guardian });
 
   await cancelBooking(bookedMember, session.id);
-  await pressButton(/Theo Brandt.*A spot opened/s);
+  const banner = await screen.findByRole('button', { name: /A spot opened/ });
+  expect(banner).toHaveTextContent(/Theo Brandt.*A spot opened/s);
+  await pressButton(/A spot opened/);
 
   expect(await screen.findByText('Booking for Theo Brandt')).toBeOnTheScreen();
 });

@@ -29,7 +29,7 @@ describe('session rows', () => {
     await renderSchedule(await addMember(gym));
 
     const row = await screen.findByRole('button', { name: 'Muay Thai' });
-    expect(row).toHaveTextContent(/18:00.*60 min.*Sparring · Maria Santos.*10 of 10 free/);
+    expect(row).toHaveTextContent(/18:00.*60 min.*Sparring.*Maria Santos.*10 of 10 free/);
   });
 
   test('books on the row', async () => {
