@@ -22,7 +22,7 @@ export interface DevServer extends TestServer {
 
 interface DevServerOptions {
   hasDemoData?: boolean;
-  /** The initial time of the server's clock. The default is the system time. */
+  /** The initial time of the server's clock. The default is this process's time. */
   startTime?: Date;
 }
 
@@ -41,10 +41,9 @@ export function buildDevServer(): void {
 /** Starts the dev entry point on a free loopback port, with a temporary database. */
 export async function startDevServer({
   hasDemoData = false,
-  startTime,
+  startTime = new Date(),
 }: DevServerOptions = {}): Promise<DevServer> {
-  const flags = ['-temporary', `-seed=${hasDemoData}`];
-  if (startTime) flags.push(`-start-time=${startTime.toISOString()}`);
+  const flags = ['-temporary', `-seed=${hasDemoData}`, `-start-time=${startTime.toISOString()}`];
 
   const child = spawn(DEV_SERVER_BINARY, flags, {
     cwd: SERVER_DIRECTORY,
