@@ -1627,8 +1627,8 @@ components:
 
     # Shared values
 
-    Name: { type: string, minLength: 1, maxLength: 100 }
-    ShortText: { type: string, maxLength: 100 }
+    Name: { type: string, minLength: 1, maxLength: 100, x-single-line: true }
+    ShortText: { type: string, maxLength: 100, x-single-line: true }
     LongText: { type: string, maxLength: 5000 }
     Email: { type: string, format: email, maxLength: 254, x-go-type: string }
     Password:

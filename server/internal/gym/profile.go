@@ -75,7 +75,7 @@ func normalizeDisciplines(names []string) []string {
 			name = builtInDisciplines[index]
 		}
 		if !slices.ContainsFunc(disciplines, isSameDiscipline) {
-			disciplines = append(disciplines, strings.Join(strings.Fields(name), " "))
+			disciplines = append(disciplines, name)
 		}
 	}
 	return disciplines

@@ -15,6 +15,9 @@ import (
 
 const zeroWidthCharacters = "\u200b\u2060\ufeff"
 
+// singleLineExtension marks a string schema in which each run of white space becomes one space.
+const singleLineExtension = "x-single-line"
+
 // normalizeText trims invisible characters, which pasted text often carries, and applies Unicode NFC.
 func normalizeText(text string) string {
 	return norm.NFC.String(strings.TrimFunc(text, func(character rune) bool {
@@ -85,6 +88,9 @@ func (n *bodyNormalizer) normalizeValue(path string, value any, schema *openapi3
 	switch typedValue := value.(type) {
 	case string:
 		n.fieldErrors = append(n.fieldErrors, checkCharacters(path, typedValue)...)
+		if schema.Extensions[singleLineExtension] == true {
+			typedValue = strings.Join(strings.Fields(typedValue), " ")
+		}
 		if schema.Format != "password" {
 			return normalizeText(typedValue)
 		}

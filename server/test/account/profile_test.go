@@ -46,6 +46,15 @@ func TestDisplayNameIsTrimmedAndComposed(t *testing.T) {
 	assert.Equal(t, "Jo\u00e3o", account.DisplayName)
 }
 
+func TestWhiteSpaceInsideDisplayNameIsCollapsed(t *testing.T) {
+	t.Parallel()
+	user := testserver.New(t).CreateUser()
+
+	account := user.UpdateAccount(api.UpdateAccountRequest{DisplayName: new("Ana  Maria\u00a0da\r\nSilva")})
+
+	assert.Equal(t, "Ana Maria da Silva", account.DisplayName)
+}
+
 func TestNewPhotoReplacesPreviousFile(t *testing.T) {
 	t.Parallel()
 	user := testserver.New(t).CreateUser()
