@@ -143,7 +143,8 @@ test('overlapping, refused and cancelled session', async ({ server, openApp, t }
   await page.getByText(t('schedule:refusals.full')).waitFor();
   await captureScreen(page, 'session-refused');
 
-  await cancelSession(gym, session.id, 'Mats are being replaced');
-  await page.getByRole('alert').waitFor();
+  const cancellationReason = 'Mats are being replaced';
+  await cancelSession(gym, session.id, cancellationReason);
+  await page.getByText(cancellationReason).first().waitFor();
   await captureScreen(page, 'session-cancelled');
 });
