@@ -1,4 +1,4 @@
-import { failRequests, goOffline, stallRequests } from '../../testing/browser/network';
+import { goOffline } from '../../testing/browser/network';
 import { captureScreen, expect, test } from '../fixtures';
 import { REQUEST_STATES } from '../requestStates';
 

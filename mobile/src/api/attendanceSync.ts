@@ -1,11 +1,11 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 
+import { useAccountStore } from '../store/accountStore';
 import {
   loadAttendanceQueue,
   updateAttendanceQueue,
   useAttendanceQueueStore,
 } from '../store/attendanceQueueStore';
-import { useAccountStore } from '../store/accountStore';
 import {
   applyMarkResults,
   getRetryDelayMs,

@@ -4,8 +4,8 @@ import { useCallback, useMemo, useState } from 'react';
 import type { CachedRoster } from '../api/attendance';
 import type { AttendanceStatus } from '../api/generated';
 import { playSelectionHaptic } from '../services/feedback';
-import { updateAttendanceQueue } from '../store/attendanceQueueStore';
 import { useCurrentUser } from '../store/accountStore';
+import { updateAttendanceQueue } from '../store/attendanceQueueStore';
 import { getCurrentTime } from '../store/clockStore';
 import {
   addPendingMark,

@@ -4,10 +4,10 @@ import { deletePersistedQueries } from '../api/queryPersistence';
 import { clearCredentials, setCredentials, useAccountStore } from '../store/accountStore';
 import { useChecklistStore } from '../store/checklistStore';
 import { useClockStore } from '../store/clockStore';
+import { useDeviceSettingsStore } from '../store/deviceSettingsStore';
 import { useDiscoveryStore } from '../store/discoveryStore';
 import { useLinkStore } from '../store/linkStore';
 import { useSelectedGymStore } from '../store/selectedGymStore';
-import { useDeviceSettingsStore } from '../store/deviceSettingsStore';
 import type { DeviceServices } from './deviceServices';
 import type { TokenStorage } from './tokenStorage';
 

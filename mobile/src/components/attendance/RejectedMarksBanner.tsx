@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { showErrorToast } from '../../services/feedback';
-import { updateAttendanceQueue, useAttendanceQueue } from '../../store/attendanceQueueStore';
 import { useCurrentUser } from '../../store/accountStore';
+import { updateAttendanceQueue, useAttendanceQueue } from '../../store/attendanceQueueStore';
 import type { RejectedMark } from '../../utils/attendanceQueue';
 import { joinDetails } from '../../utils/joinDetails';
 import { Banner, Button, ListRow, RowGroup, Sheet, StatusPill, Text } from '../ui';

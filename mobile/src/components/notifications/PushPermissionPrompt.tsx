@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEnablePush, usePushPermission } from '../../hooks/usePushPermission';
-import { usePushPromptStore, withdrawPushOffer } from '../../store/pushPromptStore';
 import { updateSettings, useDeviceSettingsStore } from '../../store/deviceSettingsStore';
+import { usePushPromptStore, withdrawPushOffer } from '../../store/pushPromptStore';
 import { ConfirmSheet } from '../ui';
 
 function closePrompt(): void {

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePendingMarkCount } from '../../store/attendanceQueueStore';
 import { signOut } from '../../store/accountStore';
+import { usePendingMarkCount } from '../../store/attendanceQueueStore';
 import { Button, ConfirmSheet } from '../ui';
 
 /** Signs out at once, or after a warning when attendance marks have not been sent. */

@@ -8,8 +8,8 @@ import { ConfirmActionSheet } from '../../components/form/ConfirmActionSheet';
 import { LastAdminChoices } from '../../components/gyms/LastAdminChoices';
 import { Button, IconTile, ListRow, RowGroup, Screen, SectionHeader } from '../../components/ui';
 import { showInfoToast } from '../../services/feedback';
-import { deleteAttendanceQueue } from '../../store/attendanceQueueStore';
 import { clearCredentials, useCurrentUser } from '../../store/accountStore';
+import { deleteAttendanceQueue } from '../../store/attendanceQueueStore';
 
 const EFFECTS = [
   { id: 'bookings', icon: 'calendar', tone: 'warning' },
