@@ -8,7 +8,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { createIntegerSchema } from '../../utils/formSchemas';
 import { FieldRow } from '../form/FieldRow';
 import { FormTextField } from '../form/FormTextField';
-import { Banner, Button, Sheet, Text } from '../ui';
+import { Button, Sheet, Text } from '../ui';
 import { ColorField } from './ColorField';
 import { rankFormSchema } from './rankFormSchemas';
 
@@ -96,7 +96,7 @@ export function RankSheet({
         />
       </FieldRow>
       <Text variant="caption">{t('editor.stepHint')}</Text>
-      {isInUse && <Banner tone="neutral" message={t('editor.rankInUse')} />}
+      {isInUse && <Text variant="caption">{t('editor.rankInUse')}</Text>}
       {onRemove && !isInUse && (
         <Button compact variant="dangerTonal" label={t('editor.removeRank')} onPress={onRemove} />
       )}
