@@ -31,7 +31,7 @@ describe('deep link', () => {
     openLink('matspot://progress');
 
     expect(await screen.findByRole('tab', { name: 'Progress' })).toBeSelected();
-    expect(screen.queryByText('Export my data', { hidden: true })).toBeNull();
+    expect(screen.queryByText('Export my data', { hidden: true })).not.toBeOnTheScreen();
   });
 
   test('opens after sign-in', async () => {

@@ -85,7 +85,7 @@ describe('Attendance', () => {
     await fillFields({ 'Search by name': ' MULLER joao' });
 
     expect(await screen.findByText('João Müller')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Mark Alex Kim present' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Mark Alex Kim present' })).not.toBeOnTheScreen();
   });
 
   test('keeps a walk-in who is marked absent until the next visit', async () => {
@@ -101,7 +101,7 @@ describe('Attendance', () => {
     await pressButton('Back');
     await pressButton(/Take attendance/);
     await screen.findByText('3 not marked');
-    expect(screen.queryByText('Maria Santos')).toBeNull();
+    expect(screen.queryByText('Maria Santos')).not.toBeOnTheScreen();
   });
 
   test('is read-only before marking opens', async () => {
@@ -114,7 +114,7 @@ describe('Attendance', () => {
   test('shows no counts before marking opens', async () => {
     await renderAttendance(server, { start_time: '18:00' });
 
-    expect(screen.queryByText('3 not marked')).toBeNull();
+    expect(screen.queryByText('3 not marked')).not.toBeOnTheScreen();
   });
 
   test('is read-only after marking has closed', async () => {
@@ -124,7 +124,7 @@ describe('Attendance', () => {
     await renderApp({ account: trainer, link });
 
     expect(await screen.findByText('Marking closed on Wed 13 Jan at 19:00.')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Add walk-in' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Add walk-in' })).not.toBeOnTheScreen();
   });
 
   test('denies access to a student', async () => {
@@ -190,6 +190,6 @@ describe('My Sessions', () => {
     await renderApp({ account: student });
 
     await screen.findByText('Your training');
-    expect(screen.queryByRole('button', { name: 'My Sessions' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'My Sessions' })).not.toBeOnTheScreen();
   });
 });

@@ -71,7 +71,7 @@ test('lists three inactive members, and all of them on request', async () => {
 
   await pressButton('All 4');
 
-  await waitFor(() => expect(screen.getAllByText(/^20 days ago/)).toHaveLength(4));
+  await waitFor(() => expect(screen.getAllByText(/^20 days ago/).length).toBe(4));
 });
 
 test('shows a skeleton on the first load', async () => {

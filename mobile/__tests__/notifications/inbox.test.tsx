@@ -102,7 +102,7 @@ describe('Inbox', () => {
 
     await pressButton('Mark all as read');
 
-    await waitFor(() => expect(screen.queryAllByLabelText(/^Unread/)).toHaveLength(0));
+    await waitFor(() => expect(screen.queryAllByLabelText(/^Unread/).length).toBe(0));
     expect(screen.getByText(ANNOUNCEMENT_TEXT)).toBeOnTheScreen();
   });
 

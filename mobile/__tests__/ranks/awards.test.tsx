@@ -89,7 +89,7 @@ test("a trainer sees a member's attendance, but cannot undo or enter a rank", as
   await pressButton('Award history');
 
   expect(await screen.findByLabelText('Total classes: 0')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Undo|Enter existing rank/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Undo|Enter existing rank/ })).not.toBeOnTheScreen();
 });
 
 test('an admin enters an existing rank with earlier classes', async () => {
@@ -149,6 +149,8 @@ describe('a grading event', () => {
   test('offers neither guests nor the trainer', async () => {
     await openGrading();
 
-    expect(screen.queryByRole('checkbox', { name: /Robin Fischer|Nina Berg/ })).toBeNull();
+    expect(
+      screen.queryByRole('checkbox', { name: /Robin Fischer|Nina Berg/ }),
+    ).not.toBeOnTheScreen();
   });
 });

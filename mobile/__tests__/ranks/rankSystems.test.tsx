@@ -86,7 +86,7 @@ test('does not offer to remove an awarded rank', async () => {
   await pressButton(/^White belt/);
 
   expect(await screen.findByText(/has been awarded, so it can't be removed/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Remove rank' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Remove rank' })).not.toBeOnTheScreen();
 });
 
 test('refuses fewer stripes than have been awarded', async () => {

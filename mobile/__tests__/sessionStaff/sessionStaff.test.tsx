@@ -227,7 +227,7 @@ describe('the booked list', () => {
     await screen.findByRole('button', { name: 'Book Nina Berg' });
     await fillFields({ 'Search members': ' joao' });
     await waitFor(() =>
-      expect(screen.queryByRole('button', { name: 'Book Nina Berg' })).toBeNull(),
+      expect(screen.queryByRole('button', { name: 'Book Nina Berg' })).not.toBeOnTheScreen(),
     );
     await pressButton('Book João Müller');
 
