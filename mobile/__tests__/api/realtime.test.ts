@@ -98,8 +98,8 @@ describe('connection', () => {
   });
 
   test.each([
-    [0, 500, 1_000],
-    [3, 4_000, 8_000],
+    [1, 500, 1_000],
+    [4, 4_000, 8_000],
     [20, 15_000, 30_000],
   ])('waits after %i failures between %i and %i ms', (failureCount, minDelayMs, maxDelayMs) => {
     const delayMs = getReconnectDelayMs(failureCount);

@@ -12,7 +12,7 @@ import { removeMember } from '../../../dev/testing/api/members';
 import { cancelSession } from '../../../dev/testing/api/sessions';
 import type { TestUser } from '../../../dev/testing/api/users';
 import { logOut } from '../../src/api/generated';
-import { getRetryDelayMs } from '../../src/utils/attendanceQueue';
+import { getBackoffDelayMs } from '../../src/utils/backoff';
 import { pressMark, renderAttendance } from '../support/attendance';
 import { pressButton, signIn } from '../support/interactions';
 import { setUpIsolatedServer } from '../support/isolatedServer';
@@ -25,17 +25,14 @@ import {
 } from '../support/network';
 import { renderApp, setAppState, waitUntilCached } from '../support/renderApp';
 
-jest.mock('../../src/utils/attendanceQueue', () => ({
-  ...jest.requireActual('../../src/utils/attendanceQueue'),
-  getRetryDelayMs: jest.fn(),
-}));
+jest.mock('../../src/utils/backoff');
 
 const MARK_REQUEST = /^POST .*\/attendance$/;
 const ONE_MARK_QUEUED = 'Will sync · 1 mark kept on this phone';
 const server = setUpIsolatedServer();
 
 // A delay beyond the test timeout proves that a replay was caused by the trigger under test.
-beforeEach(() => jest.mocked(getRetryDelayMs).mockReturnValue(3_600_000));
+beforeEach(() => jest.mocked(getBackoffDelayMs).mockReturnValue(3_600_000));
 
 async function renderWithThreeOfflineMarks() {
   const context = await renderAttendance(server);
@@ -90,7 +87,7 @@ test('replays a mark whose response was lost on foreground', async () => {
 });
 
 test('retries by itself after a server error', async () => {
-  jest.mocked(getRetryDelayMs).mockReturnValue(50);
+  jest.mocked(getBackoffDelayMs).mockReturnValue(50);
   await renderAttendance(server);
   const restoreRequests = failRequests(MARK_REQUEST);
   await pressMark('Alex Kim: Present');

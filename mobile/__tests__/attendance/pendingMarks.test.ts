@@ -2,10 +2,10 @@ import {
   addPendingMark,
   applyMarkResults,
   EMPTY_QUEUE,
-  getRetryDelayMs,
   splitIntoBatches,
   type QueuedMark,
 } from '../../src/utils/attendanceQueue';
+import { getBackoffDelayMs } from '../../src/utils/backoff';
 import { applyMarks, listUnmarkedMembers, updateDisplayedMembers } from '../../src/utils/roster';
 
 const SESSION = { id: 'first', discipline: 'MMA', starts_at: '2027-01-12T18:00:00Z' };
@@ -62,7 +62,7 @@ describe('queue', () => {
   });
 
   test('doubles the retry delay up to 30 seconds', () => {
-    expect([1, 2, 3, 6, 2000].map(getRetryDelayMs)).toEqual([1000, 2000, 4000, 30_000, 30_000]);
+    expect([1, 2, 3, 6, 2000].map(getBackoffDelayMs)).toEqual([1000, 2000, 4000, 30_000, 30_000]);
   });
 });
 

@@ -8,11 +8,11 @@ import {
 } from '../store/attendanceQueueStore';
 import {
   applyMarkResults,
-  getRetryDelayMs,
   splitIntoBatches,
   type MarkBatch,
   type MarkResult,
 } from '../utils/attendanceQueue';
+import { getBackoffDelayMs } from '../utils/backoff';
 import { hasErrorCode } from './apiError';
 import { cacheConfirmedMarks } from './attendance';
 import { submitAttendanceMarks } from './generated';
@@ -39,7 +39,7 @@ export function startAttendanceSync(userId: string, queryClient: QueryClient): (
     }
     isSending = false;
     if (failureCount > 0 && !isStopped) {
-      retryTimer = setTimeout(requestSend, getRetryDelayMs(failureCount));
+      retryTimer = setTimeout(requestSend, getBackoffDelayMs(failureCount));
     }
   }
 

@@ -6,8 +6,6 @@ import type {
 } from '../api/generated';
 
 const MAX_MARKS_PER_REQUEST = 500;
-const INITIAL_RETRY_DELAY_MS = 1_000;
-const MAX_RETRY_DELAY_MS = 30_000;
 
 export type MemberName = Pick<RosterEntry, 'user_id' | 'display_name' | 'photo_url'>;
 
@@ -84,8 +82,4 @@ export function splitIntoBatches(marks: QueuedMark[]): MarkBatch[] {
     else batches.push({ sessionId: mark.session.id, marks: [mark] });
   }
   return batches;
-}
-
-export function getRetryDelayMs(failureCount: number): number {
-  return Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
 }

@@ -1,7 +1,6 @@
+import { getBackoffDelayMs } from '../../utils/backoff';
 import type { RealtimeAuthentication, RealtimeMessage } from '../generated';
 
-const INITIAL_RECONNECT_DELAY_MS = 1_000;
-const MAX_RECONNECT_DELAY_MS = 30_000;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 
 interface RealtimeOptions {
@@ -14,8 +13,7 @@ interface RealtimeOptions {
 
 /** Returns an exponential delay with jitter, so that clients spread out after a server restart. */
 export function getReconnectDelayMs(failureCount: number): number {
-  const delayMs = Math.min(INITIAL_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
-  return delayMs * (0.5 + Math.random() / 2);
+  return getBackoffDelayMs(failureCount) * (0.5 + Math.random() / 2);
 }
 
 /** Keeps an authenticated WebSocket open until the returned function is called. */
@@ -38,8 +36,8 @@ export function connectRealtime({
     };
     socket.onclose = ({ code }) => {
       if (code === POLICY_VIOLATION_CLOSE_CODE) onRejected();
-      reconnectTimer = setTimeout(openSocket, getReconnectDelayMs(failureCount));
       failureCount += 1;
+      reconnectTimer = setTimeout(openSocket, getReconnectDelayMs(failureCount));
     };
   }
 
