@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 import { AxiosError, getAdapter, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 import NodeWebSocket from 'ws';
 
-import type { ErrorCode, Problem } from '../../src/api/generated';
+import type { ErrorCode, Problem, RealtimeMessage } from '../../src/api/generated';
 import { httpClient } from '../../src/api/httpClient';
 import { device, deviceEvents } from './device';
 
@@ -109,6 +109,12 @@ class TestWebSocket extends NodeWebSocket {
 /** Keeps the app's socket from connecting, because a new connection refetches failed queries. */
 export function stallRealtimeConnection(): void {
   Object.assign(globalThis, { WebSocket: jest.fn(() => ({ close: jest.fn() })) });
+}
+
+/** Delivers message to the newest socket that stallRealtimeConnection has stalled. */
+export function receiveRealtimeMessage(message: RealtimeMessage): void {
+  const socket = jest.mocked(WebSocket).mock.results.at(-1)?.value;
+  socket.onmessage({ data: JSON.stringify(message) });
 }
 
 export function resetNetwork(): void {

@@ -1,7 +1,5 @@
 import {
   skipToken,
-  useInfiniteQuery,
-  useQuery,
   type QueryClient,
   type UnusedSkipTokenOptions,
   type UseInfiniteQueryResult,
@@ -25,6 +23,7 @@ import {
 } from './generated';
 import { getProfileHeaders } from './httpClient';
 import { cursorPagination, flattenPages, MAX_PAGE_SIZE } from './pagination';
+import { useLiveInfiniteQuery, useLiveQuery, type VisibilityOptions } from './realtime/liveQuery';
 
 /** A session that started two days ago and ended after midnight can still be marked. */
 const GYM_SESSION_PAST_DAYS = 2;
@@ -42,39 +41,51 @@ const attendanceKeys = {
   memberNames: (gymId: string) => ['attendance', 'memberNames', gymId] as const,
 };
 
-export function useTeachingSessions({ enabled = true } = {}): UseInfiniteQueryResult<Session[]> {
+export function useTeachingSessions({
+  enabled = true,
+  isVisible = true,
+} = {}): UseInfiniteQueryResult<Session[]> {
   const headers = getProfileHeaders(useCurrentUser().id);
-  return useInfiniteQuery({
-    queryKey: attendanceKeys.teachingSessions,
-    queryFn: async ({ pageParam: cursor }) =>
-      (await listTeachingSessions({ query: { cursor }, headers })).data,
-    ...cursorPagination,
-    select: flattenPages,
-    enabled,
-    meta: {
-      isPersisted: true,
-      isSessionList: true,
-      invalidatedBy: [{ type: 'session_changed' }, { type: 'schedule_changed' }],
+  return useLiveInfiniteQuery(
+    {
+      queryKey: attendanceKeys.teachingSessions,
+      queryFn: async ({ pageParam: cursor }) =>
+        (await listTeachingSessions({ query: { cursor }, headers })).data,
+      ...cursorPagination,
+      select: flattenPages,
+      enabled,
+      meta: {
+        isPersisted: true,
+        isSessionList: true,
+        invalidatedBy: [{ type: 'session_changed' }, { type: 'schedule_changed' }],
+      },
     },
-  });
+    { isVisible },
+  );
 }
 
 /** Returns the recent and upcoming sessions of gym, whoever instructs them. */
-export function useGymSessions(gym: Gym | undefined): UseQueryResult<Session[]> {
+export function useGymSessions(
+  gym: Gym | undefined,
+  visibility?: VisibilityOptions,
+): UseQueryResult<Session[]> {
   const { id: userId } = useCurrentUser();
-  return useQuery({
-    queryKey: attendanceKeys.gymSessions(gym?.id),
-    queryFn: gym ? () => fetchGymSessions(userId, gym) : skipToken,
-    select: (schedule) => schedule.items,
-    meta: {
-      isPersisted: true,
-      isSessionList: true,
-      invalidatedBy: [
-        { type: 'session_changed', gym_id: gym?.id },
-        { type: 'schedule_changed', gym_id: gym?.id },
-      ],
+  return useLiveQuery(
+    {
+      queryKey: attendanceKeys.gymSessions(gym?.id),
+      queryFn: gym ? () => fetchGymSessions(userId, gym) : skipToken,
+      select: (schedule) => schedule.items,
+      meta: {
+        isPersisted: true,
+        isSessionList: true,
+        invalidatedBy: [
+          { type: 'session_changed', gym_id: gym?.id },
+          { type: 'schedule_changed', gym_id: gym?.id },
+        ],
+      },
     },
-  });
+    visibility,
+  );
 }
 
 async function fetchGymSessions(userId: string, gym: Gym): Promise<Schedule> {
@@ -111,7 +122,7 @@ export function getRosterQueryOptions(
 }
 
 export function useRoster(sessionId: string): UseQueryResult<CachedRoster> {
-  return useQuery(getRosterQueryOptions(useCurrentUser().id, sessionId));
+  return useLiveQuery(getRosterQueryOptions(useCurrentUser().id, sessionId));
 }
 
 /** Every active member of gymId, so that the walk-in search works offline. */
@@ -127,7 +138,7 @@ export function getMemberNamesQueryOptions(
 }
 
 export function useMemberNames(gymId: string): UseQueryResult<MemberName[]> {
-  return useQuery(getMemberNamesQueryOptions(useCurrentUser().id, gymId));
+  return useLiveQuery(getMemberNamesQueryOptions(useCurrentUser().id, gymId));
 }
 
 async function fetchMemberNames(userId: string, gymId: string): Promise<MemberName[]> {

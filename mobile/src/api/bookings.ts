@@ -20,15 +20,17 @@ import {
 } from './generated';
 import { getProfileHeaders } from './httpClient';
 import { cursorPagination, flattenPages } from './pagination';
+import { useQueryVisibility } from './realtime/liveQuery';
 import { cacheSession, sessionKeys } from './sessions';
 import { sendVerifiedWrite } from './verifiedWrite';
 
 /** Returns the sessions that the acting profile booked or is waitlisted for, across gyms. */
 export function useMyBookings(period: ListPeriod): UseInfiniteQueryResult<Session[]> {
   const profileId = useProfileId();
-  return useInfiniteQuery({
+  const queryKey = [...sessionKeys.lists(profileId), 'bookings', period];
+  const query = useInfiniteQuery({
     ...cursorPagination,
-    queryKey: [...sessionKeys.lists(profileId), 'bookings', period],
+    queryKey,
     queryFn: async ({ pageParam }) => {
       const { data } = await listMyBookings({
         query: { period, cursor: pageParam },
@@ -47,6 +49,10 @@ export function useMyBookings(period: ListPeriod): UseInfiniteQueryResult<Sessio
           : [],
     },
   });
+  // Of what this list shows, other members' bookings change only the waitlist entries.
+  const isVisible = query.data?.some(({ my_booking }) => my_booking?.state === 'waitlisted');
+  useQueryVisibility(queryKey, { isVisible });
+  return query;
 }
 
 async function sendBookingAction(

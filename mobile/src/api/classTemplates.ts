@@ -20,6 +20,7 @@ import {
   type UpdateClassTemplateRequest,
   type UpdatedClassTemplate,
 } from './generated';
+import { useLiveQuery } from './realtime/liveQuery';
 import { invalidateSchedule } from './sessionManagement';
 
 const classTemplateKeys = {
@@ -31,7 +32,7 @@ const classTemplateKeys = {
 
 /** Returns the templates of gymId by weekday and start time. */
 export function useClassTemplates(gymId: string): UseQueryResult<ClassTemplate[]> {
-  return useQuery({
+  return useLiveQuery({
     queryKey: classTemplateKeys.list(gymId),
     queryFn: async () => (await listClassTemplates({ path: { id: gymId } })).data.items,
     meta: {

@@ -17,6 +17,7 @@ import {
   previewGymClosure,
   type PreviewGymClosureRequest,
 } from './generated';
+import { useLiveQuery } from './realtime/liveQuery';
 import { invalidateSchedule } from './sessionManagement';
 
 const closureKeys = {
@@ -28,7 +29,7 @@ const closureKeys = {
 
 /** Returns the current and future closures of gymId, earliest first. */
 export function useGymClosures(gymId: string): UseQueryResult<GymClosure[]> {
-  return useQuery({
+  return useLiveQuery({
     queryKey: closureKeys.list(gymId),
     queryFn: async () => (await listGymClosures({ path: { id: gymId } })).data.items,
     meta: { isPersisted: true, invalidatedBy: [{ type: 'schedule_changed', gym_id: gymId }] },

@@ -1,7 +1,5 @@
 import {
-  useInfiniteQuery,
   useMutation,
-  useQuery,
   useQueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
@@ -30,6 +28,7 @@ import {
 import { getProfileHeaders } from './httpClient';
 import { getInitialDataOptions } from './listCache';
 import { cursorPagination, flattenPages, MAX_PAGE_SIZE } from './pagination';
+import { useLiveInfiniteQuery, useLiveQuery } from './realtime/liveQuery';
 import { sendVerifiedWrite } from './verifiedWrite';
 
 const eventKeys = {
@@ -45,7 +44,7 @@ export type EventListQuery = UseInfiniteQueryResult<Event[]>;
 /** Returns all events of gymId to its members, and the open ones to everyone else. */
 export function useGymEvents(gymId: string, period: ListPeriod = 'upcoming'): EventListQuery {
   const profileId = useProfileId();
-  return useInfiniteQuery({
+  return useLiveInfiniteQuery({
     ...cursorPagination,
     queryKey: [...eventKeys.lists(profileId), 'gym', gymId, period],
     queryFn: async ({ pageParam: cursor }) => {
@@ -71,7 +70,7 @@ export function useGymEvents(gymId: string, period: ListPeriod = 'upcoming'): Ev
 /** Returns the open events of all gyms as one page. It can be too large to persist. */
 export function useOpenEvents(): EventListQuery {
   const profileId = useProfileId();
-  return useInfiniteQuery({
+  return useLiveInfiniteQuery({
     ...cursorPagination,
     queryKey: [...eventKeys.lists(profileId), 'open'],
     queryFn: async (): Promise<EventPage> =>
@@ -84,7 +83,7 @@ export function useOpenEvents(): EventListQuery {
 /** Returns the unfinished events that the acting profile has signed up for, across gyms. */
 export function useMyEvents(): EventListQuery {
   const profileId = useProfileId();
-  return useInfiniteQuery({
+  return useLiveInfiniteQuery({
     ...cursorPagination,
     queryKey: [...eventKeys.lists(profileId), 'signedUp'],
     queryFn: async ({ pageParam: cursor }) =>
@@ -97,7 +96,7 @@ export function useMyEvents(): EventListQuery {
 export function useEvent(eventId: string): UseQueryResult<Event> {
   const queryClient = useQueryClient();
   const profileId = useProfileId();
-  return useQuery({
+  return useLiveQuery({
     queryKey: eventKeys.detail(profileId, eventId),
     queryFn: async () =>
       (await getEvent({ path: { id: eventId }, headers: getProfileHeaders(profileId) })).data,
@@ -110,7 +109,7 @@ export function useEvent(eventId: string): UseQueryResult<Event> {
 }
 
 export function useEventAttendees(eventId: string): UseInfiniteQueryResult<EventAttendee[]> {
-  return useInfiniteQuery({
+  return useLiveInfiniteQuery({
     ...cursorPagination,
     queryKey: [...eventKeys.detail(useProfileId(), eventId), 'attendees'],
     queryFn: async ({ pageParam: cursor }) =>

@@ -1,7 +1,6 @@
 import {
   queryOptions,
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -21,6 +20,7 @@ import {
 } from './generated';
 import { getProfileHeaders } from './httpClient';
 import { getPhotoUploadOptions } from './photoUpload';
+import { useLiveQuery } from './realtime/liveQuery';
 
 export const MAX_CHILD_COUNT = 10;
 
@@ -39,7 +39,7 @@ function getChildProfilesQueryOptions(guardianId: string) {
 }
 
 export function useChildProfiles(): UseQueryResult<ChildProfile[]> {
-  return useQuery(getChildProfilesQueryOptions(useCurrentUser().id));
+  return useLiveQuery(getChildProfilesQueryOptions(useCurrentUser().id));
 }
 
 /** Returns undefined when profileId is the account holder. */

@@ -1,4 +1,4 @@
-import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { HttpStatusCode } from 'axios';
 
 import { getGymDirectory } from './generated';
@@ -7,6 +7,7 @@ import {
   writeStoredDirectory,
   type GymDirectorySnapshot,
 } from './gymDirectoryStorage';
+import { useLiveQuery } from './realtime/liveQuery';
 
 const gymDirectoryKeys = {
   country: (countryCode: string | null) => ['gymDirectory', countryCode] as const,
@@ -46,7 +47,7 @@ async function revalidateSnapshot(
 
 /** Returns the listed gyms of countryCode, or of all countries for null. */
 export function useGymDirectory(countryCode: string | null): UseQueryResult<GymDirectorySnapshot> {
-  return useQuery({
+  return useLiveQuery({
     queryKey: gymDirectoryKeys.country(countryCode),
     queryFn: async ({ client }) => {
       const snapshot = await revalidateSnapshot(

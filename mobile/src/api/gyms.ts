@@ -1,7 +1,6 @@
 import {
   skipToken,
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -24,6 +23,7 @@ import {
 } from './generated';
 import { invalidateGym, invalidateGymMemberships, useGymMembership } from './memberships';
 import { getPhotoUploadOptions } from './photoUpload';
+import { useLiveQuery } from './realtime/liveQuery';
 
 const gymKeys = {
   all: ['gyms'] as const,
@@ -35,7 +35,7 @@ const gymKeys = {
 /** Returns a listed gym, or an unlisted one to its members, who see it without a first load. */
 export function useGym(gymId: string): UseQueryResult<Gym> {
   const membership = useGymMembership(gymId);
-  return useQuery({
+  return useLiveQuery({
     queryKey: gymKeys.detail(useProfileId(), gymId),
     queryFn: async () => (await getGym({ path: { id: gymId } })).data,
     placeholderData: membership?.state === 'active' ? membership.gym : undefined,
@@ -51,7 +51,7 @@ export function useGym(gymId: string): UseQueryResult<Gym> {
 
 /** Returns the counts shown in Manage. Without gymId the query is disabled. */
 export function useGymOverview(gymId: string | undefined): UseQueryResult<GymOverview> {
-  return useQuery({
+  return useLiveQuery({
     queryKey: gymKeys.overview(gymId),
     queryFn: gymId ? async () => (await getGymOverview({ path: { id: gymId } })).data : skipToken,
     meta: {

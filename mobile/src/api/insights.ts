@@ -1,6 +1,5 @@
 import {
   keepPreviousData,
-  useInfiniteQuery,
   useQuery,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -16,6 +15,7 @@ import {
 } from './generated';
 import { TRANSFER_TIMEOUT_MS } from './httpClient';
 import { cursorPagination, flattenCountedPages, type CountedList } from './pagination';
+import { useLiveInfiniteQuery } from './realtime/liveQuery';
 
 const insightKeys = {
   all: ['insights'] as const,
@@ -37,7 +37,7 @@ export function useInsights(gymId: string, weekCount: number): UseQueryResult<Gy
 export function useInactiveMembers(
   gymId: string,
 ): UseInfiniteQueryResult<CountedList<InactiveMember>> {
-  return useInfiniteQuery({
+  return useLiveInfiniteQuery({
     ...cursorPagination,
     queryKey: insightKeys.inactiveMembers(gymId),
     queryFn: async ({ pageParam: cursor }) =>

@@ -1,5 +1,4 @@
 import {
-  useInfiniteQuery,
   useMutation,
   useQueryClient,
   type UseInfiniteQueryResult,
@@ -15,6 +14,7 @@ import {
 } from './generated';
 import { invalidateGymMemberships } from './memberships';
 import { cursorPagination, flattenPages } from './pagination';
+import { useLiveInfiniteQuery } from './realtime/liveQuery';
 
 const inviteCodeKeys = {
   all: ['inviteCodes'] as const,
@@ -23,7 +23,7 @@ const inviteCodeKeys = {
 
 /** Returns the invite codes of gymId, newest first. */
 export function useInviteCodes(gymId: string): UseInfiniteQueryResult<InviteCode[]> {
-  return useInfiniteQuery({
+  return useLiveInfiniteQuery({
     ...cursorPagination,
     queryKey: inviteCodeKeys.list(gymId),
     queryFn: async ({ pageParam: cursor }) =>

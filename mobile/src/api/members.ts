@@ -1,8 +1,6 @@
 import {
   keepPreviousData,
-  useInfiniteQuery,
   useMutation,
-  useQuery,
   useQueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
@@ -21,6 +19,7 @@ import {
 } from './generated';
 import { invalidateGym } from './memberships';
 import { cursorPagination, flattenPages } from './pagination';
+import { useLiveInfiniteQuery, useLiveQuery } from './realtime/liveQuery';
 
 interface MemberFilter {
   /** The default is active. */
@@ -41,7 +40,7 @@ export function useMembers(
   gymId: string,
   filter: MemberFilter = {},
 ): UseInfiniteQueryResult<Member[]> {
-  return useInfiniteQuery({
+  return useLiveInfiniteQuery({
     ...cursorPagination,
     queryKey: memberKeys.list(gymId, filter),
     queryFn: async ({ pageParam: cursor }) =>
@@ -58,7 +57,7 @@ export function useMembers(
 }
 
 export function useMember(membershipId: string): UseQueryResult<Member> {
-  return useQuery({
+  return useLiveQuery({
     queryKey: memberKeys.detail(membershipId),
     queryFn: async () => (await getMember({ path: { id: membershipId } })).data,
     meta: { invalidatedBy: [{ type: 'membership_changed' }, { type: 'rank_changed' }] },
@@ -67,7 +66,7 @@ export function useMember(membershipId: string): UseQueryResult<Member> {
 
 /** Returns the active trainers and admins of gymId. */
 export function useInstructors(gymId: string): UseQueryResult<Instructor[]> {
-  return useQuery({
+  return useLiveQuery({
     queryKey: memberKeys.instructors(gymId),
     queryFn: async () => (await listInstructors({ path: { id: gymId } })).data.items,
     meta: { invalidatedBy: [{ type: 'membership_changed', gym_id: gymId }] },

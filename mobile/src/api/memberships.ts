@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type QueryClient,
   type UnusedSkipTokenOptions,
@@ -21,6 +20,7 @@ import {
 } from './generated';
 import { getProfileHeaders } from './httpClient';
 import { invalidateAffectedQueries } from './realtime/invalidation';
+import { useLiveQuery } from './realtime/liveQuery';
 
 const membershipKeys = {
   all: ['memberships'] as const,
@@ -45,7 +45,7 @@ export function getMembershipsQueryOptions(
 
 /** Returns the acting profile's active and pending memberships. */
 export function useMyMemberships(): UseQueryResult<Membership[]> {
-  return useQuery(getMembershipsQueryOptions(useProfileId()));
+  return useLiveQuery(getMembershipsQueryOptions(useProfileId()));
 }
 
 interface SelectedGym {

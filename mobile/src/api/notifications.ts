@@ -1,5 +1,4 @@
 import {
-  useInfiniteQuery,
   useMutation,
   useQueryClient,
   type InfiniteData,
@@ -16,6 +15,7 @@ import {
   type NotificationPage,
 } from './generated';
 import { cursorPagination, flattenPages } from './pagination';
+import { useLiveInfiniteQuery } from './realtime/liveQuery';
 
 // The inbox belongs to the account, so its key has no profile id.
 const INBOX_KEY = ['notifications'] as const;
@@ -32,7 +32,7 @@ function selectInbox(data: InfiniteData<NotificationPage>): Inbox {
 export function useInbox(): UseInfiniteQueryResult<Inbox> {
   // The server renders the texts in the account's language.
   const { language } = useCurrentUser();
-  return useInfiniteQuery({
+  return useLiveInfiniteQuery({
     ...cursorPagination,
     queryKey: [...INBOX_KEY, language],
     queryFn: async ({ pageParam: cursor }) => (await listNotifications({ query: { cursor } })).data,

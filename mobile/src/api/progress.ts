@@ -1,9 +1,4 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { useProfileId } from '../store/accountStore';
 import {
@@ -16,6 +11,7 @@ import {
 } from './generated';
 import { getProfileHeaders } from './httpClient';
 import { cursorPagination, flattenPages } from './pagination';
+import { useLiveInfiniteQuery, useLiveQuery } from './realtime/liveQuery';
 
 const MEMBER_FIRST_PAGE_SIZE = 3;
 
@@ -34,7 +30,7 @@ const memberProgressMeta = { invalidatedBy: [{ type: 'attendance_changed' }] } a
 
 export function useProgress(): UseQueryResult<Progress> {
   const profileId = useProfileId();
-  return useQuery({
+  return useLiveQuery({
     queryKey: progressKeys.summary(profileId),
     queryFn: async () => (await getProgress({ headers: getProfileHeaders(profileId) })).data,
     meta: progressMeta,
@@ -44,7 +40,7 @@ export function useProgress(): UseQueryResult<Progress> {
 export function useAttendedSessions(): UseInfiniteQueryResult<AttendedSession[]> {
   const profileId = useProfileId();
   const headers = getProfileHeaders(profileId);
-  return useInfiniteQuery({
+  return useLiveInfiniteQuery({
     queryKey: progressKeys.history(profileId),
     queryFn: async ({ pageParam: cursor }) =>
       (await listAttendedSessions({ query: { cursor }, headers })).data,
@@ -56,7 +52,7 @@ export function useAttendedSessions(): UseInfiniteQueryResult<AttendedSession[]>
 
 /** Returns a member's figures at the gym of membershipId, for its staff. */
 export function useMemberProgress(membershipId: string): UseQueryResult<Progress> {
-  return useQuery({
+  return useLiveQuery({
     queryKey: progressKeys.memberSummary(membershipId),
     queryFn: async () => (await getMemberProgress({ path: { id: membershipId } })).data,
     meta: memberProgressMeta,
@@ -66,7 +62,7 @@ export function useMemberProgress(membershipId: string): UseQueryResult<Progress
 export function useMemberAttendedSessions(
   membershipId: string,
 ): UseInfiniteQueryResult<AttendedSession[]> {
-  return useInfiniteQuery({
+  return useLiveInfiniteQuery({
     queryKey: progressKeys.memberHistory(membershipId),
     queryFn: async ({ pageParam: cursor }) => {
       const query = { cursor, limit: cursor === undefined ? MEMBER_FIRST_PAGE_SIZE : undefined };

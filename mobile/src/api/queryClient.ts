@@ -3,11 +3,15 @@ import { QueryClient } from '@tanstack/react-query';
 import { DAY_MS } from '../utils/dates';
 import { hasErrorCode } from './apiError';
 import type { RealtimeMessage } from './generated';
+import { isWaitingForReady } from './realtime/readiness';
 
 type AppQueryMeta = {
   /** Stores the query on the device, so that it is available after an offline cold start. */
   isPersisted?: boolean;
-  /** Realtime messages that invalidate the query. An omitted id matches every id. */
+  /**
+   * Realtime messages that invalidate the query. An omitted id matches every id. Screens read such
+   * a query through the hooks in realtime/liveQuery.ts.
+   */
   invalidatedBy?: readonly RealtimeMessage[];
   /** Marks a list of sessions, which a message about an unlisted session does not invalidate. */
   isSessionList?: boolean;
@@ -28,7 +32,9 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: {
         networkMode: 'always',
-        refetchOnReconnect: 'always',
+        refetchOnMount: (query) => !isWaitingForReady(query),
+        refetchOnWindowFocus: (query) => !isWaitingForReady(query),
+        refetchOnReconnect: (query) => (isWaitingForReady(query) ? false : 'always'),
         staleTime: STALE_TIME_MS,
         gcTime: CACHE_MAX_AGE_MS,
         retry: (failureCount, error) =>

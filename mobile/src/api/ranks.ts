@@ -1,7 +1,5 @@
 import {
-  useInfiniteQuery,
   useMutation,
-  useQuery,
   useQueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
@@ -32,6 +30,7 @@ import {
 import { getProfileHeaders } from './httpClient';
 import { cursorPagination, flattenCountedPages, type CountedList } from './pagination';
 import { invalidateAffectedQueries } from './realtime/invalidation';
+import { useLiveInfiniteQuery, useLiveQuery } from './realtime/liveQuery';
 
 type RankMutation<Variables> = UseMutationResult<unknown, Error, Variables>;
 type WithSystemId<Request> = Request & { systemId: string };
@@ -45,7 +44,7 @@ const rankKeys = {
 
 export function useMyRanks(): UseQueryResult<MemberRank[]> {
   const profileId = useProfileId();
-  return useQuery({
+  return useLiveQuery({
     queryKey: rankKeys.own(profileId),
     queryFn: async () => (await listMyRanks({ headers: getProfileHeaders(profileId) })).data.items,
     meta: {
@@ -56,7 +55,7 @@ export function useMyRanks(): UseQueryResult<MemberRank[]> {
 }
 
 export function useMemberRanks(membershipId: string): UseQueryResult<MemberRank[]> {
-  return useQuery({
+  return useLiveQuery({
     queryKey: rankKeys.member(membershipId),
     queryFn: async () => (await listMemberRanks({ path: { id: membershipId } })).data.items,
     meta: { invalidatedBy: [{ type: 'rank_changed' }, { type: 'attendance_changed' }] },
@@ -64,7 +63,7 @@ export function useMemberRanks(membershipId: string): UseQueryResult<MemberRank[
 }
 
 export function useRankSystems(gymId: string): UseQueryResult<RankSystemList> {
-  return useQuery({
+  return useLiveQuery({
     queryKey: rankKeys.systems(gymId),
     queryFn: async () => (await listRankSystems({ path: { id: gymId } })).data,
     meta: { isPersisted: true, invalidatedBy: [{ type: 'rank_changed', gym_id: gymId }] },
@@ -74,7 +73,7 @@ export function useRankSystems(gymId: string): UseQueryResult<RankSystemList> {
 export function useGradingCandidates(
   gymId: string,
 ): UseInfiniteQueryResult<CountedList<GradingCandidate>> {
-  return useInfiniteQuery({
+  return useLiveInfiniteQuery({
     ...cursorPagination,
     queryKey: rankKeys.candidates(gymId),
     queryFn: async ({ pageParam: cursor }) =>

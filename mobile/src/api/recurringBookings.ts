@@ -1,7 +1,6 @@
 import {
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -15,11 +14,12 @@ import {
   type Session,
 } from './generated';
 import { getProfileHeaders } from './httpClient';
+import { useLiveQuery } from './realtime/liveQuery';
 import { sessionKeys } from './sessions';
 
 export function useRecurringBookings(): UseQueryResult<RecurringBooking[]> {
   const profileId = useProfileId();
-  return useQuery({
+  return useLiveQuery({
     // Under the sessions prefix, because every booking can change upcoming_booking_count.
     queryKey: [...sessionKeys.all, profileId, 'recurring'],
     queryFn: async () => {

@@ -1,10 +1,8 @@
 import {
   type QueryClient,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -26,6 +24,7 @@ import {
 } from './generated';
 import { cursorPagination, flattenPages } from './pagination';
 import { invalidateAffectedQueries } from './realtime/invalidation';
+import { useLiveInfiniteQuery, useLiveQuery } from './realtime/liveQuery';
 import { sessionKeys } from './sessions';
 
 const sessionManagementKeys = {
@@ -41,7 +40,7 @@ export function invalidateSchedule(queryClient: QueryClient, gymId: string): Pro
 
 /** Returns the booked members of sessionId, then its waitlist in order. */
 export function useSessionBookings(sessionId: string): UseQueryResult<SessionBooking[]> {
-  return useQuery({
+  return useLiveQuery({
     queryKey: sessionManagementKeys.bookings(sessionId),
     queryFn: async () => (await listSessionBookings({ path: { id: sessionId } })).data.items,
     meta: {
@@ -55,7 +54,7 @@ export function useSessionBookings(sessionId: string): UseQueryResult<SessionBoo
 
 /** Returns the future sessions of gymId that have no instructor. */
 export function useUnassignedSessions(gymId: string): UseInfiniteQueryResult<Session[]> {
-  return useInfiniteQuery({
+  return useLiveInfiniteQuery({
     ...cursorPagination,
     queryKey: sessionManagementKeys.unassigned(gymId),
     queryFn: async ({ pageParam: cursor }) =>

@@ -1,5 +1,4 @@
 import {
-  useQuery,
   useQueryClient,
   type QueryClient,
   type UnusedSkipTokenOptions,
@@ -17,6 +16,7 @@ import {
 } from './generated';
 import { getProfileHeaders } from './httpClient';
 import { getInitialDataOptions, replaceCachedCopies } from './listCache';
+import { useLiveQuery, type VisibilityOptions } from './realtime/liveQuery';
 
 export const sessionKeys = {
   all: ['sessions'] as const,
@@ -54,8 +54,12 @@ export function getWeekQueryOptions(
   };
 }
 
-export function useWeekSchedule(gymId: string, weekStartDate: LocalDate): UseQueryResult<Schedule> {
-  return useQuery(getWeekQueryOptions(useProfileId(), gymId, weekStartDate));
+export function useWeekSchedule(
+  gymId: string,
+  weekStartDate: LocalDate,
+  visibility?: VisibilityOptions,
+): UseQueryResult<Schedule> {
+  return useLiveQuery(getWeekQueryOptions(useProfileId(), gymId, weekStartDate), visibility);
 }
 
 /** Returns at most one item. The list shape lets `cacheSession` and `useSession` find it. */
@@ -65,7 +69,7 @@ export function useSuggestedSession({
   enabled: boolean;
 }): UseQueryResult<{ items: Session[] }> {
   const profileId = useProfileId();
-  return useQuery({
+  return useLiveQuery({
     queryKey: [...sessionKeys.lists(profileId), 'suggested'],
     queryFn: async () => {
       const { data } = await getSuggestedSession({ headers: getProfileHeaders(profileId) });
@@ -111,7 +115,7 @@ export function getSessionQueryOptions(
 export function useSession(sessionId: string): UseQueryResult<Session> {
   const queryClient = useQueryClient();
   const profileId = useProfileId();
-  return useQuery({
+  return useLiveQuery({
     ...getSessionQueryOptions(profileId, sessionId),
     ...getInitialDataOptions<Session>(queryClient, sessionKeys.lists(profileId), sessionId),
     refetchOnMount: 'always',

@@ -3,7 +3,9 @@ import { useEffect } from 'react';
 
 import { accountQueryOptions } from '../api/account';
 import { connectRealtime } from '../api/realtime/connection';
-import { createMessageBatcher, invalidateAffectedQueries } from '../api/realtime/invalidation';
+import { invalidateAffectedQueries } from '../api/realtime/invalidation';
+import { createMessageBatcher } from '../api/realtime/messageBatcher';
+import { setReadyPending, startReadyTimeout } from '../api/realtime/readiness';
 import { useDeviceServices } from '../services/deviceServices';
 import { useAccountStore } from '../store/accountStore';
 import { useIsInForeground, useIsOnline } from './useConnectivity';
@@ -21,16 +23,21 @@ export function useRealtimeUpdates(): void {
     const batcher = createMessageBatcher(
       (messages) => void invalidateAffectedQueries(queryClient, messages),
     );
+    startReadyTimeout(queryClient);
     const disconnect = connectRealtime({
       apiBaseUrl,
       token,
-      onMessage: batcher.add,
+      onMessage: (message) => {
+        if (message.type === 'ready') setReadyPending(false);
+        batcher.add(message);
+      },
       // The 401 response to this request signs the user out.
       onRejected: () => void queryClient.refetchQueries({ queryKey: accountQueryOptions.queryKey }),
     });
     return () => {
       disconnect();
       batcher.cancel();
+      setReadyPending(true);
     };
   }, [apiBaseUrl, isInForeground, isOnline, queryClient, token]);
 }

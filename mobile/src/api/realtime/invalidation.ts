@@ -2,13 +2,8 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 
 import type { RealtimeMessage, Session } from '../generated';
 import { findListItem, type ListData } from '../listCache';
-
-export const BATCH_INTERVAL_MS = 1_000;
-
-interface MessageBatcher {
-  add: (message: RealtimeMessage) => void;
-  cancel: () => void;
-}
+import { isQueryVisible } from './liveQuery';
+import { omitBurst } from './messageBatcher';
 
 /** Reports whether every field that both filter and message define has the same value. */
 function matchesFilter(message: RealtimeMessage, filter: RealtimeMessage): boolean {
@@ -33,43 +28,29 @@ function isInvalidatedBy(query: Query, message: RealtimeMessage): boolean {
   return filters.some((filter) => matchesFilter(message, filter));
 }
 
-/** Invalidates the queries whose meta.invalidatedBy matches one of messages. */
+/**
+ * Invalidates the queries whose meta.invalidatedBy matches one of messages. A hidden query that
+ * only a burst affects is not refetched until it becomes visible.
+ */
 export async function invalidateAffectedQueries(
   queryClient: QueryClient,
   messages: RealtimeMessage[],
 ): Promise<void> {
-  const predicate = (query: Query) => messages.some((message) => isInvalidatedBy(query, message));
-  // A request in flight may predate the change. It is awaited rather than cancelled, so that a
-  // slow connection still receives data while messages keep arriving.
-  const options = { cancelRefetch: false };
-  await queryClient.refetchQueries({ predicate, fetchStatus: 'fetching' }, options);
-  await queryClient.invalidateQueries({ predicate }, options);
-}
+  const singleMessages = omitBurst(messages);
+  const isAffected = (query: Query) => messages.some((message) => isInvalidatedBy(query, message));
+  const shouldRefetch = (query: Query) =>
+    isQueryVisible(query) || singleMessages.some((message) => isInvalidatedBy(query, message));
 
-/**
- * Passes messages to onBatch at most once per BATCH_INTERVAL_MS. The first is passed at once,
- * unless it is a session_changed, which arrives in bursts when a whole gym books.
- */
-export function createMessageBatcher(
-  onBatch: (messages: RealtimeMessage[]) => void,
-): MessageBatcher {
-  const pendingMessages: RealtimeMessage[] = [];
-  let timer: ReturnType<typeof setTimeout> | undefined;
-
-  function flushMessages(): void {
-    timer = undefined;
-    if (pendingMessages.length === 0) return;
-    timer = setTimeout(flushMessages, BATCH_INTERVAL_MS);
-    onBatch(pendingMessages.splice(0));
+  async function invalidateQuery(query: Query): Promise<void> {
+    const predicate = (candidate: Query) => candidate === query && isAffected(query);
+    // A request in flight may predate the change. It is awaited rather than cancelled, so that a
+    // slow connection still receives data while messages keep arriving.
+    const options = { cancelRefetch: false };
+    await queryClient.refetchQueries({ predicate, fetchStatus: 'fetching' }, options);
+    const refetchType = shouldRefetch(query) ? 'active' : 'none';
+    await queryClient.invalidateQueries({ predicate, refetchType }, options);
   }
 
-  return {
-    add: (message) => {
-      pendingMessages.push(message);
-      if (timer !== undefined) return;
-      if (message.type === 'session_changed') timer = setTimeout(flushMessages, BATCH_INTERVAL_MS);
-      else flushMessages();
-    },
-    cancel: () => clearTimeout(timer),
-  };
+  const queries = queryClient.getQueryCache().findAll({ predicate: isAffected });
+  await Promise.all(queries.map(invalidateQuery));
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getMembershipsQueryOptions } from '../../api/memberships';
+import { useLiveQuery } from '../../api/realtime/liveQuery';
 import { selectProfile } from '../../store/accountStore';
 import { QueryState } from '../query/QueryState';
 import { Avatar, IconTile, ListRow, RowGroup, Skeleton, SkeletonRows, StatusPill } from '../ui';
@@ -22,7 +22,7 @@ interface ChildGymsProps {
 export function ChildGyms({ childId }: ChildGymsProps): ReactNode {
   const { t } = useTranslation(['gyms', 'discover']);
   const navigation = useNavigation();
-  const query = useQuery(getMembershipsQueryOptions(childId));
+  const query = useLiveQuery(getMembershipsQueryOptions(childId));
 
   function openAsChild(screenName: 'MyGyms' | 'JoinWithCode' | 'DiscoverGyms'): void {
     selectProfile(childId);

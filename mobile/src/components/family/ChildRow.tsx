@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ChildProfile } from '../../api/generated';
 import { getMembershipsQueryOptions } from '../../api/memberships';
+import { useLiveQuery } from '../../api/realtime/liveQuery';
 import { joinDetails } from '../../utils/joinDetails';
 import { isActiveMembership } from '../../utils/memberships';
 import { Avatar, ListRow } from '../ui';
@@ -15,7 +15,7 @@ interface ChildRowProps {
 
 export function ChildRow({ child, onPress }: ChildRowProps): ReactNode {
   const { t } = useTranslation('family');
-  const { data: memberships } = useQuery(getMembershipsQueryOptions(child.id));
+  const { data: memberships } = useLiveQuery(getMembershipsQueryOptions(child.id));
   const gymNames = memberships?.filter(isActiveMembership).map(({ gym }) => gym.name);
 
   return (

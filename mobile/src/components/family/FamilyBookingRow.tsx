@@ -1,10 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { FamilyProfile } from '../../api/family';
 import type { Session } from '../../api/generated';
+import { useLiveQuery } from '../../api/realtime/liveQuery';
 import { getSessionQueryOptions } from '../../api/sessions';
 import { useBookingController } from '../../hooks/useBookingController';
 import { getErrorMessage } from '../../i18n/errorMessages';
@@ -20,7 +20,11 @@ interface FamilyBookingRowProps {
 
 export function FamilyBookingRow({ profile, sessionId }: FamilyBookingRowProps): ReactNode {
   const { t } = useTranslation();
-  const { data: session, error, refetch } = useQuery(getSessionQueryOptions(profile.id, sessionId));
+  const {
+    data: session,
+    error,
+    refetch,
+  } = useLiveQuery(getSessionQueryOptions(profile.id, sessionId));
   if (session) return <LoadedRow profile={profile} session={session} />;
 
   return error ? (

@@ -30,16 +30,14 @@ export function BookableSessions({ gym }: BookableSessionsProps): ReactNode {
   useFocusEffect(useCallback(() => () => setSubmittedIds([]), []));
 
   const suggestionQuery = useSuggestedSession({ enabled: submittedIds.length === 0 });
-  const gymSessions = useTwoWeekSessions(gym);
 
   const isListed = (session: Session) =>
     isOpenForBooking(session, currentTime) &&
     session.instructor_id !== profileId &&
     (!session.my_booking || submittedIds.includes(session.id));
   const suggestion = suggestionQuery.data?.items.find(isListed);
-  const sessions = suggestion
-    ? [suggestion]
-    : gymSessions.filter(isListed).slice(0, MAX_SESSION_COUNT);
+  const nextSessions = useNextSessions(gym, isListed, suggestion ? 0 : MAX_SESSION_COUNT);
+  const sessions = suggestion ? [suggestion] : nextSessions;
   if (suggestionQuery.isLoading || sessions.length === 0) return null;
 
   function getTitle(): string {
@@ -70,10 +68,18 @@ export function BookableSessions({ gym }: BookableSessionsProps): ReactNode {
   );
 }
 
-/** Returns the sessions of this week and the next, from the queries that the Schedule tab uses. */
-function useTwoWeekSessions(gym: Gym): Session[] {
+/** Returns up to maxCount sessions of this week and the next, from the Schedule tab's queries. */
+function useNextSessions(
+  gym: Gym,
+  isListed: (session: Session) => boolean,
+  maxCount: number,
+): Session[] {
   const weekStartDate = getWeekStartDate(getDateAtOffset(useCurrentTime(), gym.utc_offset_min));
-  const { data: currentWeek } = useWeekSchedule(gym.id, weekStartDate);
-  const { data: nextWeek } = useWeekSchedule(gym.id, addDaysToDate(weekStartDate, 7));
-  return currentWeek ? [...currentWeek.items, ...(nextWeek?.items ?? [])] : [];
+  const { data: currentWeek } = useWeekSchedule(gym.id, weekStartDate, { isVisible: maxCount > 0 });
+  const currentWeekSessions = currentWeek?.items.filter(isListed) ?? [];
+  const { data: nextWeek } = useWeekSchedule(gym.id, addDaysToDate(weekStartDate, 7), {
+    isVisible: currentWeekSessions.length < maxCount,
+  });
+  const nextWeekSessions = nextWeek?.items.filter(isListed) ?? [];
+  return currentWeek ? [...currentWeekSessions, ...nextWeekSessions].slice(0, maxCount) : [];
 }
