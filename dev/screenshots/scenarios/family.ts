@@ -1,4 +1,5 @@
 import { listChildProfiles } from '../../../mobile/src/api/generated';
+import { addChild } from '../../testing/api/family';
 import { listSessions } from '../../testing/api/sessions';
 import { openLink } from '../../testing/browser/app';
 import { pressButton } from '../../testing/browser/interactions';
@@ -44,6 +45,18 @@ test('booking for a sibling', async ({ demo, openApp, t }) => {
 
   await pressButton(page, `Theo Brandt: ${t('schedule:actions.cancel')}`);
   await captureScreen(page, 'session-cancel');
+});
+
+test("a child's link above typed text", async ({ demo, openApp, t }) => {
+  const child = await addChild(demo.admin, 'Lia Santos');
+  const [, session] = await listChildrenSessions(demo);
+  const page = await openApp(demo.admin, { link: `matspot://sessions/${session?.id}` });
+  await page.getByRole('button', { name: t('templates:cancel.action') }).click();
+  await page.getByLabel(t('templates:cancel.reason')).fill('New mats');
+
+  await openLink(page, `matspot://schedule?profile_id=${child.id}`);
+  await page.getByRole('dialog', { name: t('common:unsavedChanges.title') }).waitFor();
+  await captureScreen(page, 'discard-draft');
 });
 
 test('managing children', async ({ demo, openApp, t }) => {

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { createGym } from '../../../dev/testing/api/gyms';
 import { createSession } from '../../../dev/testing/api/sessions';
-import { pressButton } from '../support/interactions';
+import { fillFields, pressButton } from '../support/interactions';
 import { openLink, renderApp, waitUntilCached } from '../support/renderApp';
 import { server } from '../support/server';
 
@@ -27,6 +27,16 @@ describe('a link', () => {
     openLink('matspot://settings');
 
     await waitFor(() => expect(screen.queryByText(SHEET_TITLE)).not.toBeOnTheScreen());
+  });
+
+  test('to another session asks before it discards typed text', async () => {
+    const { otherSession } = await renderCancellationSheet();
+    await fillFields({ 'Reason (optional)': 'New mats' });
+
+    openLink(`matspot://sessions/${otherSession.id}`);
+    await pressButton('Discard');
+
+    expect(await screen.findByRole('heading', { name: 'Boxing' })).toBeOnTheScreen();
   });
 
   test('to another session does not apply the open sheet to that session', async () => {

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -10,6 +11,7 @@ import type { z } from 'zod';
 
 import { ApiError, type ApiErrorCode } from '../api/apiError';
 import { getErrorMessage, getFieldErrorMessage, getValidationMessage } from '../i18n/errorMessages';
+import { registerDraft } from '../store/draftStore';
 
 type FieldsByErrorCode<Input> = Partial<Record<ApiErrorCode, Path<Input>>>;
 
@@ -54,7 +56,12 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     defaultValues,
     resolver: zodResolver(schema, { error: getValidationMessage }),
   });
-  const { isSubmitting } = form.formState;
+  const { reset } = form;
+  const { isDirty, isSubmitting } = form.formState;
+
+  useEffect(() => {
+    if (isDirty) return registerDraft({ discard: () => reset() });
+  }, [isDirty, reset]);
 
   function showServerError(error: unknown): void {
     const fieldMessages = getFieldMessages(error, fieldsByErrorCode).filter(

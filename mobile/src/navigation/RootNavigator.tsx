@@ -3,8 +3,11 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { SignedInEffects } from '../components/app/SignedInEffects';
+import { DiscardChangesSheet } from '../components/form/DiscardChangesSheet';
 import { SheetHost } from '../components/ui';
 import { useAuthStatus } from '../store/accountStore';
+import { discardDrafts } from '../store/draftStore';
+import { clearPendingLink } from '../store/linkStore';
 import { useTheme } from '../theme';
 import { announcementRoutes } from './routes/announcementRoutes';
 import { attendanceRoutes } from './routes/attendanceRoutes';
@@ -53,7 +56,7 @@ export function RootNavigator(): ReactNode {
   const theme = useTheme();
   const authStatus = useAuthStatus();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
-  usePendingLinkNavigation(navigationRef, authStatus === 'signedIn');
+  const { isBlockedByDraft } = usePendingLinkNavigation(navigationRef, authStatus === 'signedIn');
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme.navigation} onReady={hideSplashScreen}>
@@ -62,6 +65,10 @@ export function RootNavigator(): ReactNode {
           {routesByAuthStatus[authStatus]}
         </Stack.Navigator>
         {authStatus === 'signedIn' && <SignedInEffects />}
+        {/* Mounted on demand, because a sheet covers only those that were mounted before it. */}
+        {isBlockedByDraft && (
+          <DiscardChangesSheet visible onConfirm={discardDrafts} onClose={clearPendingLink} />
+        )}
       </SheetHost>
     </NavigationContainer>
   );

@@ -2,10 +2,16 @@ import { type NavigationContainerRef, StackActions } from '@react-navigation/nat
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
 
-import { selectProfile } from '../store/accountStore';
+import { selectProfile, useAccountStore } from '../store/accountStore';
+import { useHasDrafts } from '../store/draftStore';
 import { clearPendingLink, openDeepLink, useLinkStore } from '../store/linkStore';
 import { getLinkAction, getLinkProfileId } from './deepLinks';
 import type { RootStackParamList } from './types';
+
+type RootNavigation = NavigationContainerRef<RootStackParamList>;
+
+/** The routes that stay open when a link switches profile. Others may need the previous profile. */
+const SHARED_ROUTE_NAMES: string[] = ['Tabs', 'Inbox'] satisfies (keyof RootStackParamList)[];
 
 /** A URL that names no screen, such as Expo Go's own address, must not replace a pending link. */
 function receiveUrl(url: string | null): void {
@@ -21,19 +27,48 @@ export function useIncomingLinks(): void {
   }, []);
 }
 
-/** Navigates to the stored URL once isEnabled is true. */
+function closeProfileScreens(navigation: RootNavigation): void {
+  const routes = navigation.getRootState()?.routes ?? [];
+  const index = routes.findIndex(({ name }) => !SHARED_ROUTE_NAMES.includes(name));
+  if (index > 0) navigation.dispatch(StackActions.pop(routes.length - index));
+}
+
+/** Reports whether url returns to the tabs or replaces the open screen. */
+function closesOpenScreen(navigation: RootNavigation, url: string): boolean {
+  const action = getLinkAction(url);
+  if (action?.type !== 'NAVIGATE' || !navigation.isReady()) return false;
+  return ['Tabs', navigation.getCurrentRoute()?.name].includes(action.payload.name);
+}
+
+/**
+ * Navigates to the stored URL once isEnabled is true. For a URL that closes screens,
+ * isBlockedByDraft is true until the drafts of open forms are discarded or the URL is cleared.
+ */
 export function usePendingLinkNavigation(
-  navigation: NavigationContainerRef<RootStackParamList>,
+  navigation: RootNavigation,
   isEnabled: boolean,
-): void {
-  const pendingUrl = useLinkStore((state) => state.pendingUrl);
+): { isBlockedByDraft: boolean } {
+  const pendingUrl = useLinkStore((state) => (isEnabled ? state.pendingUrl : null));
+  const switchesProfile = useAccountStore(
+    ({ user, childProfileId }) =>
+      pendingUrl !== null &&
+      (getLinkProfileId(pendingUrl) ?? user?.id) !== (childProfileId ?? user?.id),
+  );
+  const hasDrafts = useHasDrafts();
+  const isBlockedByDraft =
+    hasDrafts &&
+    pendingUrl !== null &&
+    (switchesProfile || closesOpenScreen(navigation, pendingUrl));
 
   useEffect(() => {
-    if (!isEnabled || pendingUrl === null) return;
+    if (pendingUrl === null || isBlockedByDraft) return;
     clearPendingLink();
     const action = getLinkAction(pendingUrl);
     if (!action) return;
-    selectProfile(getLinkProfileId(pendingUrl));
+    if (switchesProfile) {
+      closeProfileScreens(navigation);
+      selectProfile(getLinkProfileId(pendingUrl));
+    }
     // Navigating to the open screen would keep its state, such as a sheet for another session.
     const route = navigation.getCurrentRoute();
     const changesOnlyParams =
@@ -43,5 +78,7 @@ export function usePendingLinkNavigation(
     navigation.dispatch(
       changesOnlyParams ? StackActions.replace(route.name, action.payload.params) : action,
     );
-  }, [isEnabled, navigation, pendingUrl]);
+  }, [isBlockedByDraft, navigation, pendingUrl, switchesProfile]);
+
+  return { isBlockedByDraft };
 }

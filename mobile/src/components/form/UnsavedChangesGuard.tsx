@@ -1,10 +1,9 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { SchemaForm } from '../../hooks/useSchemaForm';
-import { ConfirmSheet } from '../ui';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
 
 interface UnsavedChangesGuardProps<Input extends FieldValues, Output extends FieldValues> {
   form: SchemaForm<Input, Output>;
@@ -17,7 +16,6 @@ export function UnsavedChangesGuard<Input extends FieldValues, Output extends Fi
   form,
   isSaved,
 }: UnsavedChangesGuardProps<Input, Output>): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const { isDirty, isSubmitSuccessful } = useFormState({ control: form.control });
@@ -26,13 +24,8 @@ export function UnsavedChangesGuard<Input extends FieldValues, Output extends Fi
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
 
   return (
-    <ConfirmSheet
-      destructive
+    <DiscardChangesSheet
       visible={blockedAction !== undefined}
-      title={t('unsavedChanges.title')}
-      message={t('unsavedChanges.message')}
-      confirmLabel={t('unsavedChanges.discard')}
-      cancelLabel={t('unsavedChanges.keepEditing')}
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(undefined)}
     />
