@@ -69,6 +69,16 @@ test('gym profile', async ({ demo, openApp, t }) => {
     page.getByRole('button', { name: t('discover:profile.withdrawRequest') }),
   ).toBeVisible();
   await captureScreen(page, 'gym-profile-pending');
+
+  await page.getByRole('button', { name: t('discover:profile.withdrawRequest') }).click();
+  await captureScreen(page, 'gym-profile-withdraw');
+
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('gyms:withdraw.confirm') })
+    .click();
+  await page.getByRole('button', { name: t('discover:profile.requestToJoin') }).waitFor();
+  await captureScreen(page, 'gym-profile-withdrawn');
 });
 
 test('gym profile of a member', async ({ demo, openApp }) => {

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createGym } from '../../../dev/testing/api/gyms';
@@ -47,11 +47,13 @@ test('shows Awaiting approval after a join request', async () => {
   expect(await screen.findByText('Awaiting approval')).toBeOnTheScreen();
 });
 
-test('offers to join again after the request is withdrawn', async () => {
+test('offers to join again after the withdrawal is confirmed', async () => {
   await renderGymProfileAsVisitor();
   await pressButton('Request to join');
 
   await pressButton('Withdraw request');
+  const sheet = within(await screen.findByLabelText(/^Withdraw your request to/));
+  await userEvent.press(sheet.getByRole('button', { name: 'Withdraw request' }));
 
   expect(await screen.findByRole('button', { name: 'Request to join' })).toBeOnTheScreen();
 });

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Membership } from '../../api/generated';
-import { useCreateJoinRequest, useEndMembership, useGymMembership } from '../../api/memberships';
+import { useCreateJoinRequest, useGymMembership } from '../../api/memberships';
 import { getErrorMessage } from '../../i18n/errorMessages';
-import { playSuccessHaptic, showErrorToast } from '../../services/feedback';
+import { playSuccessHaptic } from '../../services/feedback';
 import { selectGym } from '../../store/selectedGymStore';
+import { LeaveGymSheet } from '../gyms/LeaveGymSheet';
 import { Banner, Button } from '../ui';
 
 /** The main action of Gym Profile for a visitor, an applicant or a member. */
@@ -42,15 +43,19 @@ function JoinRequestButton({ gymId }: { gymId: string }): ReactNode {
 
 function PendingRequestActions({ membership }: { membership: Membership }): ReactNode {
   const { t } = useTranslation('discover');
-  const { mutate, isPending } = useEndMembership();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <Banner tone="warning" icon="time" message={t('card.pending')} />
       <Button
         variant="outline"
         label={t('profile.withdrawRequest')}
-        pending={isPending}
-        onPress={() => mutate(membership, { onError: showErrorToast })}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <LeaveGymSheet
+        membership={membership}
+        visible={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
       />
     </>
   );
