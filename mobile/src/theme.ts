@@ -7,7 +7,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 
 export const radius = { pill: 8, control: 12, card: 16, sheet: 24, round: 999 } as const;
 
-export const sizes = { touchTarget: 44, control: 52, screenMargin: 16 } as const;
+export const sizes = { touchTarget: 44, control: 52, tabHeader: 64, screenMargin: 16 } as const;
 
 export const typography = {
   display: { fontSize: 34, lineHeight: 40, fontWeight: '700', letterSpacing: -0.5 },

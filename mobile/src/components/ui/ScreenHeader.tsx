@@ -84,7 +84,11 @@ function useGoBack(): (() => void) | undefined {
 }
 
 const styles = StyleSheet.create({
-  tabHeader: { minHeight: 64, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.xs },
+  tabHeader: {
+    minHeight: sizes.tabHeader,
+    paddingHorizontal: sizes.screenMargin,
+    paddingVertical: spacing.xs,
+  },
   stackHeader: { minHeight: 56, padding: spacing.xs },
   rootStackHeader: { paddingLeft: sizes.screenMargin },
   stackActions: { flexDirection: 'row', alignItems: 'center' },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { createThemedStyles, radius, spacing, type Tone } from '../../theme';
+import { createThemedStyles, radius, sizes, spacing, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useScreenReaderAnnouncement } from './useScreenReaderAnnouncement';
@@ -38,15 +38,14 @@ const toastConfig: ToastConfig = {
   offline: (params) => <ToastMessage {...params} icon="cloud-offline" tone="warning" />,
 };
 
-/** Renders the toasts of `Toast.show`. Mount it once, after the navigator. */
+/** Renders the toasts of `Toast.show` below the header. Mount it once, after the navigator. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + 2} />;
+  return <Toast config={toastConfig} topOffset={insets.top + sizes.tabHeader} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   toast: {
-    minHeight: 60,
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
