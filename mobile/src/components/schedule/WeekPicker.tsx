@@ -10,7 +10,7 @@ import { spacing } from '../../theme';
 import { addDaysToDate, getWeekStartDate, type LocalDate } from '../../utils/dates';
 import { filterSessionsByDate } from '../../utils/schedule';
 import { getSessionStatus } from '../../utils/sessions';
-import { Button, Column, IconButton, Row, Text } from '../ui';
+import { Button, Column, IconButton, Row, Text, WeekdayRow } from '../ui';
 import { DayButton, type DayMarker } from './DayButton';
 
 interface WeekPickerProps {
@@ -62,7 +62,7 @@ export function WeekPicker({ week }: WeekPickerProps): ReactNode {
         </Row>
         <Button variant="link" label={t('common:dates.today')} onPress={() => selectDate(today)} />
       </Row>
-      <Row role="tablist" style={styles.strip}>
+      <WeekdayRow role="tablist">
         {dates.map((date) => (
           <DayButton
             key={date}
@@ -76,7 +76,7 @@ export function WeekPicker({ week }: WeekPickerProps): ReactNode {
             }}
           />
         ))}
-      </Row>
+      </WeekdayRow>
     </Column>
   );
 }
@@ -84,5 +84,4 @@ export function WeekPicker({ week }: WeekPickerProps): ReactNode {
 const styles = StyleSheet.create({
   pager: { flexShrink: 1, gap: 0, marginLeft: -spacing.md },
   range: { flexShrink: 1 },
-  strip: { gap: 0 },
 });

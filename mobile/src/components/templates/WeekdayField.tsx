@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { toggleItem } from '../../utils/toggleItem';
-import { Chip, Field, Row, useIsNarrowLayout } from '../ui';
+import { Chip, CIRCLE_CHIP_PADDING, Field, WeekdayRow } from '../ui';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -17,15 +17,14 @@ interface WeekdayFieldProps {
 export function WeekdayField({ value, onChange, error, isMultiple }: WeekdayFieldProps): ReactNode {
   const { t } = useTranslation('templates');
   const { formatWeekday } = useFormatters();
-  const isNarrow = useIsNarrowLayout();
   const label = isMultiple ? t('fields.weekdays') : t('fields.weekday');
 
   return (
     <Field label={label} error={error && t('fields.weekdayRequired')}>
-      <Row
+      <WeekdayRow
         role={isMultiple ? 'group' : 'radiogroup'}
         aria-label={label}
-        gap={isNarrow ? 'xs' : 'sm'}
+        childPadding={CIRCLE_CHIP_PADDING}
       >
         {WEEKDAYS.map((weekday) => (
           <Chip
@@ -38,7 +37,7 @@ export function WeekdayField({ value, onChange, error, isMultiple }: WeekdayFiel
             onPress={() => onChange(isMultiple ? toggleItem(value, weekday).sort() : [weekday])}
           />
         ))}
-      </Row>
+      </WeekdayRow>
     </Field>
   );
 }

@@ -5,6 +5,9 @@ import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
+/** The space around a circle belongs to its touch target. */
+export const CIRCLE_CHIP_PADDING = 3;
+
 interface ChipProps {
   label: string;
   onPress: (event: GestureResponderEvent) => void;
@@ -85,7 +88,11 @@ export function ChipRow({ wrap = false, children }: ChipRowProps): ReactNode {
 
 const useStyles = createThemedStyles(({ colors, getTint }) => ({
   target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
-  circleTarget: { flex: 1, maxWidth: sizes.control },
+  circleTarget: {
+    flex: 1,
+    maxWidth: sizes.control + 2 * CIRCLE_CHIP_PADDING,
+    paddingHorizontal: CIRCLE_CHIP_PADDING,
+  },
   dimmed: { opacity: 0.55 },
   chip: {
     flexDirection: 'row',
