@@ -1,3 +1,5 @@
+import { sendGymAnnouncement } from '../../../mobile/src/api/generated';
+import { addBookedMember, addWaitlistedMember, cancelBooking } from '../../testing/api/bookings';
 import { createGym } from '../../testing/api/gyms';
 import { addMember } from '../../testing/api/members';
 import { createSession } from '../../testing/api/sessions';
@@ -6,6 +8,22 @@ import { setPushPermission } from '../../testing/browser/pushPermission';
 import { captureScreen, expect, test } from '../fixtures';
 
 const INBOX_LINK = 'matspot://inbox';
+
+test('home banner', async ({ server, openApp, t }) => {
+  const gym = await createGym(server, { timezone: 'Europe/Berlin' });
+  const session = await createSession(gym, { capacity: 1 });
+  const bookedMember = await addBookedMember(gym, session.id);
+  const promotedMember = await addWaitlistedMember(gym, session.id);
+  await cancelBooking(bookedMember, session.id);
+  await sendGymAnnouncement({
+    client: gym.admin.client,
+    path: { id: gym.id },
+    body: { text: 'The showers are closed today.' },
+  });
+  const page = await openApp(promotedMember);
+  await page.getByRole('button', { name: t('ui:dismiss') }).waitFor();
+  await captureScreen(page, 'home-banner');
+});
 
 test('inbox', async ({ demo, openApp, t }) => {
   const page = await openApp(demo.student, { link: INBOX_LINK });

@@ -50,15 +50,26 @@ describe('Home', () => {
     expect(screen.getByRole('button', { name: 'Inbox, 1 unread' })).toBeOnTheScreen();
   });
 
-  test('a later announcement does not hide a promotion', async () => {
+  test('shows only the promotion when an announcement is newer', async () => {
     const { gym, account } = await createPromotedMember();
     await sendAnnouncement(gym);
 
     await renderApp({ account });
 
-    expect(await screen.findByText(ANNOUNCEMENT_TEXT)).toBeOnTheScreen();
-    expect(screen.getByText(PROMOTION_TEXT)).toBeOnTheScreen();
+    expect(await screen.findByText(PROMOTION_TEXT)).toBeOnTheScreen();
+    expect(screen.queryByText(ANNOUNCEMENT_TEXT)).not.toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Inbox, 2 unread' })).toBeOnTheScreen();
+  });
+
+  test('dismissing a banner shows the next unread notification', async () => {
+    const { gym, account } = await createPromotedMember();
+    await sendAnnouncement(gym);
+    await renderApp({ account });
+    await screen.findByText(PROMOTION_TEXT);
+
+    await pressButton('Dismiss');
+
+    expect(await screen.findByText(ANNOUNCEMENT_TEXT)).toBeOnTheScreen();
   });
 
   test('a dismissed banner stays in the inbox', async () => {

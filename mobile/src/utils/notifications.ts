@@ -9,6 +9,9 @@ const STATUS_TYPES: NotificationType[] = [
   'session_restored',
 ];
 
+/** Promotions and cancellations, which a newer notification of another type must not hide. */
+const PRIORITY_TYPES: NotificationType[] = [...STATUS_TYPES, 'event_cancelled', 'gym_closed'];
+
 /** Home's own sections already show what a reminder says. */
 const REMINDER_TYPES: NotificationType[] = [
   'session_reminder',
@@ -26,18 +29,15 @@ function isSuperseded(notification: Notification, newerNotifications: Notificati
 }
 
 /**
- * Returns the newest unread notification of a status type and the newest of any other type, so that
- * an announcement does not hide a promotion. notifications must be ordered newest first.
+ * Returns the newest unread notification of a priority type or, without one, of any other type.
+ * notifications must be ordered newest first.
  */
-export function listHomeNotifications(notifications: Notification[]): Notification[] {
+export function findHomeNotification(notifications: Notification[]): Notification | undefined {
   const candidates = notifications.filter(
     (notification, index) =>
       !notification.is_read &&
       !REMINDER_TYPES.includes(notification.type) &&
       !isSuperseded(notification, notifications.slice(0, index)),
   );
-  return [
-    candidates.find(({ type }) => STATUS_TYPES.includes(type)),
-    candidates.find(({ type }) => !STATUS_TYPES.includes(type)),
-  ].filter((notification) => notification !== undefined);
+  return candidates.find(({ type }) => PRIORITY_TYPES.includes(type)) ?? candidates[0];
 }

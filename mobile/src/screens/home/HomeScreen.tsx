@@ -14,7 +14,7 @@ import { GymSwitcher } from '../../components/home/GymSwitcher';
 import { SettingsButton } from '../../components/home/SettingsButton';
 import { UpcomingBookings } from '../../components/home/UpcomingBookings';
 import { InboxButton } from '../../components/notifications/InboxButton';
-import { NotificationBanners } from '../../components/notifications/NotificationBanners';
+import { NotificationBanner } from '../../components/notifications/NotificationBanner';
 import { ProgressSummarySection } from '../../components/progress/ProgressSummarySection';
 import { QueryState } from '../../components/query/QueryState';
 import { StaleDataBanner } from '../../components/query/StaleDataBanner';
@@ -59,7 +59,7 @@ export function HomeScreen(): ReactNode {
     >
       <ProfileSwitcher />
       <StaleDataBanner query={bookingsQuery} />
-      <NotificationBanners fallback={<ConfirmEmailBanner />} />
+      <NotificationBanner fallback={<ConfirmEmailBanner />} />
       <TeachingSection />
       <QueryState hideStaleBanner query={membershipsQuery} skeleton={skeleton}>
         {() =>
