@@ -14,6 +14,8 @@ test.each([
   ['st louis', 'St. Louis'],
   ['aix en provence', 'Aix-en-Provence'],
   ['new york', 'New York City'],
+  ['münch', 'Munich'],
+  ['lissa', 'Lisbon'],
 ])('finds "%s" as %s', (query, expectedName) => {
   expect(searchCities(query)[0]?.name).toBe(expectedName);
 });
@@ -28,6 +30,18 @@ test('returns the coordinates and time zone of a city', () => {
 
 test('ranks the largest city first for a partial name', () => {
   expect(searchCities('berl')[0]?.name).toBe('Berlin');
+});
+
+test("ranks a city's own name before another city's alias", () => {
+  expect(searchCities('wien').map(({ name }) => name)).toEqual(['Wiener Neustadt', 'Vienna']);
+});
+
+test.each(['porto', 'paris', 'berl'])('lists no obscure alias for "%s"', (query) => {
+  const aliasMatches = searchCities(query).filter(
+    ({ name }) => !name.toLowerCase().includes(query),
+  );
+
+  expect(aliasMatches).toEqual([]);
 });
 
 test('tells cities of the same name apart by region', () => {

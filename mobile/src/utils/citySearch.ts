@@ -20,33 +20,64 @@ export interface CityTable {
   rows: string[];
 }
 
-/** Returns a search over table that ranks exact names first and larger cities before smaller ones. */
+interface CityEntry {
+  row: string;
+  /** The position in CityTable.rows, which is lower for a larger city. */
+  index: number;
+  /** ";lowercase name;normalized alias;…;" */
+  names: string;
+}
+
+/** Returns a search over table. See rankMatches for the order of its results. */
 export function createCitySearch(table: CityTable): (query: string) => City[] {
-  const entries = table.rows.map((row) => ({
+  const entries = table.rows.map((row, index) => ({
     row,
+    index,
     names: `;${row.slice(0, row.indexOf('|')).toLowerCase()};`,
   }));
 
   return (query) => {
     // A country or state after a comma, as in "Munich, Germany", is not part of the name.
-    const name = normalizeSearchText(query.split(',')[0] ?? '');
-    if (name.length < MIN_CITY_QUERY_LENGTH) return [];
+    const text = normalizeSearchText(query.split(',')[0] ?? '');
+    if (text.length < MIN_CITY_QUERY_LENGTH) return [];
 
-    const namePrefix = `;${name}`;
-    const wordPrefix = ` ${name}`;
-    return entries
-      .filter(({ names }) => names.includes(namePrefix) || names.includes(wordPrefix))
-      .map(({ row, names }) => ({ row, rank: getMatchRank(normalizeSearchText(names), name) }))
-      .sort((first, second) => first.rank - second.rank)
+    const namePrefix = `;${text}`;
+    const wordPrefix = ` ${text}`;
+    const candidates = entries.filter(
+      ({ names }) => names.includes(namePrefix) || names.includes(wordPrefix),
+    );
+    return rankMatches(candidates, text)
       .slice(0, MAX_RESULT_COUNT)
       .map(({ row }) => parseCityRow(row, table));
   };
 }
 
-/** Lower is better. An exact alias ranks with the prefixes, since many aliases are obscure. */
-function getMatchRank(names: string, name: string): number {
-  if (names.startsWith(`;${name};`)) return 0;
-  return names.startsWith(`;${name}`) || names.includes(`;${name};`) ? 1 : 2;
+/**
+ * Returns the cities whose own name equals text, then those whose name starts with it, the alias
+ * matches, and the names with a later word that starts with it. Each group has larger cities first.
+ */
+function rankMatches(candidates: CityEntry[], text: string): CityEntry[] {
+  const cities = candidates.map((entry) => ({
+    ...entry,
+    name: normalizeSearchText(entry.names.slice(1, entry.names.indexOf(';', 1))),
+  }));
+  const exactMatches = cities.filter(({ name }) => name === text);
+  const prefixMatches = cities.filter(({ name }) => name.startsWith(text));
+  const wordMatches = cities.filter(({ name }) => name.includes(` ${text}`));
+
+  // Many aliases are obscure, such as "Porto" for Nehe. An alias does not count when a larger city
+  // is a good match, and an incomplete one does not count when a city's own name equals text.
+  const wholeAlias = `;${text};`;
+  const largestMatch = cities.find(
+    ({ name, names }) => name.startsWith(text) || names.includes(wholeAlias),
+  );
+  const aliasPattern = exactMatches.length > 0 ? wholeAlias : `;${text}`;
+  const aliasMatches = cities.filter(
+    ({ index, names }) =>
+      index <= (largestMatch?.index ?? Infinity) && names.includes(aliasPattern),
+  );
+
+  return [...new Set([...exactMatches, ...prefixMatches, ...aliasMatches, ...wordMatches])];
 }
 
 function parseCityRow(row: string, { areas }: CityTable): City {
