@@ -29,7 +29,7 @@ test('previews the sessions and people that a closure affects', async () => {
 
   expect(
     await screen.findByText(
-      '1 upcoming class will be cancelled. 1 person loses their spot and is notified.',
+      '1 upcoming class will be cancelled. 1 person loses their booking or waitlist place and is notified.',
     ),
   ).toBeOnTheScreen();
 });

@@ -208,6 +208,17 @@ describe('the booked list', () => {
     expect(screen.queryByText('Waitlist #1')).not.toBeOnTheScreen();
   });
 
+  test('does not say that a waitlisted member loses a spot', async () => {
+    const { gym, session } = await createFullSession();
+    await renderBookedList(gym.admin, session.id);
+
+    await pressButton('Remove Jonas Weber');
+
+    expect(
+      await screen.findByText('They are taken off the waitlist and notified.'),
+    ).toBeOnTheScreen();
+  });
+
   test('shows a booking that is made while it is open', async () => {
     const { gym, session } = await createGymWithSession();
     await renderBookedList(gym.admin, session.id);

@@ -162,7 +162,7 @@ describe('an existing template', () => {
 
     expect(
       await screen.findByText(
-        `${sessionCount} upcoming classes move to 18:30. 2 people keep their spots and are notified.`,
+        `${sessionCount} upcoming classes move to 18:30. 2 people keep their booking or waitlist place and are notified.`,
       ),
     ).toBeOnTheScreen();
     expect(await listClassTemplates(gym)).toMatchObject([{ start_time: '18:00' }]);
@@ -238,7 +238,9 @@ describe('an existing template', () => {
 
     await pressButton('Delete');
 
-    expect(await screen.findByText(/2 people lose their spots/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/2 people lose their booking or waitlist place/),
+    ).toBeOnTheScreen();
   });
 
   test('is deleted without a question about unsaved changes', async () => {

@@ -30,10 +30,11 @@ export function SessionBookingList({
   const bookedTitle = joinDetails(t('bookings.booked'), String(bookedCount));
   const waitlistTitle = joinDetails(t('bookings.waitlist'), String(bookings.length - bookedCount));
   const nextName = bookings.find(({ waitlist_number }) => waitlist_number === 1)?.display_name;
-  const removalMessage =
-    selectedBooking?.state === 'booked' && nextName
-      ? t('removeMember.promotionMessage', { nextName })
-      : t('removeMember.message');
+
+  function getRemovalMessage(): string {
+    if (selectedBooking?.state !== 'booked') return t('removeMember.waitlistMessage');
+    return nextName ? t('removeMember.promotionMessage', { nextName }) : t('removeMember.message');
+  }
 
   return (
     <>
@@ -62,7 +63,7 @@ export function SessionBookingList({
           destructive
 
           title={t('removeMember.title', { name: selectedBooking.display_name })}
-          message={removalMessage}
+          message={getRemovalMessage()}
           confirmLabel={t('removeMember.confirm')}
           onConfirm={() => cancelMutation.mutateAsync(selectedBooking.id).then(playSuccessHaptic)}
         />
