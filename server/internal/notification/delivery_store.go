@@ -46,7 +46,7 @@ func claimDueNotifications(ctx context.Context, db postgres.Querier, query claim
 		WHERE u.id = n.user_id AND n.id = ANY (ARRAY(
 			SELECT id FROM notifications
 			WHERE delivery_channel = (SELECT $1::text) AND next_attempt_at <= (SELECT $2::timestamptz)
-				AND id <> ALL (coalesce($4::uuid[], '{}'))
+				AND id <> ALL (coalesce($4::uuid[], '{}')) AND type = ANY ($6)
 			ORDER BY next_attempt_at
 			LIMIT (SELECT $5::integer)
 			FOR UPDATE SKIP LOCKED))
@@ -55,7 +55,7 @@ func claimDueNotifications(ctx context.Context, db postgres.Querier, query claim
 			u.language, u.muted_notification_categories AS muted_categories,
 			coalesce((SELECT display_name FROM users WHERE id = n.child_profile_id), '') AS child_name,
 			CASE WHEN u.email_verified_at IS NOT NULL THEN u.email END AS verified_email`,
-		query.channelName, query.now, query.leaseExpiresAt, query.excludedIDs, query.limit)
+		query.channelName, query.now, query.leaseExpiresAt, query.excludedIDs, query.limit, definedTypes)
 }
 
 func finishDelivery(ctx context.Context, db postgres.Querier, notificationID uuid.UUID) error {

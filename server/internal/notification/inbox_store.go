@@ -65,13 +65,16 @@ const isObsoleteSQL = `CASE
 		WHERE m.user_id = n.subject_user_id AND m.gym_id = (n.params #>> '{gym,id}')::uuid)
 	END`
 
+const inboxCondition = `n.user_id = @user_id AND n.type = ANY (@defined_types)`
+
 const isUnreadSQL = `n.read_at IS NULL AND (` + isObsoleteSQL + `) IS NOT TRUE`
 
 func getInboxPage(
 	ctx context.Context, db postgres.Querier, userID uuid.UUID, beforeKey pagination.TimeKey, limit int, now time.Time,
 ) (items []api.Notification, unreadCount int, err error) {
 	args := pgx.NamedArgs{
-		"user_id": userID, "before_time": beforeKey.Time, "before_id": beforeKey.ID, "limit": limit, "now": now,
+		"user_id": userID, "defined_types": definedTypes, "now": now,
+		"before_time": beforeKey.Time, "before_id": beforeKey.ID, "limit": limit,
 	}
 	batch := &pgx.Batch{}
 	batch.Queue(`
@@ -79,14 +82,14 @@ func getInboxPage(
 		FROM notifications n
 		JOIN users u ON u.id = n.user_id
 		LEFT JOIN users child ON child.id = n.child_profile_id
-		WHERE n.user_id = @user_id AND (n.created_at, n.id) < (@before_time, @before_id)
+		WHERE `+inboxCondition+` AND (n.created_at, n.id) < (@before_time, @before_id)
 		ORDER BY n.created_at DESC, n.id DESC
 		LIMIT @limit`, args,
 	).Query(func(rows pgx.Rows) (err error) {
 		items, err = pgx.CollectRows(rows, scanNotification)
 		return err
 	})
-	batch.Queue(`SELECT count(*) FROM notifications n WHERE n.user_id = @user_id AND `+isUnreadSQL, args).
+	batch.Queue(`SELECT count(*) FROM notifications n WHERE `+inboxCondition+` AND `+isUnreadSQL, args).
 		QueryRow(func(row pgx.Row) error { return row.Scan(&unreadCount) })
 	if err := db.SendBatch(ctx, batch).Close(); err != nil {
 		return nil, 0, fmt.Errorf("list notifications of user %s: %w", userID, err)

@@ -3,6 +3,8 @@ package notification
 import (
 	"encoding/json"
 	"fmt"
+	"maps"
+	"slices"
 
 	"matspot/server/api"
 	"matspot/server/internal/translation"
@@ -45,6 +47,10 @@ var typeDefinitions = map[api.NotificationType]typeDefinition{
 	api.NotificationTypeAttendanceReminder:      defineType[AttendanceReminder](api.NotificationCategorySessions, pushOnly),
 	api.NotificationTypeAnnouncement:            defineType[Announcement](api.NotificationCategoryAnnouncements, withEmailFallback),
 }
+
+// definedTypes limits the rows that this replica reads. During an upgrade, a newer replica can
+// store types that this one cannot render.
+var definedTypes = slices.Sorted(maps.Keys(typeDefinitions))
 
 func defineType[D Draft](category api.NotificationCategory, hasEmailFallback bool) typeDefinition {
 	return typeDefinition{

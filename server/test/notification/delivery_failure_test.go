@@ -129,3 +129,15 @@ func TestUnresponsiveRelayAndSMTPServerDoNotBlockBookings(t *testing.T) {
 
 	assert.Equal(t, api.BookingStateBooked, pushUser.GetSession(session.ID).MyBooking.State)
 }
+
+func TestUnknownTypeStaysUnclaimedForANewerReplica(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	user := createUserWithDevice(server)
+	insertUnknownNotification(user)
+
+	createNotification(user, notification.GymClosed{})
+
+	server.WaitUntil("the known type is pushed", func() bool { return len(server.PushGateway.ListPushes()) == 1 })
+	assert.Equal(t, 1, server.CountRows("notifications WHERE type = 'unknown_type' AND attempt_count = 0"))
+}

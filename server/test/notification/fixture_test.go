@@ -36,3 +36,11 @@ func createUserWithDevice(server *testserver.Server) *testserver.User {
 	user.RegisterPushToken()
 	return user
 }
+
+// insertUnknownNotification stores a due notification of a type that only a newer server defines.
+func insertUnknownNotification(recipient *testserver.User) {
+	recipient.T.Helper()
+	recipient.Server.ExecSQL(`
+		INSERT INTO notifications (user_id, type, params, link, created_at, next_attempt_at, retry_until)
+		VALUES ($1, 'unknown_type', '{}', '', $2, $2, $2)`, recipient.ID, recipient.Server.Clock.Now())
+}

@@ -116,3 +116,15 @@ func TestNewNotificationIsPublishedToItsRecipient(t *testing.T) {
 
 	assert.Equal(t, realtime.NewNotificationCreatedMessage(), socket.WaitForMessage(api.RealtimeMessageTypeNotificationCreated))
 }
+
+func TestInboxOmitsAnUnknownType(t *testing.T) {
+	t.Parallel()
+	user := testserver.New(t).CreateUser()
+	insertUnknownNotification(user)
+	createNotification(user, notification.GymClosed{})
+
+	inbox := user.GetInbox(api.ListNotificationsParams{})
+
+	assert.Len(t, inbox.Items, 1)
+	assert.Equal(t, 1, inbox.UnreadCount)
+}
