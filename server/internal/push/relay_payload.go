@@ -24,6 +24,7 @@ type relayNotification struct {
 	Title    string    `json:"title"`
 	Message  string    `json:"message"`
 	Topic    string    `json:"topic,omitempty"`
+	Sound    string    `json:"sound,omitempty"`
 	Data     relayData `json:"data"`
 }
 
@@ -54,6 +55,8 @@ func newRelayRequest(device Device, message Message, iosBundleID string) relayRe
 	if device.Platform == api.PushPlatformIos {
 		notification.Platform = relayPlatformIOS
 		notification.Topic = iosBundleID
+		// Without a sound, iOS does not vibrate either. Android takes both from the channel.
+		notification.Sound = "default"
 	}
 	return relayRequest{Notifications: []relayNotification{notification}}
 }

@@ -77,7 +77,7 @@ func TestRelayReceivesIOSNotificationWithBundleID(t *testing.T) {
 	require.NoError(t, fixture.sendMessage())
 
 	assert.JSONEq(t, `{"notifications": [{
-		"tokens": ["ios-token"], "platform": 1, "topic": "com.example.matspot",
+		"tokens": ["ios-token"], "platform": 1, "topic": "com.example.matspot", "sound": "default",
 		"title": "Northside Combat", "message": "You're booked", "data": {"body": {"link": "matspot://bookings"}}
 	}]}`, <-fixture.requestBodies)
 }
