@@ -53,9 +53,14 @@ func insertBooking(ctx context.Context, tx *postgres.Tx, userID, sessionID uuid.
 	return view.Session, nil
 }
 
+// markBookingCancelled also turns a mark made before the start into a walk-in's, which is never a no-show.
 func markBookingCancelled(ctx context.Context, tx *postgres.Tx, bookingID uuid.UUID, now time.Time) error {
-	_, err := tx.Exec(ctx,
-		`UPDATE bookings SET state = 'cancelled', cancelled_individually_at = $2, updated_at = $2 WHERE id = $1`, bookingID, now)
+	_, err := tx.Exec(ctx, `
+		WITH cancelled AS (
+			UPDATE bookings SET state = 'cancelled', cancelled_individually_at = $2, updated_at = $2 WHERE id = $1
+			RETURNING session_id, user_id
+		)
+		UPDATE attendance SET is_walk_in = true WHERE (session_id, user_id) = (SELECT * FROM cancelled)`, bookingID, now)
 	if err != nil {
 		return fmt.Errorf("cancel booking %s: %w", bookingID, err)
 	}
