@@ -10,13 +10,8 @@ import (
 	"matspot/server/internal/postgres"
 )
 
-const (
-	// TokenLifetime is how long an auth token is valid after its creation or renewal.
-	TokenLifetime = 90 * 24 * time.Hour
-	// tokenLookupTimeout bounds a request's first query, so that an unresponsive
-	// or overloaded database is reported early and before any write.
-	tokenLookupTimeout = 5 * time.Second
-)
+// TokenLifetime is how long an auth token is valid after its creation or renewal.
+const TokenLifetime = 90 * 24 * time.Hour
 
 // Authenticate returns the Principal of token, or ErrUnauthenticated when token is invalid, expired or revoked.
 func (s *Service) Authenticate(ctx context.Context, token string) (Principal, error) {
@@ -24,9 +19,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Principal, er
 	if err != nil {
 		return Principal{}, err
 	}
-	ctx, cancel := context.WithTimeout(ctx, tokenLookupTimeout)
-	defer cancel()
-	if _, err := getAuthToken(ctx, s.pool, principal); err != nil {
+	if err := requireAuthToken(ctx, s.reads, principal); err != nil {
 		return Principal{}, err
 	}
 	return principal, nil

@@ -18,17 +18,31 @@ type authToken struct {
 	codeVerifiedAt *time.Time
 }
 
+const selectAuthTokenSQL = `SELECT code_verified_at FROM auth_tokens WHERE id = $1 AND user_id = $2`
+
 // getAuthToken returns ErrUnauthenticated when the auth token of principal is revoked.
 func getAuthToken(ctx context.Context, db postgres.Querier, principal Principal) (authToken, error) {
-	token := authToken{id: principal.AuthTokenID}
-	err := db.QueryRow(ctx,
-		`SELECT code_verified_at FROM auth_tokens WHERE id = $1 AND user_id = $2`, principal.AuthTokenID, principal.UserID,
-	).Scan(&token.codeVerifiedAt)
+	return scanAuthToken(db.QueryRow(ctx, selectAuthTokenSQL, principal.AuthTokenID, principal.UserID), principal.AuthTokenID)
+}
+
+// requireAuthToken returns the error of getAuthToken.
+func requireAuthToken(ctx context.Context, reads *postgres.ReadPipeline, principal Principal) error {
+	batch := &pgx.Batch{}
+	batch.Queue(selectAuthTokenSQL, principal.AuthTokenID, principal.UserID).QueryRow(func(row pgx.Row) error {
+		_, err := scanAuthToken(row, principal.AuthTokenID)
+		return err
+	})
+	return reads.RunBatch(ctx, batch)
+}
+
+func scanAuthToken(row pgx.Row, authTokenID uuid.UUID) (authToken, error) {
+	token := authToken{id: authTokenID}
+	err := row.Scan(&token.codeVerifiedAt)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return authToken{}, ErrUnauthenticated
 	}
 	if err != nil {
-		return authToken{}, fmt.Errorf("read auth token %s: %w", principal.AuthTokenID, err)
+		return authToken{}, fmt.Errorf("read auth token %s: %w", authTokenID, err)
 	}
 	return token, nil
 }

@@ -12,6 +12,7 @@ import (
 	"matspot/server/internal/clock"
 	"matspot/server/internal/jobs"
 	"matspot/server/internal/mail"
+	"matspot/server/internal/postgres"
 	"matspot/server/internal/ratelimit"
 	"matspot/server/internal/realtime"
 )
@@ -28,6 +29,7 @@ type Config struct {
 // Service signs users in and changes their credentials.
 type Service struct {
 	pool      *pgxpool.Pool
+	reads     *postgres.ReadPipeline
 	clock     clock.Clock
 	limiter   *ratelimit.Limiter
 	mailer    mail.Mailer
@@ -37,10 +39,12 @@ type Service struct {
 }
 
 func NewService(
-	pool *pgxpool.Pool, clock clock.Clock, limiter *ratelimit.Limiter, mailer mail.Mailer, publisher *realtime.Publisher, config Config,
+	pool *pgxpool.Pool, reads *postgres.ReadPipeline, clock clock.Clock,
+	limiter *ratelimit.Limiter, mailer mail.Mailer, publisher *realtime.Publisher, config Config,
 ) *Service {
 	return &Service{
 		pool:      pool,
+		reads:     reads,
 		clock:     clock,
 		limiter:   limiter,
 		mailer:    mailer,

@@ -11,17 +11,19 @@ import (
 	"matspot/server/internal/clock"
 	"matspot/server/internal/membership"
 	"matspot/server/internal/pagination"
+	"matspot/server/internal/postgres"
 )
 
 // Service reads progress. It stores nothing.
 type Service struct {
 	pool        *pgxpool.Pool
+	reads       *postgres.ReadPipeline
 	clock       clock.Clock
 	memberships *membership.Service
 }
 
-func NewService(pool *pgxpool.Pool, clock clock.Clock, memberships *membership.Service) *Service {
-	return &Service{pool: pool, clock: clock, memberships: memberships}
+func NewService(pool *pgxpool.Pool, reads *postgres.ReadPipeline, clock clock.Clock, memberships *membership.Service) *Service {
+	return &Service{pool: pool, reads: reads, clock: clock, memberships: memberships}
 }
 
 // GetProgress returns the figures of userID across all gyms, including gyms that the user has left.
@@ -39,7 +41,7 @@ func (s *Service) GetMemberProgress(ctx context.Context, userID, membershipID uu
 }
 
 func (s *Service) calculateProgress(ctx context.Context, scope attendanceScope) (api.Progress, error) {
-	groups, err := listAttendanceGroups(ctx, s.pool, scope)
+	groups, err := listAttendanceGroups(ctx, s.reads, scope)
 	if err != nil {
 		return api.Progress{}, err
 	}

@@ -31,6 +31,7 @@ func summarizeAttendance(groups []attendanceGroup, now time.Time) api.Progress {
 	for _, group := range groups {
 		attendedDates = append(attendedDates, group.sessionDates...)
 	}
+	slices.SortFunc(attendedDates, time.Time.Compare)
 	currentDate := localtime.GetDate(now, getLatestLocation(groups))
 	weeklyStreaks := calculateStreaks(attendedDates, currentDate)
 	return api.Progress{
@@ -78,16 +79,17 @@ func findNextMilestone(attendanceCount int) *int {
 	return nil
 }
 
-func listRecentDays(attendedDates []time.Time, currentDate time.Time) []api.DailyAttendance {
-	countsByDate := map[time.Time]int{}
-	for _, date := range attendedDates {
-		if getWeekIndex(currentDate)-getWeekIndex(date) < recentWeekCount {
-			countsByDate[date]++
+// listRecentDays counts each of sortedDates in the last recentWeekCount weeks.
+func listRecentDays(sortedDates []time.Time, currentDate time.Time) []api.DailyAttendance {
+	days := []api.DailyAttendance{}
+	for _, date := range sortedDates {
+		if getWeekIndex(currentDate)-getWeekIndex(date) >= recentWeekCount {
+			continue
 		}
-	}
-	days := make([]api.DailyAttendance, 0, len(countsByDate))
-	for _, date := range slices.SortedFunc(maps.Keys(countsByDate), time.Time.Compare) {
-		days = append(days, api.DailyAttendance{Date: types.Date{Time: date}, AttendanceCount: countsByDate[date]})
+		if len(days) == 0 || !days[len(days)-1].Date.Equal(date) {
+			days = append(days, api.DailyAttendance{Date: types.Date{Time: date}})
+		}
+		days[len(days)-1].AttendanceCount++
 	}
 	return days
 }

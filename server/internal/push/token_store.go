@@ -24,11 +24,12 @@ type Device struct {
 // TokenStore keeps device tokens in the push_tokens table.
 type TokenStore struct {
 	pool  *pgxpool.Pool
+	reads *postgres.ReadPipeline
 	clock clock.Clock
 }
 
 func NewTokenStore(pool *pgxpool.Pool, clock clock.Clock) *TokenStore {
-	return &TokenStore{pool: pool, clock: clock}
+	return &TokenStore{pool: pool, reads: postgres.NewReadPipeline(pool, 1), clock: clock}
 }
 
 // SaveToken replaces the device token of registration.AuthTokenID. A device token that another
@@ -57,10 +58,16 @@ func (s *TokenStore) SaveToken(ctx context.Context, registration Registration) e
 // ListDevices returns the 10 most recently registered devices of userID, or ErrUnreachable when
 // there is none.
 func (s *TokenStore) ListDevices(ctx context.Context, userID uuid.UUID) ([]Device, error) {
-	devices, err := postgres.QueryRows(ctx, s.pool, pgx.RowToStructByPos[Device], `
+	var devices []Device
+	batch := &pgx.Batch{}
+	batch.Queue(`
 		SELECT token, platform FROM push_tokens WHERE user_id = $1
-		ORDER BY updated_at DESC, token LIMIT $2`, userID, maxDeviceCount)
-	if err != nil {
+		ORDER BY updated_at DESC, token LIMIT $2`, userID, maxDeviceCount,
+	).Query(func(rows pgx.Rows) (err error) {
+		devices, err = pgx.CollectRows(rows, pgx.RowToStructByPos[Device])
+		return err
+	})
+	if err := s.reads.RunBatch(ctx, batch); err != nil {
 		return nil, fmt.Errorf("list push tokens of user %s: %w", userID, err)
 	}
 	if len(devices) == 0 {

@@ -21,7 +21,7 @@ func (s *Service) ListGymClosures(ctx context.Context, userID, gymID uuid.UUID) 
 	if err := authz.RequireAdmin(ctx, s.pool, userID, gymID); err != nil {
 		return api.GymClosureList{}, err
 	}
-	location, err := getVisibleGymLocation(ctx, s.pool, userID, gymID)
+	location, err := getVisibleGymLocation(ctx, s.reads, userID, gymID)
 	if err != nil {
 		return api.GymClosureList{}, err
 	}

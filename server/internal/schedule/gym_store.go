@@ -15,13 +15,15 @@ import (
 )
 
 // getVisibleGymLocation returns gymview.ErrNotFound unless gymID is listed or userID is its member.
-func getVisibleGymLocation(ctx context.Context, db postgres.Querier, userID, gymID uuid.UUID) (*time.Location, error) {
+func getVisibleGymLocation(ctx context.Context, reads *postgres.ReadPipeline, userID, gymID uuid.UUID) (*time.Location, error) {
 	var timezone string
-	err := db.QueryRow(ctx, `
+	batch := &pgx.Batch{}
+	batch.Queue(`
 		SELECT timezone FROM gyms
 		WHERE id = $1 AND (is_listed OR EXISTS (SELECT FROM memberships WHERE gym_id = $1 AND user_id = $2 AND state = 'active'))`,
 		gymID, userID,
-	).Scan(&timezone)
+	).QueryRow(func(row pgx.Row) error { return row.Scan(&timezone) })
+	err := reads.RunBatch(ctx, batch)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return nil, gymview.ErrNotFound
 	}

@@ -18,11 +18,11 @@ func (s *Service) GetSchedule(ctx context.Context, userID, gymID uuid.UUID, para
 	if err := checkDateRange("to_date", params.FromDate.Time, params.ToDate.Time, maxScheduleDayCount); err != nil {
 		return api.Schedule{}, err
 	}
-	location, err := getVisibleGymLocation(ctx, s.pool, userID, gymID)
+	location, err := getVisibleGymLocation(ctx, s.reads, userID, gymID)
 	if err != nil {
 		return api.Schedule{}, err
 	}
-	return getSchedule(ctx, s.pool, userID, gymID, params, location)
+	return getSchedule(ctx, s.reads, userID, gymID, params, location)
 }
 
 // GetSession returns sessionID with the booking of userID. A session of an

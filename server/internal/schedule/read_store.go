@@ -14,7 +14,7 @@ import (
 )
 
 func getSchedule(
-	ctx context.Context, db postgres.Querier, userID, gymID uuid.UUID, params api.GetScheduleParams, location *time.Location,
+	ctx context.Context, reads *postgres.ReadPipeline, userID, gymID uuid.UUID, params api.GetScheduleParams, location *time.Location,
 ) (api.Schedule, error) {
 	from, until := resolveDateRange(params.FromDate.Time, params.ToDate.Time, location)
 
@@ -25,7 +25,7 @@ func getSchedule(
 	batch.Queue(`SELECT min(starts_at) FROM sessions WHERE gym_id = $1 AND starts_at >= $2 AND state <> 'cancelled'`, gymID, until).
 		QueryRow(func(row pgx.Row) error { return row.Scan(&schedule.NextSessionStartsAt) })
 	queueListClosures(batch, gymID, params.FromDate.Time, params.ToDate.Time, &schedule.Closures)
-	if err := db.SendBatch(ctx, batch).Close(); err != nil {
+	if err := reads.RunBatch(ctx, batch); err != nil {
 		return api.Schedule{}, fmt.Errorf("read schedule of gym %s: %w", gymID, err)
 	}
 

@@ -15,6 +15,7 @@ import (
 	"matspot/server/internal/clock"
 	"matspot/server/internal/jobs"
 	"matspot/server/internal/notification"
+	"matspot/server/internal/postgres"
 	"matspot/server/internal/realtime"
 	"matspot/server/internal/recurring"
 )
@@ -22,6 +23,7 @@ import (
 // Service implements the schedule use cases.
 type Service struct {
 	pool              *pgxpool.Pool
+	reads             *postgres.ReadPipeline
 	clock             clock.Clock
 	publisher         *realtime.Publisher
 	notifications     *notification.Service
@@ -30,11 +32,11 @@ type Service struct {
 }
 
 func NewService(
-	pool *pgxpool.Pool, clock clock.Clock, publisher *realtime.Publisher,
+	pool *pgxpool.Pool, reads *postgres.ReadPipeline, clock clock.Clock, publisher *realtime.Publisher,
 	notifications *notification.Service, bookings *booking.Service, recurringBookings *recurring.Service,
 ) *Service {
 	return &Service{
-		pool: pool, clock: clock, publisher: publisher,
+		pool: pool, reads: reads, clock: clock, publisher: publisher,
 		notifications: notifications, bookings: bookings, recurringBookings: recurringBookings,
 	}
 }
