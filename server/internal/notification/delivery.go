@@ -20,25 +20,28 @@ const (
 // errEmailRequired moves a notification from the push channel to the email channel.
 var errEmailRequired = errors.New("recipient is reachable by email only")
 
-// attemptDelivery sends one claimed notification and saves the outcome. It holds no database
-// connection while it waits for the relay or the SMTP server.
-func (s *Service) attemptDelivery(ctx context.Context, channel *deliveryChannel, claimed claimedNotification) error {
+// attemptDelivery sends one claimed notification, and schedules another attempt unless isFinished.
+// It holds no database connection while it waits for the relay or the SMTP server.
+func (s *Service) attemptDelivery(ctx context.Context, channel *deliveryChannel, claimed claimedNotification) (isFinished bool, err error) {
 	sendErr := s.sendNotification(ctx, channel, claimed)
-
-	// The outcome is saved during shutdown too, so that a restart does not repeat the delivery.
-	saveCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), saveTimeout)
-	defer cancel()
-	switch {
-	case sendErr == nil:
-		return finishDelivery(saveCtx, s.pool, claimed.ID)
-	case errors.Is(sendErr, errEmailRequired):
-		defer s.emailChannel.wakeWorker()
-		return moveToEmailChannel(saveCtx, s.pool, claimed.ID, s.clock.Now())
-	default:
-		s.logger.WarnContext(ctx, "notification delivery failed",
-			"notification_id", claimed.ID, "channel", channel.name, "attempt_count", claimed.AttemptCount, "error", sendErr)
-		return scheduleRetry(saveCtx, s.pool, claimed.ID, claimed.ClaimedAt.Add(calculateRetryDelay(claimed.AttemptCount)))
+	if sendErr == nil {
+		return true, nil
 	}
+
+	saveCtx, cancel := newSaveContext(ctx)
+	defer cancel()
+	if errors.Is(sendErr, errEmailRequired) {
+		defer s.emailChannel.wakeWorker()
+		return false, moveToEmailChannel(saveCtx, s.pool, claimed.ID, s.clock.Now())
+	}
+	s.logger.WarnContext(ctx, "notification delivery failed",
+		"notification_id", claimed.ID, "channel", channel.name, "attempt_count", claimed.AttemptCount, "error", sendErr)
+	return false, scheduleRetry(saveCtx, s.pool, claimed.ID, claimed.ClaimedAt.Add(calculateRetryDelay(claimed.AttemptCount)))
+}
+
+// newSaveContext outlives ctx, so that an outcome is saved during shutdown too and a restart does not repeat the delivery.
+func newSaveContext(ctx context.Context) (context.Context, context.CancelFunc) {
+	return context.WithTimeout(context.WithoutCancel(ctx), saveTimeout)
 }
 
 // calculateRetryDelay doubles initialRetryDelay for each further attempt, up to maxRetryDelay.

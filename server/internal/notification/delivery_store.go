@@ -3,6 +3,7 @@ package notification
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -36,7 +37,7 @@ type claimQuery struct {
 	limit          int
 }
 
-// claimDueNotifications wraps the channel, time and limit in subqueries. When
+// claimDueNotifications wraps the parameters of its conditions in subqueries. When
 // PostgreSQL sees their values, it plans the statement again for every call.
 func claimDueNotifications(ctx context.Context, db postgres.Querier, query claimQuery) ([]claimedNotification, error) {
 	return postgres.QueryRows(ctx, db, pgx.RowToStructByName[claimedNotification], `
@@ -46,7 +47,7 @@ func claimDueNotifications(ctx context.Context, db postgres.Querier, query claim
 		WHERE u.id = n.user_id AND n.id = ANY (ARRAY(
 			SELECT id FROM notifications
 			WHERE delivery_channel = (SELECT $1::text) AND next_attempt_at <= (SELECT $2::timestamptz)
-				AND id <> ALL (coalesce($4::uuid[], '{}')) AND type = ANY ($6)
+				AND id <> ALL (coalesce((SELECT $4::uuid[]), '{}')) AND type = ANY ((SELECT $6::text[])::text[])
 			ORDER BY next_attempt_at
 			LIMIT (SELECT $5::integer)
 			FOR UPDATE SKIP LOCKED))
@@ -58,10 +59,23 @@ func claimDueNotifications(ctx context.Context, db postgres.Querier, query claim
 		query.channelName, query.now, query.leaseExpiresAt, query.excludedIDs, query.limit, definedTypes)
 }
 
-func finishDelivery(ctx context.Context, db postgres.Querier, notificationID uuid.UUID) error {
-	_, err := db.Exec(ctx, `UPDATE notifications SET next_attempt_at = NULL WHERE id = $1`, notificationID)
+// finishDeliveries updates the unlocked rows together and the others one by one. Waiting for
+// one row while holding another could deadlock with a change to a whole inbox.
+func finishDeliveries(ctx context.Context, db postgres.Querier, notificationIDs []uuid.UUID) error {
+	updatedIDs, err := postgres.QueryRows(ctx, db, pgx.RowTo[uuid.UUID], `
+		UPDATE notifications SET next_attempt_at = NULL
+		WHERE id = ANY (ARRAY(SELECT id FROM notifications WHERE id = ANY ((SELECT $1::uuid[])::uuid[]) FOR UPDATE SKIP LOCKED))
+		RETURNING id`, notificationIDs)
 	if err != nil {
-		return fmt.Errorf("finish delivery of notification %s: %w", notificationID, err)
+		return fmt.Errorf("finish delivery of %d notifications: %w", len(notificationIDs), err)
+	}
+	for _, notificationID := range notificationIDs {
+		if slices.Contains(updatedIDs, notificationID) {
+			continue
+		}
+		if _, err := db.Exec(ctx, `UPDATE notifications SET next_attempt_at = NULL WHERE id = $1`, notificationID); err != nil {
+			return fmt.Errorf("finish delivery of notification %s: %w", notificationID, err)
+		}
 	}
 	return nil
 }

@@ -14,15 +14,15 @@ const (
 	channelPush  = "push"
 	channelEmail = "email"
 
-	pushConcurrency  = 16
+	pushConcurrency  = 64
 	pushTimeout      = 10 * time.Second
 	emailConcurrency = 8
 	emailTimeout     = time.Minute
 
 	// pollInterval finds due retries and the notifications of a replica that has stopped.
 	pollInterval = time.Second
-	// claimInterval lets notifications accumulate under load, so that one query claims several.
-	claimInterval = 5 * time.Millisecond
+	// claimInterval lets notifications accumulate under load, so that one query claims or finishes several.
+	claimInterval = 20 * time.Millisecond
 )
 
 type deliverFunc func(ctx context.Context, claimed claimedNotification, rendered renderedDraft) error
@@ -62,35 +62,59 @@ func (s *Service) RunDelivery(ctx context.Context) {
 	workers.Wait()
 }
 
+type attemptResult struct {
+	notificationID uuid.UUID
+	isFinished     bool
+}
+
 func (s *Service) runWorker(ctx context.Context, channel *deliveryChannel) {
 	var attempts sync.WaitGroup
-	defer attempts.Wait()
 	pollTicker := time.NewTicker(pollInterval)
 	defer pollTicker.Stop()
 	inFlightIDs := map[uuid.UUID]struct{}{}
-	finishedIDs := make(chan uuid.UUID, channel.concurrency)
+	results := make(chan attemptResult, channel.concurrency)
 
 	for ctx.Err() == nil {
-		for range len(finishedIDs) {
-			delete(inFlightIDs, <-finishedIDs)
-		}
+		s.saveResults(ctx, results, inFlightIDs)
 		for _, claimed := range s.claimNotifications(ctx, channel, slices.Collect(maps.Keys(inFlightIDs))) {
 			inFlightIDs[claimed.ID] = struct{}{}
 			attempts.Go(func() {
-				if err := s.attemptDelivery(ctx, channel, claimed); err != nil {
+				isFinished, err := s.attemptDelivery(ctx, channel, claimed)
+				if err != nil {
 					s.logger.ErrorContext(ctx, "save delivery outcome", "notification_id", claimed.ID, "error", err)
 				}
-				finishedIDs <- claimed.ID
+				results <- attemptResult{notificationID: claimed.ID, isFinished: isFinished}
+				channel.wakeWorker()
 			})
 		}
 		time.Sleep(claimInterval)
 		select {
-		case id := <-finishedIDs:
-			delete(inFlightIDs, id)
 		case <-channel.wakeSignal:
 		case <-pollTicker.C:
 		case <-ctx.Done():
 		}
+	}
+	attempts.Wait()
+	s.saveResults(ctx, results, inFlightIDs)
+}
+
+// saveResults removes the buffered results from inFlightIDs, and stores the finished ones.
+func (s *Service) saveResults(ctx context.Context, results <-chan attemptResult, inFlightIDs map[uuid.UUID]struct{}) {
+	var finishedIDs []uuid.UUID
+	for range len(results) {
+		result := <-results
+		delete(inFlightIDs, result.notificationID)
+		if result.isFinished {
+			finishedIDs = append(finishedIDs, result.notificationID)
+		}
+	}
+	if len(finishedIDs) == 0 {
+		return
+	}
+	saveCtx, cancel := newSaveContext(ctx)
+	defer cancel()
+	if err := finishDeliveries(saveCtx, s.pool, finishedIDs); err != nil {
+		s.logger.ErrorContext(ctx, "save delivery outcomes", "error", err)
 	}
 }
 

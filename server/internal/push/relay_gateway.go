@@ -16,7 +16,7 @@ import (
 const (
 	maxRelayResponseBytes = 64 << 10
 	// maxIdleRelayConnections lets every concurrent delivery reuse its connection. The default is 2.
-	maxIdleRelayConnections = 32
+	maxIdleRelayConnections = 64
 )
 
 // RelayConfig describes a Gorush relay. URL is its base address; an empty URL disables push.

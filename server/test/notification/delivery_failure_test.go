@@ -10,6 +10,7 @@ import (
 
 	"matspot/server/api"
 	"matspot/server/internal/notification"
+	"matspot/server/internal/postgres"
 	"matspot/server/test/fakes"
 	"matspot/server/test/testserver"
 )
@@ -140,4 +141,25 @@ func TestUnknownTypeStaysUnclaimedForANewerReplica(t *testing.T) {
 
 	server.WaitUntil("the known type is pushed", func() bool { return len(server.PushGateway.ListPushes()) == 1 })
 	assert.Equal(t, 1, server.CountRows("notifications WHERE type = 'unknown_type' AND attempt_count = 0"))
+}
+
+func TestDeliveryIsSavedWhenItsRowWasLocked(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	user := createUserWithDevice(server)
+	sendStarted, rowLocked := make(chan struct{}), make(chan struct{})
+	server.PushGateway.SetInterceptor(func(context.Context) error {
+		close(sendStarted)
+		<-rowLocked
+		return nil
+	})
+	createNotification(user, notification.GymClosed{})
+	<-sendStarted
+
+	server.RunWithRowLock("notifications", user.ListNotifications()[0].ID, func(tx *postgres.Tx) {
+		close(rowLocked)
+		server.WaitForLockWaiters(tx, 1)
+	})
+
+	assert.Len(t, user.ListPushes(), 1)
 }
