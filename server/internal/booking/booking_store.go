@@ -39,13 +39,17 @@ func getBookingKeys(ctx context.Context, db postgres.Querier, bookingID uuid.UUI
 
 // insertBooking inserts a booking and returns the resulting session as userID sees it.
 func insertBooking(ctx context.Context, tx *postgres.Tx, userID, sessionID uuid.UUID, state api.BookingState, now time.Time) (api.Session, error) {
+	// With a CASE on state instead, PostgreSQL would plan the statement again for every call.
+	waitPositionSQL := `NULL`
+	if state == api.BookingStateWaitlisted {
+		waitPositionSQL = `(SELECT coalesce(max(wait_position), 0) + 1 FROM bookings WHERE session_id = $1 AND state = 'waitlisted')`
+	}
+
 	var view sessionview.View
 	batch := &pgx.Batch{}
 	batch.Queue(`
 		INSERT INTO bookings (session_id, user_id, state, wait_position, created_at, updated_at)
-		VALUES ($1, $2, $3, CASE WHEN $3 = 'waitlisted' THEN (
-			SELECT coalesce(max(wait_position), 0) + 1 FROM bookings WHERE session_id = $1 AND state = 'waitlisted'
-		) END, $4, $4)`, sessionID, userID, state, now)
+		VALUES ($1, $2, $3, `+waitPositionSQL+`, $4, $4)`, sessionID, userID, state, now)
 	sessionview.QueueGetView(batch, userID, sessionID, &view)
 	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return api.Session{}, fmt.Errorf("insert booking of user %s in session %s: %w", userID, sessionID, err)

@@ -8,6 +8,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -28,21 +29,22 @@ type View struct {
 	IsGymListed bool
 }
 
-const selectViewSQL = `
-	SELECT ` + sessionColumns + `, coalesce(m.role, ''), g.is_listed
-	FROM ` + sessionTables + `
+// selectViewSQL has positional parameters, because pgx parses a statement with named ones on every call.
+var selectViewSQL = strings.ReplaceAll(`
+	SELECT `+sessionColumns+`, coalesce(m.role, ''), g.is_listed
+	FROM `+sessionTables+`
 	LEFT JOIN memberships m ON m.user_id = @viewer_id AND m.gym_id = s.gym_id AND m.state = 'active'
-	WHERE s.id = @session_id`
+	WHERE s.id = $2`, "@viewer_id", "$1")
 
 // GetView returns sessionID as viewerID sees it, or ErrNotFound.
 func GetView(ctx context.Context, db postgres.Querier, viewerID, sessionID uuid.UUID) (View, error) {
-	row := db.QueryRow(ctx, selectViewSQL, pgx.NamedArgs{"viewer_id": viewerID, "session_id": sessionID})
+	row := db.QueryRow(ctx, selectViewSQL, viewerID, sessionID)
 	return scanView(row, sessionID)
 }
 
 // QueueGetView adds GetView to batch. Closing the batch's results sets view.
 func QueueGetView(batch *pgx.Batch, viewerID, sessionID uuid.UUID, view *View) {
-	query := batch.Queue(selectViewSQL, pgx.NamedArgs{"viewer_id": viewerID, "session_id": sessionID})
+	query := batch.Queue(selectViewSQL, viewerID, sessionID)
 	query.QueryRow(func(row pgx.Row) (err error) {
 		*view, err = scanView(row, sessionID)
 		return err
