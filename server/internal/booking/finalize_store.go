@@ -36,7 +36,9 @@ func markSessionsFinalized(ctx context.Context, tx *postgres.Tx, sessions []sess
 	}
 	batch := &pgx.Batch{}
 	batch.Queue(`UPDATE bookings SET state = 'promoted_gone', updated_at = $2 WHERE session_id = ANY($1) AND state = 'waitlisted'`, sessionIDs, now)
-	batch.Queue(`UPDATE sessions SET state = 'done' WHERE id = ANY($1) AND ends_at <= $2`, sessionIDs, now)
+	batch.Queue(`
+		WITH done AS (UPDATE sessions SET state = 'done' WHERE id = ANY($1) AND ends_at <= $2 RETURNING id)
+		UPDATE bookings SET is_session_done = true WHERE session_id IN (SELECT id FROM done) AND state <> 'cancelled'`, sessionIDs, now)
 	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return fmt.Errorf("finalize %d sessions: %w", len(sessions), err)
 	}

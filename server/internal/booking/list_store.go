@@ -58,7 +58,7 @@ func listBookedSessionPage(
 	ctx context.Context, db postgres.Querier, userID uuid.UUID, params api.ListMyBookingsParams, now time.Time,
 ) (api.SessionPage, error) {
 	query := sessionview.PageQuery{
-		Condition: `b.id IS NOT NULL AND s.ends_at > @now`,
+		Condition: `NOT b.is_session_done AND s.ends_at > @now`,
 		Args:      pgx.NamedArgs{"now": now},
 		Cursor:    params.Cursor,
 		Limit:     params.Limit,
