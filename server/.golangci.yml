@@ -62,7 +62,7 @@ linters:
         infrastructure:
           list-mode: lax
           files:
-            - '**/internal/{apperror,authz,clock,config,jobs,localtime,mail,metrics,optional,pagination}/*'
+            - '**/internal/{apperror,authz,clock,config,jobs,jsoncache,localtime,mail,metrics,optional,pagination}/*'
             - '**/internal/{postgres,push,ratelimit,realtime,translation,upload,webpage}/*'
             - '!$test'
           allow:

@@ -1112,11 +1112,12 @@ paths:
       operationId: listOpenEvents
       tags: [events]
       summary: Lists all open events of the next 180 days.
+      description: The list is the same for every caller. /me/events has the caller's signups.
       responses:
         '200':
           description: OK
           content:
-            application/json: { schema: { $ref: '#/components/schemas/EventList' } }
+            application/json: { schema: { $ref: '#/components/schemas/OpenEventList' } }
         default: { $ref: '#/components/responses/Failure' }
 
   /events/{id}:
@@ -2630,7 +2631,8 @@ components:
     EventState:
       type: string
       enum: [scheduled, cancelled]
-    Event:
+    EventDetails:
+      description: The part of an event that does not depend on the caller.
       type: object
       required:
         - id
@@ -2649,7 +2651,6 @@ components:
         - signup_count
         - is_open
         - state
-        - is_signed_up
       properties:
         id: { type: string, format: uuid }
         gym_id: { type: string, format: uuid }
@@ -2668,12 +2669,18 @@ components:
         signup_count: { type: integer }
         is_open: { type: boolean }
         state: { $ref: '#/components/schemas/EventState' }
-        is_signed_up: { type: boolean }
-    EventList:
+    Event:
+      allOf:
+        - $ref: '#/components/schemas/EventDetails'
+        - type: object
+          required: [is_signed_up]
+          properties:
+            is_signed_up: { type: boolean }
+    OpenEventList:
       type: object
       required: [items]
       properties:
-        items: { type: array, items: { $ref: '#/components/schemas/Event' } }
+        items: { type: array, items: { $ref: '#/components/schemas/EventDetails' } }
     EventPage:
       type: object
       required: [items]

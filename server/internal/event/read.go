@@ -10,18 +10,9 @@ import (
 	"matspot/server/internal/pagination"
 )
 
-const openEventRangeDays = 180
-
 // GetEvent returns ErrNotFound for a members-only event unless userID is a member of its gym.
 func (s *Service) GetEvent(ctx context.Context, userID, eventID uuid.UUID) (api.Event, error) {
 	return getVisibleEvent(ctx, s.pool, userID, eventID)
-}
-
-// ListOpenEvents returns the unfinished open events of all gyms that start within 180 days.
-func (s *Service) ListOpenEvents(ctx context.Context, userID uuid.UUID) (api.EventList, error) {
-	now := s.clock.Now()
-	items, err := listOpenEvents(ctx, s.pool, userID, now, now.AddDate(0, 0, openEventRangeDays))
-	return api.EventList{Items: items}, err
 }
 
 // ListGymEvents returns the events of gymID that userID may see, including cancelled ones.

@@ -16,12 +16,15 @@ import (
 	"matspot/server/internal/postgres"
 )
 
+// eventDetailsColumns selects api.EventDetails and the time zone, for the event e and its gym g.
+const eventDetailsColumns = `
+	e.id, e.gym_id, g.name AS gym_name, g.address AS gym_address, g.city AS gym_city, g.lat AS gym_lat, g.lng AS gym_lng,
+	e.type, e.title, e.description, e.price_note, e.starts_at, e.ends_at, e.capacity, e.is_open, e.state, g.timezone,
+	(SELECT count(*) FROM event_signups WHERE event_id = e.id AND state = 'signed_up') AS signup_count`
+
 // selectVisibleEventsSQL selects the open events, and all events of the gyms of @viewer_id.
 const selectVisibleEventsSQL = `
-	SELECT e.id, e.gym_id, g.name, g.address, g.city, g.lat, g.lng, g.timezone,
-		e.type, e.title, e.description, e.price_note, e.starts_at, e.ends_at, e.capacity, e.is_open, e.state,
-		(SELECT count(*) FROM event_signups WHERE event_id = e.id AND state = 'signed_up'),
-		own_signup.id IS NOT NULL
+	SELECT ` + eventDetailsColumns + `, own_signup.id IS NOT NULL AS is_signed_up
 	FROM events e
 	JOIN gyms g ON g.id = e.gym_id
 	LEFT JOIN event_signups own_signup
@@ -29,17 +32,15 @@ const selectVisibleEventsSQL = `
 	WHERE (e.is_open OR e.gym_id IN (SELECT gym_id FROM memberships WHERE user_id = @viewer_id AND state = 'active'))`
 
 func scanEvent(row pgx.CollectableRow) (api.Event, error) {
-	var event api.Event
-	var timezone string
-	err := row.Scan(
-		&event.ID, &event.GymID, &event.GymName, &event.GymAddress, &event.GymCity, &event.GymLat, &event.GymLng, &timezone,
-		&event.Type, &event.Title, &event.Description, &event.PriceNote, &event.StartsAt, &event.EndsAt,
-		&event.Capacity, &event.IsOpen, &event.State, &event.SignupCount, &event.IsSignedUp)
+	event, err := pgx.RowToStructByName[struct {
+		api.Event
+		Timezone string
+	}](row)
 	if err != nil {
 		return api.Event{}, err
 	}
-	err = localtime.ConvertToTimezone(timezone, &event.StartsAt, &event.EndsAt)
-	return event, err
+	err = localtime.ConvertToTimezone(event.Timezone, &event.StartsAt, &event.EndsAt)
+	return event.Event, err
 }
 
 func getVisibleEvent(ctx context.Context, db postgres.Querier, viewerID, eventID uuid.UUID) (api.Event, error) {
@@ -52,17 +53,6 @@ func getVisibleEvent(ctx context.Context, db postgres.Querier, viewerID, eventID
 		return api.Event{}, fmt.Errorf("read event %s: %w", eventID, err)
 	}
 	return event, nil
-}
-
-func listOpenEvents(ctx context.Context, db postgres.Querier, viewerID uuid.UUID, now, latestStart time.Time) ([]api.Event, error) {
-	events, err := postgres.QueryRows(ctx, db, scanEvent, selectVisibleEventsSQL+`
-		AND e.is_open AND e.state = 'scheduled' AND e.ends_at > @now AND e.starts_at <= @latest_start
-		ORDER BY e.starts_at, e.id`,
-		pgx.NamedArgs{"viewer_id": viewerID, "now": now, "latest_start": latestStart})
-	if err != nil {
-		return nil, fmt.Errorf("list open events: %w", err)
-	}
-	return events, nil
 }
 
 // pageQuery selects unfinished events, earliest first, or with isPast the others, latest first.

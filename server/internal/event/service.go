@@ -7,6 +7,7 @@ import (
 
 	"matspot/server/api"
 	"matspot/server/internal/clock"
+	"matspot/server/internal/jsoncache"
 	"matspot/server/internal/notification"
 	"matspot/server/internal/postgres"
 	"matspot/server/internal/realtime"
@@ -14,10 +15,11 @@ import (
 
 // Service implements the event rules.
 type Service struct {
-	pool          *pgxpool.Pool
-	clock         clock.Clock
-	publisher     *realtime.Publisher
-	notifications *notification.Service
+	pool           *pgxpool.Pool
+	clock          clock.Clock
+	publisher      *realtime.Publisher
+	notifications  *notification.Service
+	openEventCache jsoncache.Cache
 }
 
 func NewService(pool *pgxpool.Pool, clock clock.Clock, publisher *realtime.Publisher, notifications *notification.Service) *Service {

@@ -11,6 +11,7 @@ import (
 	"matspot/server/internal/authz"
 	"matspot/server/internal/clock"
 	"matspot/server/internal/event"
+	"matspot/server/internal/jsoncache"
 	"matspot/server/internal/membership"
 	"matspot/server/internal/notification"
 	"matspot/server/internal/postgres"
@@ -39,7 +40,7 @@ type Service struct {
 	memberships    *membership.Service
 	schedule       *schedule.Service
 	events         *event.Service
-	directoryCache directoryCache
+	directoryCache jsoncache.Cache
 }
 
 func NewService(pool *pgxpool.Pool, clock clock.Clock, dependencies Dependencies) *Service {

@@ -18,8 +18,8 @@ func (h *Handler) ListGymEvents(ctx context.Context, request ListGymEventsReques
 }
 
 func (h *Handler) ListOpenEvents(ctx context.Context, _ ListOpenEventsRequestObject) (ListOpenEventsResponseObject, error) {
-	events, err := h.Events.ListOpenEvents(ctx, getProfileID(ctx))
-	return ListOpenEvents200JSONResponse(events), err
+	events, err := h.Events.ListOpenEvents(ctx)
+	return newCachedResponse(ctx, events), err
 }
 
 func (h *Handler) GetEvent(ctx context.Context, request GetEventRequestObject) (GetEventResponseObject, error) {

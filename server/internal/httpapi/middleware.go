@@ -19,7 +19,6 @@ const serverTimeLayout = "2006-01-02T15:04:05.000Z07:00"
 
 // compressedRoutes return unpaginated lists. Elsewhere, compression costs more CPU time than the query.
 var compressedRoutes = map[string]bool{
-	"/open-events":                 true,
 	"/gyms/:id/exports/members":    true,
 	"/gyms/:id/exports/attendance": true,
 	"/me/export":                   true,

@@ -113,9 +113,9 @@ func (u *User) ListMyEvents() []api.Event {
 }
 
 // ListOpenEvents returns the open events of all gyms.
-func (u *User) ListOpenEvents() []api.Event {
+func (u *User) ListOpenEvents() []api.EventDetails {
 	u.T.Helper()
-	return Decode[api.EventList](u.ReadResponse(u.Client.ListOpenEvents(u.T.Context()))).Items
+	return Decode[api.OpenEventList](u.ReadResponse(u.Client.ListOpenEvents(u.T.Context()))).Items
 }
 
 // ListGymEvents returns one page of a gym's events.
