@@ -32,8 +32,8 @@ test('ranks the largest city first for a partial name', () => {
   expect(searchCities('berl')[0]?.name).toBe('Berlin');
 });
 
-test("ranks a city's own name before another city's alias", () => {
-  expect(searchCities('wien').map(({ name }) => name)).toEqual(['Wiener Neustadt', 'Vienna']);
+test("ranks a city's local name before a smaller city that starts with it", () => {
+  expect(searchCities('wien').map(({ name }) => name)).toEqual(['Vienna', 'Wiener Neustadt']);
 });
 
 test.each(['porto', 'paris', 'berl'])('lists no obscure alias for "%s"', (query) => {

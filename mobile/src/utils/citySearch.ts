@@ -77,6 +77,9 @@ function rankMatches(candidates: CityEntry[], text: string): CityEntry[] {
       index <= (largestMatch?.index ?? Infinity) && names.includes(aliasPattern),
   );
 
+  // "Wien" lists Vienna before Wiener Neustadt.
+  if (largestMatch && prefixMatches.length > 0) prefixMatches.unshift(largestMatch);
+
   return [...new Set([...exactMatches, ...prefixMatches, ...aliasMatches, ...wordMatches])];
 }
 
