@@ -103,6 +103,7 @@ describe('Open events', () => {
   // The list has the open events of every gym, so these tests have their own server.
   let openServer: DevServer;
   let listedGymId: string;
+  let munichEventId: string;
 
   beforeAll(async () => {
     openServer = await startDevServer();
@@ -110,7 +111,7 @@ describe('Open events', () => {
     await createEvent(potsdamGym, { title: 'Potsdam open mat', is_open: true });
     await createEvent(potsdamGym, { title: 'Team meeting' });
     const munichGym = await createGym(openServer, { lat: 48.12, lng: 11.56 });
-    await createEvent(munichGym, { title: 'Munich camp', is_open: true });
+    munichEventId = (await createEvent(munichGym, { title: 'Munich camp', is_open: true })).id;
     listedGymId = potsdamGym.id;
   });
 
@@ -134,6 +135,20 @@ describe('Open events', () => {
     expect(await screen.findByText('Potsdam open mat')).toBeOnTheScreen();
     expect(await screen.findByText('Munich camp')).toBeOnTheScreen();
     expect(screen.queryByText('Team meeting')).not.toBeOnTheScreen();
+  });
+
+  test('labels only the events that the user signed up for', async () => {
+    const account = await createUser(openServer);
+    await signUpForEvent(account, munichEventId);
+
+    await renderApp({ account, link: EVENTS_LINK });
+
+    expect(await screen.findByRole('button', { name: /Munich camp/ })).toHaveTextContent(
+      /Signed up/,
+    );
+    expect(await screen.findByRole('button', { name: /Potsdam open mat/ })).not.toHaveTextContent(
+      /Signed up/,
+    );
   });
 
   test('Near me shows distances and hides events beyond 200 km', async () => {

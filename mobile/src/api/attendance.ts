@@ -22,7 +22,7 @@ import {
   type Session,
 } from './generated';
 import { getProfileHeaders } from './httpClient';
-import { cursorPagination, flattenPages, MAX_PAGE_SIZE } from './pagination';
+import { cursorPagination, fetchAllPages, flattenPages } from './pagination';
 import { useLiveInfiniteQuery, useLiveQuery, type VisibilityOptions } from './realtime/liveQuery';
 
 /** A session that started two days ago and ended after midnight can still be marked. */
@@ -142,20 +142,14 @@ export function useMemberNames(gymId: string): UseQueryResult<MemberName[]> {
 }
 
 async function fetchMemberNames(userId: string, gymId: string): Promise<MemberName[]> {
-  const names: MemberName[] = [];
-  let cursor: string | undefined;
-  do {
-    const { data } = await listMembers({
-      path: { id: gymId },
-      query: { cursor, limit: MAX_PAGE_SIZE },
-      headers: getProfileHeaders(userId),
-    });
-    for (const { user_id, display_name, photo_url } of data.items) {
-      names.push({ user_id, display_name, photo_url });
-    }
-    cursor = data.next_cursor;
-  } while (cursor !== undefined);
-  return names;
+  const members = await fetchAllPages((query) =>
+    listMembers({ path: { id: gymId }, query, headers: getProfileHeaders(userId) }),
+  );
+  return members.map(({ user_id, display_name, photo_url }) => ({
+    user_id,
+    display_name,
+    photo_url,
+  }));
 }
 
 /** Writes confirmed marks into the cached roster, so that they stay visible once dequeued. */

@@ -27,7 +27,7 @@ import {
 } from './generated';
 import { getProfileHeaders } from './httpClient';
 import { getInitialDataOptions } from './listCache';
-import { cursorPagination, flattenPages, MAX_PAGE_SIZE } from './pagination';
+import { cursorPagination, fetchAllPages, flattenPages, MAX_PAGE_SIZE } from './pagination';
 import { useLiveInfiniteQuery, useLiveQuery } from './realtime/liveQuery';
 import { sendVerifiedWrite } from './verifiedWrite';
 
@@ -73,11 +73,23 @@ export function useOpenEvents(): EventListQuery {
   return useLiveInfiniteQuery({
     ...cursorPagination,
     queryKey: [...eventKeys.lists(profileId), 'open'],
-    queryFn: async (): Promise<EventPage> =>
-      (await listOpenEvents({ headers: getProfileHeaders(profileId) })).data,
+    queryFn: () => fetchOpenEvents(profileId),
     select: flattenPages,
     meta: { invalidatedBy: [{ type: 'event_changed' }] },
   });
+}
+
+/** The server's list is the same for everyone, so this adds the signups of profileId. */
+async function fetchOpenEvents(profileId: string): Promise<EventPage> {
+  const headers = getProfileHeaders(profileId);
+  const [{ data: openEvents }, signedUpEvents] = await Promise.all([
+    listOpenEvents({ headers }),
+    fetchAllPages((query) => listMyEvents({ query, headers })),
+  ]);
+  const signedUpIds = new Set(signedUpEvents.map(({ id }) => id));
+  return {
+    items: openEvents.items.map((event) => ({ ...event, is_signed_up: signedUpIds.has(event.id) })),
+  };
 }
 
 /** Returns the unfinished events that the acting profile has signed up for, across gyms. */

@@ -10,6 +10,23 @@ export const cursorPagination = {
     page.next_cursor,
 };
 
+/** Requests every page of a list and returns all items. */
+export async function fetchAllPages<Item>(
+  fetchPage: (query: {
+    cursor?: string;
+    limit: number;
+  }) => Promise<{ data: { items: Item[]; next_cursor?: string } }>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const { data } = await fetchPage({ cursor, limit: MAX_PAGE_SIZE });
+    items.push(...data.items);
+    cursor = data.next_cursor;
+  } while (cursor !== undefined);
+  return items;
+}
+
 /** Returns the items of all loaded pages. Pass it as the query's select option. */
 export function flattenPages<Item>(data: InfiniteData<{ items: Item[] }>): Item[] {
   return data.pages.flatMap((page) => page.items);
