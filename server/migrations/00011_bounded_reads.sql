@@ -7,6 +7,10 @@ CREATE INDEX bookings_upcoming_idx ON bookings (user_id) WHERE state <> 'cancell
 
 CREATE INDEX sessions_template_scheduled_idx ON sessions (template_id, starts_at) WHERE state = 'scheduled';
 
+-- Recurring bookings are also read for deleted templates.
+DROP INDEX class_templates_gym_idx;
+CREATE INDEX class_templates_gym_idx ON class_templates (gym_id);
+
 -- A report on all members of a gym reads adjacent pages of this index, but one page per member of attendance_user_idx.
 CREATE INDEX attendance_member_idx ON attendance (gym_id, user_id, session_date) INCLUDE (session_id) WHERE status = 'present';
 
