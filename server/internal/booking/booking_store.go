@@ -57,18 +57,28 @@ func insertBooking(ctx context.Context, tx *postgres.Tx, userID, sessionID uuid.
 	return view.Session, nil
 }
 
-// markBookingCancelled also turns a mark made before the start into a walk-in's, which is never a no-show.
-func markBookingCancelled(ctx context.Context, tx *postgres.Tx, bookingID uuid.UUID, now time.Time) error {
-	_, err := tx.Exec(ctx, `
-		WITH cancelled AS (
-			UPDATE bookings SET state = 'cancelled', cancelled_individually_at = $2, updated_at = $2 WHERE id = $1
-			RETURNING session_id, user_id
-		)
-		UPDATE attendance SET is_walk_in = true WHERE (session_id, user_id) = (SELECT * FROM cancelled)`, bookingID, now)
-	if err != nil {
-		return fmt.Errorf("cancel booking %s: %w", bookingID, err)
+// cancelBookingSQL also turns a mark made before the start into a walk-in's, which is never a no-show.
+const cancelBookingSQL = `
+	WITH cancelled AS (
+		UPDATE bookings SET state = 'cancelled', cancelled_individually_at = $2, updated_at = $2 WHERE id = $1
+		RETURNING session_id, user_id
+	)
+	UPDATE attendance SET is_walk_in = true WHERE (session_id, user_id) = (SELECT * FROM cancelled)`
+
+// cancelBookingAndPromote cancels session.MyBooking, promotes as PromoteWaitlistedBookings does,
+// and returns the resulting session as viewerID sees it.
+func cancelBookingAndPromote(
+	ctx context.Context, tx *postgres.Tx, viewerID uuid.UUID, session api.Session, now time.Time,
+) (updatedSession api.Session, promotedUserIDs []uuid.UUID, err error) {
+	var view sessionview.View
+	batch := &pgx.Batch{}
+	batch.Queue(cancelBookingSQL, session.MyBooking.ID, now)
+	queuePromotion(batch, session.ID, now, &promotedUserIDs)
+	sessionview.QueueGetView(batch, viewerID, session.ID, &view)
+	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
+		return api.Session{}, nil, fmt.Errorf("cancel booking %s: %w", session.MyBooking.ID, err)
 	}
-	return nil
+	return view.Session, promotedUserIDs, nil
 }
 
 // PromoteWaitlistedBookings fills the available capacity of sessionID from its
@@ -76,7 +86,17 @@ func markBookingCancelled(ctx context.Context, tx *postgres.Tx, bookingID uuid.U
 // run under the session's lock after every change that frees capacity. It
 // returns the ids of the promoted users, whom the caller notifies in tx.
 func PromoteWaitlistedBookings(ctx context.Context, tx *postgres.Tx, sessionID uuid.UUID, now time.Time) ([]uuid.UUID, error) {
-	userIDs, err := postgres.QueryRows(ctx, tx, pgx.RowTo[uuid.UUID], `
+	var userIDs []uuid.UUID
+	batch := &pgx.Batch{}
+	queuePromotion(batch, sessionID, now, &userIDs)
+	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
+		return nil, fmt.Errorf("promote waitlisted bookings of session %s: %w", sessionID, err)
+	}
+	return userIDs, nil
+}
+
+func queuePromotion(batch *pgx.Batch, sessionID uuid.UUID, now time.Time, promotedUserIDs *[]uuid.UUID) {
+	batch.Queue(`
 		UPDATE bookings SET state = 'booked', wait_position = NULL, updated_at = $2
 		WHERE id = ANY (ARRAY(
 			SELECT id FROM bookings
@@ -84,11 +104,11 @@ func PromoteWaitlistedBookings(ctx context.Context, tx *postgres.Tx, sessionID u
 			ORDER BY wait_position
 			LIMIT (SELECT CASE WHEN starts_at > $2 THEN capacity - booked_count ELSE 0 END FROM sessions WHERE id = $1)
 		))
-		RETURNING user_id`, sessionID, now)
-	if err != nil {
-		return nil, fmt.Errorf("promote waitlisted bookings of session %s: %w", sessionID, err)
-	}
-	return userIDs, nil
+		RETURNING user_id`, sessionID, now,
+	).Query(func(rows pgx.Rows) (err error) {
+		*promotedUserIDs, err = pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
+		return err
+	})
 }
 
 // CancelSessionBookings cancels the booked and waitlisted bookings of sessionIDs, which tx has locked.

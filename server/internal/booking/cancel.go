@@ -87,10 +87,7 @@ func (s *Service) cancelViewerBooking(
 	if err := CheckUpcoming(session.State, session.StartsAt, now); err != nil {
 		return api.Session{}, err
 	}
-	if err := markBookingCancelled(ctx, tx, session.MyBooking.ID, now); err != nil {
-		return api.Session{}, err
-	}
-	promotedUserIDs, err := PromoteWaitlistedBookings(ctx, tx, session.ID, now)
+	updatedSession, promotedUserIDs, err := cancelBookingAndPromote(ctx, tx, viewerID, session, now)
 	if err != nil {
 		return api.Session{}, err
 	}
@@ -99,5 +96,5 @@ func (s *Service) cancelViewerBooking(
 		return api.Session{}, err
 	}
 	s.publishBookingChange(tx, viewerID, session.GymID, session.ID)
-	return sessionview.GetSession(ctx, tx, viewerID, session.ID)
+	return updatedSession, nil
 }
