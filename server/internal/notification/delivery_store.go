@@ -3,7 +3,6 @@ package notification
 import (
 	"context"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -59,25 +58,16 @@ func claimDueNotifications(ctx context.Context, db postgres.Querier, query claim
 		query.channelName, query.now, query.leaseExpiresAt, query.excludedIDs, query.limit, definedTypes)
 }
 
-// finishDeliveries updates the unlocked rows together and the others one by one. Waiting for
-// one row while holding another could deadlock with a change to a whole inbox.
-func finishDeliveries(ctx context.Context, db postgres.Querier, notificationIDs []uuid.UUID) error {
-	updatedIDs, err := postgres.QueryRows(ctx, db, pgx.RowTo[uuid.UUID], `
-		UPDATE notifications SET next_attempt_at = NULL
-		WHERE id = ANY (ARRAY(SELECT id FROM notifications WHERE id = ANY ((SELECT $1::uuid[])::uuid[]) FOR UPDATE SKIP LOCKED))
-		RETURNING id`, notificationIDs)
-	if err != nil {
-		return fmt.Errorf("finish delivery of %d notifications: %w", len(notificationIDs), err)
-	}
-	for _, notificationID := range notificationIDs {
-		if slices.Contains(updatedIDs, notificationID) {
-			continue
-		}
-		if _, err := db.Exec(ctx, `UPDATE notifications SET next_attempt_at = NULL WHERE id = $1`, notificationID); err != nil {
-			return fmt.Errorf("finish delivery of notification %s: %w", notificationID, err)
-		}
-	}
-	return nil
+// finishDeliveries skips the rows that are locked, and returns their ids. Waiting for one
+// row while holding another could deadlock with a change to a whole inbox.
+func finishDeliveries(ctx context.Context, db postgres.Querier, notificationIDs []uuid.UUID) (skippedIDs []uuid.UUID, err error) {
+	return postgres.QueryRows(ctx, db, pgx.RowTo[uuid.UUID], `
+		WITH updated AS (
+			UPDATE notifications SET next_attempt_at = NULL
+			WHERE id = ANY (ARRAY(SELECT id FROM notifications WHERE id = ANY ($1) FOR UPDATE SKIP LOCKED))
+			RETURNING id
+		)
+		SELECT id FROM notifications WHERE id = ANY ($1) EXCEPT SELECT id FROM updated`, notificationIDs)
 }
 
 func scheduleRetry(ctx context.Context, db postgres.Querier, notificationID uuid.UUID, nextAttemptAt time.Time) error {

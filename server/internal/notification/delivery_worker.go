@@ -67,17 +67,19 @@ type attemptResult struct {
 	isFinished     bool
 }
 
+// claimSet holds the ids that a worker has claimed. A value is true when that delivery has finished but is not saved yet.
+type claimSet map[uuid.UUID]bool
+
 func (s *Service) runWorker(ctx context.Context, channel *deliveryChannel) {
 	var attempts sync.WaitGroup
 	pollTicker := time.NewTicker(pollInterval)
 	defer pollTicker.Stop()
-	inFlightIDs := map[uuid.UUID]struct{}{}
+	claims := claimSet{}
 	results := make(chan attemptResult, channel.concurrency)
 
 	for ctx.Err() == nil {
-		s.saveResults(ctx, results, inFlightIDs)
-		for _, claimed := range s.claimNotifications(ctx, channel, slices.Collect(maps.Keys(inFlightIDs))) {
-			inFlightIDs[claimed.ID] = struct{}{}
+		for _, claimed := range s.claimNotifications(ctx, channel, slices.Collect(maps.Keys(claims))) {
+			claims[claimed.ID] = false
 			attempts.Go(func() {
 				isFinished, err := s.attemptDelivery(ctx, channel, claimed)
 				if err != nil {
@@ -93,34 +95,45 @@ func (s *Service) runWorker(ctx context.Context, channel *deliveryChannel) {
 		case <-pollTicker.C:
 		case <-ctx.Done():
 		}
+		s.saveResults(ctx, results, claims)
 	}
 	attempts.Wait()
-	s.saveResults(ctx, results, inFlightIDs)
+	s.saveResults(ctx, results, claims)
 }
 
-// saveResults removes the buffered results from inFlightIDs, and stores the finished ones.
-func (s *Service) saveResults(ctx context.Context, results <-chan attemptResult, inFlightIDs map[uuid.UUID]struct{}) {
-	var finishedIDs []uuid.UUID
+// saveResults applies the buffered results to claims, and saves the finished deliveries together.
+// One that cannot be saved stays in claims for the next call, so that it is not sent again.
+func (s *Service) saveResults(ctx context.Context, results <-chan attemptResult, claims claimSet) {
 	for range len(results) {
-		result := <-results
-		delete(inFlightIDs, result.notificationID)
-		if result.isFinished {
-			finishedIDs = append(finishedIDs, result.notificationID)
+		if result := <-results; result.isFinished {
+			claims[result.notificationID] = true
+		} else {
+			delete(claims, result.notificationID)
+		}
+	}
+	var finishedIDs []uuid.UUID
+	for id, isFinished := range claims {
+		if isFinished {
+			finishedIDs = append(finishedIDs, id)
 		}
 	}
 	if len(finishedIDs) == 0 {
 		return
 	}
+
 	saveCtx, cancel := newSaveContext(ctx)
 	defer cancel()
-	if err := finishDeliveries(saveCtx, s.pool, finishedIDs); err != nil {
-		s.logger.ErrorContext(ctx, "save delivery outcomes", "error", err)
+	skippedIDs, err := finishDeliveries(saveCtx, s.pool, finishedIDs)
+	if err != nil {
+		s.logger.ErrorContext(ctx, "save finished deliveries", "notification_count", len(finishedIDs), "error", err)
+		return
 	}
+	maps.DeleteFunc(claims, func(id uuid.UUID, isFinished bool) bool { return isFinished && !slices.Contains(skippedIDs, id) })
 }
 
 // claimNotifications claims as many due notifications as channel has spare concurrency for.
-func (s *Service) claimNotifications(ctx context.Context, channel *deliveryChannel, inFlightIDs []uuid.UUID) []claimedNotification {
-	if len(inFlightIDs) == channel.concurrency {
+func (s *Service) claimNotifications(ctx context.Context, channel *deliveryChannel, claimedIDs []uuid.UUID) []claimedNotification {
+	if len(claimedIDs) == channel.concurrency {
 		return nil
 	}
 	now := s.clock.Now()
@@ -128,8 +141,8 @@ func (s *Service) claimNotifications(ctx context.Context, channel *deliveryChann
 		channelName:    channel.name,
 		now:            now,
 		leaseExpiresAt: now.Add(channel.timeout + saveTimeout),
-		excludedIDs:    inFlightIDs,
-		limit:          channel.concurrency - len(inFlightIDs),
+		excludedIDs:    claimedIDs,
+		limit:          channel.concurrency - len(claimedIDs),
 	})
 	if err != nil && ctx.Err() == nil {
 		s.logger.ErrorContext(ctx, "claim notifications", "channel", channel.name, "error", err)
