@@ -3,6 +3,7 @@ package jsoncache
 import (
 	"errors"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -30,6 +31,15 @@ func TestNewRevisionIsLoaded(t *testing.T) {
 	getJSON(t, &cache, "DE", "a", 1)
 
 	assert.Equal(t, "2", getJSON(t, &cache, "DE", "b", 2))
+}
+
+func TestLoadThatStartedAfterTheCallIsReused(t *testing.T) {
+	t.Parallel()
+	cache := Cache{entries: map[string]entry{
+		"DE": {document: Document{JSON: []byte("1")}, revision: "a", loadStartTime: time.Now().Add(time.Hour)},
+	}}
+
+	assert.Equal(t, "1", getJSON(t, &cache, "DE", "b", 2))
 }
 
 func TestEachKeyHasItsOwnDocument(t *testing.T) {
