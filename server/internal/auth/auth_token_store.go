@@ -25,7 +25,7 @@ func getAuthToken(ctx context.Context, db postgres.Querier, principal Principal)
 	return scanAuthToken(db.QueryRow(ctx, selectAuthTokenSQL, principal.AuthTokenID, principal.UserID), principal.AuthTokenID)
 }
 
-// requireAuthToken returns the error of getAuthToken.
+// requireAuthToken returns ErrUnauthenticated when the auth token of principal is revoked.
 func requireAuthToken(ctx context.Context, reads *postgres.ReadPipeline, principal Principal) error {
 	batch := &pgx.Batch{}
 	batch.Queue(selectAuthTokenSQL, principal.AuthTokenID, principal.UserID).QueryRow(func(row pgx.Row) error {

@@ -58,6 +58,7 @@ func listBookedSessionPage(
 	ctx context.Context, db postgres.Querier, userID uuid.UUID, params api.ListMyBookingsParams, now time.Time,
 ) (api.SessionPage, error) {
 	query := sessionview.PageQuery{
+		// Without a booking, b.is_session_done is NULL, which excludes the session too.
 		Condition: `NOT b.is_session_done AND s.ends_at > @now`,
 		Args:      pgx.NamedArgs{"now": now},
 		Cursor:    params.Cursor,

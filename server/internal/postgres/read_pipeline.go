@@ -11,8 +11,10 @@ import (
 )
 
 const (
-	maxReadsPerRoundTrip = 64
-	// readTimeout includes the wait for a round trip, so that an unresponsive database is reported early.
+	// maxReadsPerRoundTrip is low because the reads of a round trip run one after another.
+	maxReadsPerRoundTrip = 8
+	// readTimeout counts from the arrival of a round trip's oldest read, so that no caller
+	// waits longer for an unresponsive database. Its newer reads time out with it.
 	readTimeout = 5 * time.Second
 )
 
@@ -22,8 +24,8 @@ var errReadInterrupted = errors.New("a callback in the same round trip panicked"
 // statement does. A read is sent at once unless all of its connections are in use;
 // the reads that arrive meanwhile are sent together by the first of them.
 //
-// A SQL error fails every later read of its round trip, and a slow statement delays them.
-// Use it only for short statements that take no lock and that no argument can make fail.
+// A SQL, encoding or scan error also fails other reads of its round trip, and a slow statement
+// delays them. Use it only for short statements that take no lock and that no argument can make fail.
 type ReadPipeline struct {
 	pool *pgxpool.Pool
 	// permits holds one element for each round trip in progress.
@@ -57,6 +59,18 @@ func (p *ReadPipeline) RunBatch(ctx context.Context, batch *pgx.Batch) error {
 	}
 	<-read.done
 	return read.err
+}
+
+// QueryPipelinedRows is QueryRows through pipeline.
+func QueryPipelinedRows[T any](ctx context.Context, pipeline *ReadPipeline, scanRow pgx.RowToFunc[T], sql string, args ...any) ([]T, error) {
+	var values []T
+	batch := &pgx.Batch{}
+	batch.Queue(sql, args...).Query(func(rows pgx.Rows) (err error) {
+		values, err = pgx.CollectRows(rows, scanRow)
+		return err
+	})
+	err := pipeline.RunBatch(ctx, batch)
+	return values, err
 }
 
 // collectReads returns firstRead and the reads that are waiting.

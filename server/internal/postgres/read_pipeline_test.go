@@ -68,7 +68,7 @@ func TestEachConcurrentReadReceivesItsOwnRow(t *testing.T) {
 	})
 }
 
-func TestCallbackErrorAffectsOnlyItsOwnRead(t *testing.T) {
+func TestMissingRowAffectsOnlyItsOwnRead(t *testing.T) {
 	t.Parallel()
 	pipeline := newPipeline(t)
 

@@ -12,6 +12,7 @@ import (
 // To avoid deadlocks, every transaction locks rows in this order: gym, user,
 // invite code, membership, class template, sessions by id, events by id. Gyms
 // and users are locked FOR NO KEY UPDATE, which does not block foreign key checks.
+// A trigger locks open_event_revision last, at commit.
 type Tx struct {
 	pgx.Tx
 	commitCallbacks []func()

@@ -23,20 +23,14 @@ type attendanceScope struct {
 const scopeCondition = `a.user_id = $1 AND ($2::uuid IS NULL OR a.gym_id = $2) AND a.status = 'present'`
 
 func listAttendanceGroups(ctx context.Context, reads *postgres.ReadPipeline, scope attendanceScope) ([]attendanceGroup, error) {
-	var groups []attendanceGroup
-	batch := &pgx.Batch{}
-	batch.Queue(`
+	groups, err := postgres.QueryPipelinedRows(ctx, reads, scanAttendanceGroup, `
 		SELECT s.discipline, (SELECT timezone FROM gyms WHERE id = a.gym_id), array_agg(a.session_date),
 		       extract(epoch FROM sum(s.ends_at - s.starts_at))::bigint / 60, max(s.starts_at)
 		FROM attendance a
 		JOIN sessions s ON s.id = a.session_id
 		WHERE `+scopeCondition+`
-		GROUP BY a.gym_id, s.discipline`, scope.userID, scope.gymID,
-	).Query(func(rows pgx.Rows) (err error) {
-		groups, err = pgx.CollectRows(rows, scanAttendanceGroup)
-		return err
-	})
-	if err := reads.RunBatch(ctx, batch); err != nil {
+		GROUP BY a.gym_id, s.discipline`, scope.userID, scope.gymID)
+	if err != nil {
 		return nil, fmt.Errorf("read attendance of user %s: %w", scope.userID, err)
 	}
 	return groups, nil

@@ -58,16 +58,10 @@ func (s *TokenStore) SaveToken(ctx context.Context, registration Registration) e
 // ListDevices returns the 10 most recently registered devices of userID, or ErrUnreachable when
 // there is none.
 func (s *TokenStore) ListDevices(ctx context.Context, userID uuid.UUID) ([]Device, error) {
-	var devices []Device
-	batch := &pgx.Batch{}
-	batch.Queue(`
+	devices, err := postgres.QueryPipelinedRows(ctx, s.reads, pgx.RowToStructByPos[Device], `
 		SELECT token, platform FROM push_tokens WHERE user_id = $1
-		ORDER BY updated_at DESC, token LIMIT $2`, userID, maxDeviceCount,
-	).Query(func(rows pgx.Rows) (err error) {
-		devices, err = pgx.CollectRows(rows, pgx.RowToStructByPos[Device])
-		return err
-	})
-	if err := s.reads.RunBatch(ctx, batch); err != nil {
+		ORDER BY updated_at DESC, token LIMIT $2`, userID, maxDeviceCount)
+	if err != nil {
 		return nil, fmt.Errorf("list push tokens of user %s: %w", userID, err)
 	}
 	if len(devices) == 0 {
