@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addChild } from '../../../dev/testing/api/family';
 import { createGym } from '../../../dev/testing/api/gyms';
@@ -71,6 +71,22 @@ describe("a child's link", () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('New mats')).toBeOnTheScreen();
   });
+
+  test.each(['Keep the class', 'Cancel the class'])(
+    'opens without a question after "%s" has closed a sheet',
+    async (buttonName) => {
+      const { gym, sessionLink, childLink } = await createAdminWithChild();
+      await renderApp({ account: gym.admin, link: sessionLink });
+      await pressButton(/Cancel class/);
+      await fillFields({ 'Reason (optional)': 'New mats' });
+      await pressButton(buttonName);
+      await waitFor(() => expect(screen.queryByText('Cancel this class?')).not.toBeOnTheScreen());
+
+      openLink(childLink);
+
+      expect(await screen.findByText(CHILD_NOTE)).toBeOnTheScreen();
+    },
+  );
 
   test('keeps the inbox open', async () => {
     const { gym, childLink } = await createAdminWithChild();

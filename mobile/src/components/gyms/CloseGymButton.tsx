@@ -27,20 +27,24 @@ export function CloseGymButton({ gym, onClosed }: CloseGymButtonProps): ReactNod
     defaultValues: { name: '' },
     onSubmit: async () => {
       await closeGym();
-      setIsSheetOpen(false);
+      closeSheet();
       showSuccessToast(t('close.done', { gym: gym.name }));
       onClosed?.();
     },
   });
 
-  function openSheet(): void {
+  function closeSheet(): void {
     form.reset();
-    setIsSheetOpen(true);
+    setIsSheetOpen(false);
   }
 
   return (
     <>
-      <Button variant="dangerTonal" label={t('close.action')} onPress={openSheet} />
+      <Button
+        variant="dangerTonal"
+        label={t('close.action')}
+        onPress={() => setIsSheetOpen(true)}
+      />
       <ConfirmSheet
         destructive
         visible={isSheetOpen}
@@ -50,7 +54,7 @@ export function CloseGymButton({ gym, onClosed }: CloseGymButtonProps): ReactNod
         cancelLabel={t('close.cancel')}
         pending={form.isSubmitting}
         onConfirm={form.submit}
-        onClose={() => setIsSheetOpen(false)}
+        onClose={closeSheet}
       >
         <FormTextField
           control={form.control}

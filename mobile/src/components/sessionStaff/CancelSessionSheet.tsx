@@ -39,9 +39,14 @@ export function CancelSessionSheet({
     onSubmit: async (values) => {
       await cancelMutation.mutateAsync(values);
       showSuccessToast(t('cancel.done'));
-      onClose();
+      closeSheet();
     },
   });
+
+  function closeSheet(): void {
+    form.reset();
+    onClose();
+  }
 
   const userCount = session.booked_count + session.waitlist_count;
   const sentences = [
@@ -62,7 +67,7 @@ export function CancelSessionSheet({
       cancelLabel={t('cancel.keep')}
       pending={form.isSubmitting}
       onConfirm={form.submit}
-      onClose={onClose}
+      onClose={closeSheet}
     >
       <FormTextField
         control={form.control}
