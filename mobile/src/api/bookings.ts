@@ -50,8 +50,9 @@ export function useMyBookings(period: ListPeriod): UseInfiniteQueryResult<Sessio
     },
   });
   // Of what this list shows, other members' bookings change only the waitlist entries.
-  const isVisible = query.data?.some(({ my_booking }) => my_booking?.state === 'waitlisted');
-  useQueryVisibility(queryKey, { isVisible });
+  const hasWaitlistEntry =
+    query.data?.some(({ my_booking }) => my_booking?.state === 'waitlisted') ?? false;
+  useQueryVisibility(queryKey, { isVisible: hasWaitlistEntry });
   return query;
 }
 

@@ -5,7 +5,11 @@ import { accountQueryOptions } from '../api/account';
 import { connectRealtime } from '../api/realtime/connection';
 import { invalidateAffectedQueries } from '../api/realtime/invalidation';
 import { createMessageBatcher } from '../api/realtime/messageBatcher';
-import { setReadyPending, startReadyTimeout } from '../api/realtime/readiness';
+import {
+  markSocketDisconnected,
+  markSocketReady,
+  startReadyTimeout,
+} from '../api/realtime/readiness';
 import { useDeviceServices } from '../services/deviceServices';
 import { useAccountStore } from '../store/accountStore';
 import { useIsInForeground, useIsOnline } from './useConnectivity';
@@ -28,7 +32,7 @@ export function useRealtimeUpdates(): void {
       apiBaseUrl,
       token,
       onMessage: (message) => {
-        if (message.type === 'ready') setReadyPending(false);
+        if (message.type === 'ready') markSocketReady();
         batcher.add(message);
       },
       // The 401 response to this request signs the user out.
@@ -37,7 +41,7 @@ export function useRealtimeUpdates(): void {
     return () => {
       disconnect();
       batcher.cancel();
-      setReadyPending(true);
+      markSocketDisconnected();
     };
   }, [apiBaseUrl, isInForeground, isOnline, queryClient, token]);
 }

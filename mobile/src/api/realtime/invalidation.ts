@@ -36,10 +36,10 @@ export async function invalidateAffectedQueries(
   queryClient: QueryClient,
   messages: RealtimeMessage[],
 ): Promise<void> {
-  const singleMessages = omitBurst(messages);
+  const nonBurstMessages = omitBurst(messages);
   const isAffected = (query: Query) => messages.some((message) => isInvalidatedBy(query, message));
   const shouldRefetch = (query: Query) =>
-    isQueryVisible(query) || singleMessages.some((message) => isInvalidatedBy(query, message));
+    isQueryVisible(query) || nonBurstMessages.some((message) => isInvalidatedBy(query, message));
 
   async function invalidateQuery(query: Query): Promise<void> {
     const predicate = (candidate: Query) => candidate === query && isAffected(query);

@@ -29,8 +29,12 @@ export function startReadyTimeout(queryClient: QueryClient): void {
   }, READY_TIMEOUT_MS);
 }
 
-/** Also cancels the timeout of startReadyTimeout. */
-export function setReadyPending(isPending: boolean): void {
+export function markSocketReady(): void {
   clearTimeout(timer);
-  isReadyPending = isPending;
+  isReadyPending = false;
+}
+
+export function markSocketDisconnected(): void {
+  clearTimeout(timer);
+  isReadyPending = true;
 }
