@@ -43,6 +43,7 @@ async function renderAndVisitTabs(account: TestUser, tabNames: string[] = []) {
   stallRealtimeConnection();
   await renderApp({ account });
   await screen.findByText('All bookings');
+  receiveRealtimeMessage({ type: 'ready' });
   for (const tabName of tabNames) await openTab(tabName);
   await waitUntilIdle();
 }
