@@ -23,8 +23,13 @@ test('full session as an admin', async ({ demo, openApp, t }) => {
 
   await pressButton(t('templates:bookings.title'));
   await captureScreen(page, 'bookings', { isFullHeight: true });
-  await pressButton(t('templates:removeMember.action', { name: '' }).trim());
+  const removeLabel = t('templates:removeMember.action', { name: '' }).trim();
+  await pressButton(removeLabel);
   await captureScreen(page, 'remove-member');
+  await closeSheet();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await page.getByRole('button', { name: removeLabel }).last().click();
+  await captureScreen(page, 'remove-waitlisted-member');
   await closeSheet();
   await pressButton(t('ui:back'));
 
